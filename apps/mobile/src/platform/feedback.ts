@@ -1,0 +1,8 @@
+export type HapticPattern = 'selection' | 'impact' | 'success' | 'warning';
+
+export type Haptics = { triggerHaptic(pattern: HapticPattern): void };
+
+export type Speech = {
+  /** Queues `text` and returns at once. Works with the screen locked, and lowers other audio while speaking. */
+  speakText(text: string): void;
+};
