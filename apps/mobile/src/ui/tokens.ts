@@ -93,6 +93,7 @@ export const textStyles = {
   callout: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   control: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
 } as const;
 
@@ -101,3 +102,6 @@ export type TextVariant = keyof typeof textStyles;
 export const numeralSizes = { hero: 132, xl: 72, lg: 44, md: 34, sm: 28, xs: 20 } as const;
 
 export type NumeralSize = keyof typeof numeralSizes;
+
+/** Limits of the system text size. `compact` applies to display type and to controls that share a row. */
+export const MAX_FONT_SCALE = { text: 2, compact: 1.3 } as const;
