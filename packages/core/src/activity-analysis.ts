@@ -1,0 +1,60 @@
+import type { ActivityStatistics, ActivityType, PointRange, TrackPoint } from './activity.ts';
+import { computeBestEfforts } from './best-efforts.ts';
+import { computeElevationGainMeters } from './elevation.ts';
+import { getPointRange } from './point-ranges.ts';
+import type { RoutePoint } from './route-builder.ts';
+import { selectLines } from './route-lines.ts';
+import { createTrackAccumulator } from './track-accumulator.ts';
+import { findUnverifiedReason, isTooFast } from './verification.ts';
+import { selectPlausibleSections } from './verification-windows.ts';
+
+export type ActivityRecording = {
+  type: ActivityType;
+  /** Ordered and unique by `recordedAt`. */
+  points: readonly TrackPoint[];
+  /** The phone's total. Null when step data is missing. */
+  stepCount: number | null;
+};
+
+export type ActivityAnalysis = {
+  statistics: ActivityStatistics;
+  /** The parts that may add glow. Empty when the activity is unverified. */
+  verifiedRanges: PointRange[];
+  routePoints: readonly RoutePoint[];
+};
+
+function sumLengthMeters(lines: readonly RoutePoint[][]): number {
+  return lines.reduce((sum, line) => sum + (line.at(-1)!.distanceMeters - line[0]!.distanceMeters), 0);
+}
+
+export function analyzeActivity({ type, points, stepCount }: ActivityRecording): ActivityAnalysis {
+  const accumulator = createTrackAccumulator(type);
+  for (const point of points) accumulator.addPoint(point);
+  accumulator.finishTrack();
+
+  const { routePoints } = accumulator;
+  const distanceMeters = routePoints.at(-1)?.distanceMeters ?? 0;
+  const movingSeconds = routePoints.at(-1)?.movingSeconds ?? 0;
+  const rejectedMeters = accumulator.getRejectedMeters();
+  const verificationInput = { type, stepCount, routePoints, distanceMeters, movingSeconds, rejectedMeters };
+  const unverifiedReason = findUnverifiedReason(verificationInput);
+  const verified = unverifiedReason === null;
+  const plausibleSections = selectPlausibleSections({ type, points, stepCount, routePoints });
+  const hasBestEfforts = type === 'run' && !isTooFast(verificationInput);
+
+  return {
+    statistics: {
+      distanceMeters,
+      movingSeconds: Math.round(movingSeconds),
+      elevationGainMeters: computeElevationGainMeters(routePoints),
+      signalGapCount: routePoints.filter((point) => point.connection === 'signal_gap').length,
+      signalGapMeters: sumLengthMeters(selectLines(routePoints, (_start, end) => end.connection === 'signal_gap')),
+      verified,
+      unverifiedReason,
+      unverifiedMeters: verified ? distanceMeters - sumLengthMeters(plausibleSections) : 0,
+      bestEfforts: hasBestEfforts ? computeBestEfforts(plausibleSections) : [],
+    },
+    verifiedRanges: verified ? plausibleSections.map(getPointRange) : [],
+    routePoints,
+  };
+}

@@ -1,0 +1,55 @@
+import { SECOND_MS } from './clock.ts';
+import type { RoutePoint } from './route-builder.ts';
+import { selectLines } from './route-lines.ts';
+
+const SMOOTHING_RADIUS_MS = 15 * SECOND_MS;
+/** A change of direction smaller than this is treated as noise. */
+const HYSTERESIS_METERS = 5;
+
+type ElevationSample = { recordedAt: number; elevationMeters: number };
+
+function hasElevation(point: RoutePoint): point is RoutePoint & ElevationSample {
+  return point.elevationMeters !== null;
+}
+
+/** Returns the centred moving average at each sample. */
+function smoothElevations(samples: readonly ElevationSample[]): number[] {
+  let startIndex = 0;
+  let endIndex = 0;
+  let sum = 0;
+  return samples.map(({ recordedAt }) => {
+    for (
+      ;
+      endIndex < samples.length && samples[endIndex]!.recordedAt <= recordedAt + SMOOTHING_RADIUS_MS;
+      endIndex += 1
+    ) {
+      sum += samples[endIndex]!.elevationMeters;
+    }
+    for (; samples[startIndex]!.recordedAt < recordedAt - SMOOTHING_RADIUS_MS; startIndex += 1) {
+      sum -= samples[startIndex]!.elevationMeters;
+    }
+    return sum / (endIndex - startIndex);
+  });
+}
+
+function sumClimbs(elevations: readonly number[]): number {
+  let gainMeters = 0;
+  let extremum = elevations[0] ?? 0;
+  let isClimbing = false;
+  for (const elevation of elevations) {
+    const change = elevation - extremum;
+    if (Math.abs(change) >= HYSTERESIS_METERS) isClimbing = change > 0;
+    const extendsTrend = isClimbing ? change > 0 : change < 0;
+    if (!extendsTrend) continue;
+    if (isClimbing) gainMeters += change;
+    extremum = elevation;
+  }
+  return gainMeters;
+}
+
+/** Returns null when no point has an elevation. Nothing is summed across a manual pause or a jump. */
+export function computeElevationGainMeters(routePoints: readonly RoutePoint[]): number | null {
+  if (!routePoints.some(hasElevation)) return null;
+  const lines = selectLines(routePoints, (_start, end) => end.connection !== 'none');
+  return lines.reduce((sum, line) => sum + sumClimbs(smoothElevations(line.filter(hasElevation))), 0);
+}

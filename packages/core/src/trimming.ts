@@ -1,0 +1,71 @@
+import type { PointRange } from './activity.ts';
+import type { ActivityAnalysis } from './activity-analysis.ts';
+import { findNearestPointOnSegment, METERS_PER_LATITUDE_DEGREE, type Coordinate } from './geometry.ts';
+import { getPointRange, groupPointsByRange } from './point-ranges.ts';
+import { simplifyLine } from './polyline.ts';
+import type { HiddenCircle } from './privacy.ts';
+import { extractCoordinates, selectContinuousLines, selectLines } from './route-lines.ts';
+
+/** Keeps a line outside a circle after polyline encoding has rounded its vertices. */
+const CLEARANCE_METERS = 1;
+
+function intersectsAnyCircle(start: Coordinate, end: Coordinate, circles: readonly HiddenCircle[]): boolean {
+  const minLat = Math.min(start.lat, end.lat);
+  const maxLat = Math.max(start.lat, end.lat);
+  return circles.some(({ center, radiusMeters }) => {
+    const limitMeters = radiusMeters + CLEARANCE_METERS;
+    const latitudeGapMeters = Math.max(minLat - center.lat, center.lat - maxLat) * METERS_PER_LATITUDE_DEGREE;
+    if (latitudeGapMeters > limitMeters) return false;
+    return findNearestPointOnSegment(center, start, end).distanceMeters <= limitMeters;
+  });
+}
+
+/**
+ * Returns the ranges whose route points and edges are outside every circle. A range can span rejected fixes at any
+ * position, so publish it through `buildTraceLines`, never as a slice of the raw points.
+ */
+export function computeVisibleRanges(analysis: ActivityAnalysis, circles: readonly HiddenCircle[]): PointRange[] {
+  const lines = selectLines(analysis.routePoints, (start, end) => !intersectsAnyCircle(start, end, circles));
+  return lines.map(getPointRange);
+}
+
+/** Returns the route points within `ranges`, split at range ends, manual pauses, jumps and signal gaps. */
+export function buildTraceLines(analysis: ActivityAnalysis, ranges: readonly PointRange[]): Coordinate[][] {
+  return groupPointsByRange(analysis.routePoints, ranges).flatMap(selectContinuousLines).map(extractCoordinates);
+}
+
+/** Returns the part of the owner's route that the trace omits, including signal gaps. It shares the trace's ends. */
+export function buildHiddenLines(analysis: ActivityAnalysis, visibleRanges: readonly PointRange[]): Coordinate[][] {
+  const traceLines = groupPointsByRange(analysis.routePoints, visibleRanges).flatMap(selectContinuousLines);
+  const visibleEdgeEnds = new Set(traceLines.flatMap((line) => line.slice(1)));
+  const hiddenLines = selectLines(
+    analysis.routePoints,
+    (_start, end) => end.connection !== 'none' && !visibleEdgeEnds.has(end),
+  );
+  return hiddenLines.map(extractCoordinates);
+}
+
+function simplifyOutsideCircles(
+  line: readonly Coordinate[],
+  toleranceMeters: number,
+  circles: readonly HiddenCircle[],
+): Coordinate[] {
+  const sections = [line.slice(0, 1)];
+  let startIndex = 0;
+  for (const end of simplifyLine(line, toleranceMeters).slice(1)) {
+    const endIndex = line.indexOf(end, startIndex + 1);
+    const entersCircle = intersectsAnyCircle(line[startIndex]!, end, circles);
+    sections.push(entersCircle ? line.slice(startIndex + 1, endIndex + 1) : [end]);
+    startIndex = endIndex;
+  }
+  return sections.flat();
+}
+
+/** Simplifies each line, but keeps the original vertices wherever a simplified edge would enter a circle. */
+export function simplifyTraceLines(
+  lines: readonly (readonly Coordinate[])[],
+  toleranceMeters: number,
+  circles: readonly HiddenCircle[],
+): Coordinate[][] {
+  return lines.map((line) => simplifyOutsideCircles(line, toleranceMeters, circles));
+}
