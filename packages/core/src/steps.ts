@@ -1,5 +1,6 @@
 import type { TrackPoint } from './activity.ts';
 import { createInterpolator } from './interpolation.ts';
+import { groupByRecordingInterval } from './recording-intervals.ts';
 
 /** A reading of a counter with an arbitrary origin. A decrease between readings means that the device rebooted. */
 export type StepSample = { recordedAt: number; counterValue: number };
@@ -14,17 +15,6 @@ type StepInput = {
   /** Ordered by time. Defaults to the periods that the points of each `recordingIntervalIndex` span. */
   intervals?: readonly RecordingInterval[];
 };
-
-/** Splits points at each manual pause. */
-export function groupByRecordingInterval(points: readonly TrackPoint[]): TrackPoint[][] {
-  const groups: TrackPoint[][] = [];
-  for (const point of points) {
-    const group = groups.at(-1);
-    if (group?.[0]?.recordingIntervalIndex === point.recordingIntervalIndex) group.push(point);
-    else groups.push([point]);
-  }
-  return groups;
-}
 
 function inferIntervals(points: readonly TrackPoint[]): RecordingInterval[] {
   return groupByRecordingInterval(points).map((group) => ({

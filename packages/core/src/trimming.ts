@@ -4,6 +4,7 @@ import { findNearestPointOnSegment, METERS_PER_LATITUDE_DEGREE, type Coordinate 
 import { getPointRange, groupPointsByRange } from './point-ranges.ts';
 import { simplifyLine } from './polyline.ts';
 import type { HiddenCircle } from './privacy.ts';
+import type { RoutePoint } from './route-builder.ts';
 import { extractCoordinates, selectContinuousLines, selectLines } from './route-lines.ts';
 
 /** Keeps a line outside a circle after polyline encoding has rounded its vertices. */
@@ -30,13 +31,18 @@ export function computeVisibleRanges(analysis: ActivityAnalysis, circles: readon
 }
 
 /** Returns the route points within `ranges`, split at range ends, manual pauses, jumps and signal gaps. */
+export function selectTraceLines(analysis: ActivityAnalysis, ranges: readonly PointRange[]): RoutePoint[][] {
+  return groupPointsByRange(analysis.routePoints, ranges).flatMap(selectContinuousLines);
+}
+
+/** Returns the positions of `selectTraceLines`, which are safe to publish. */
 export function buildTraceLines(analysis: ActivityAnalysis, ranges: readonly PointRange[]): Coordinate[][] {
-  return groupPointsByRange(analysis.routePoints, ranges).flatMap(selectContinuousLines).map(extractCoordinates);
+  return selectTraceLines(analysis, ranges).map(extractCoordinates);
 }
 
 /** Returns the part of the owner's route that the trace omits, including signal gaps. It shares the trace's ends. */
 export function buildHiddenLines(analysis: ActivityAnalysis, visibleRanges: readonly PointRange[]): Coordinate[][] {
-  const traceLines = groupPointsByRange(analysis.routePoints, visibleRanges).flatMap(selectContinuousLines);
+  const traceLines = selectTraceLines(analysis, visibleRanges);
   const visibleEdgeEnds = new Set(traceLines.flatMap((line) => line.slice(1)));
   const hiddenLines = selectLines(
     analysis.routePoints,
