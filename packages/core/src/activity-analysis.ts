@@ -4,7 +4,7 @@ import { computeElevationGainMeters } from './elevation.ts';
 import { getPointRange } from './point-ranges.ts';
 import type { RoutePoint } from './route-builder.ts';
 import { selectLines } from './route-lines.ts';
-import { createTrackAccumulator } from './track-accumulator.ts';
+import { accumulateTrack } from './track-accumulator.ts';
 import { findUnverifiedReason, isTooFast } from './verification.ts';
 import { selectPlausibleSections } from './verification-windows.ts';
 
@@ -28,15 +28,9 @@ function sumLengthMeters(lines: readonly RoutePoint[][]): number {
 }
 
 export function analyzeActivity({ type, points, stepCount }: ActivityRecording): ActivityAnalysis {
-  const accumulator = createTrackAccumulator(type);
-  for (const point of points) accumulator.addPoint(point);
-  accumulator.finishTrack();
-
-  const { routePoints } = accumulator;
-  const distanceMeters = routePoints.at(-1)?.distanceMeters ?? 0;
-  const movingSeconds = routePoints.at(-1)?.movingSeconds ?? 0;
-  const rejectedMeters = accumulator.getRejectedMeters();
-  const verificationInput = { type, stepCount, routePoints, distanceMeters, movingSeconds, rejectedMeters };
+  const track = accumulateTrack(type, points);
+  const { routePoints, distanceMeters, movingSeconds } = track;
+  const verificationInput = { ...track, type, stepCount };
   const unverifiedReason = findUnverifiedReason(verificationInput);
   const verified = unverifiedReason === null;
   const plausibleSections = selectPlausibleSections({ type, points, stepCount, routePoints });

@@ -82,3 +82,24 @@ export function createTrackAccumulator(type: ActivityType): TrackAccumulator {
     routePoints,
   };
 }
+
+/** The result of accumulating a finished activity. */
+export type Track = {
+  routePoints: readonly RoutePoint[];
+  distanceMeters: number;
+  movingSeconds: number;
+  rejectedMeters: number;
+};
+
+export function accumulateTrack(type: ActivityType, points: readonly TrackPoint[]): Track {
+  const accumulator = createTrackAccumulator(type);
+  for (const point of points) accumulator.addPoint(point);
+  accumulator.finishTrack();
+  const last = accumulator.routePoints.at(-1);
+  return {
+    routePoints: accumulator.routePoints,
+    distanceMeters: last?.distanceMeters ?? 0,
+    movingSeconds: last?.movingSeconds ?? 0,
+    rejectedMeters: accumulator.getRejectedMeters(),
+  };
+}

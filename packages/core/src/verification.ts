@@ -1,5 +1,5 @@
 import type { ActivityType, UnverifiedReason } from './activity.ts';
-import type { RoutePoint } from './route-builder.ts';
+import type { Track } from './track-accumulator.ts';
 import { hasVehicleMotion } from './vehicle-motion.ts';
 
 export const MIN_STEPS_PER_METER = 0.5;
@@ -8,14 +8,7 @@ export const MAX_MEAN_METERS_PER_SECOND: Record<ActivityType, number> = { run: 8
 /** A ride must cover more distance than its steps explain at this step length. */
 const RIDE_METERS_PER_STEP = 1.25;
 
-type VerificationInput = {
-  type: ActivityType;
-  stepCount: number | null;
-  routePoints: readonly RoutePoint[];
-  distanceMeters: number;
-  movingSeconds: number;
-  rejectedMeters: number;
-};
+type VerificationInput = Track & { type: ActivityType; stepCount: number | null };
 
 export function isTooFast({ type, distanceMeters, movingSeconds, rejectedMeters }: VerificationInput): boolean {
   const isMostlyRejected = rejectedMeters > distanceMeters;

@@ -1,0 +1,34 @@
+import { BYTES_PER_MEGABYTE, MAX_ACTIVITY_FILE_BYTES, MAX_FIT_FILE_BYTES, MAX_SAMPLE_COUNT } from './limits.ts';
+
+const USER_MESSAGES = {
+  unsupported_format:
+    'This is not a GPX, FIT or TCX file that Streetglow can read. Export it again in one of those formats.',
+  malformed_file: 'This file is damaged or incomplete. Export it again and try once more.',
+  file_too_large: `This file is too large. The limit is ${MAX_ACTIVITY_FILE_BYTES / BYTES_PER_MEGABYTE} MB unpacked, or ${MAX_FIT_FILE_BYTES / BYTES_PER_MEGABYTE} MB for a FIT file.`,
+  too_many_points: `This file has more than ${MAX_SAMPLE_COUNT.toLocaleString('en-US')} points. Split it into separate activities.`,
+  no_timestamps: 'This file has no timestamps, so it looks like a planned route rather than a recorded activity.',
+  planned_route: 'This file holds a planned route, not a recorded activity.',
+  no_activity: 'This file holds no recorded activity.',
+  malformed_activity_list: 'The activities.csv in this export cannot be read. Use the ZIP file just as Strava sent it.',
+} as const;
+
+type ActivityFileErrorCode = keyof typeof USER_MESSAGES;
+
+/** The file is at fault, so a retry cannot succeed. `message` never quotes the file's content. */
+export class ActivityFileError extends Error {
+  override readonly name = 'ActivityFileError';
+  readonly code: ActivityFileErrorCode;
+  readonly userMessage: string;
+
+  constructor(code: ActivityFileErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+    this.userMessage = USER_MESSAGES[code];
+  }
+}
+
+export function assertByteCount(byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) {
+    throw new ActivityFileError('file_too_large', `byteCount must be at most ${maxByteCount}, received ${byteCount}`);
+  }
+}

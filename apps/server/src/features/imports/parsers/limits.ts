@@ -1,0 +1,10 @@
+import { MAX_POINT_COUNT } from '@streetglow/api/contracts/activities';
+
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
+/** Applies before and after decompression. A 48-hour TCX file at 1 Hz with every sensor has about 130 MB. */
+export const MAX_ACTIVITY_FILE_BYTES = 150 * BYTES_PER_MEGABYTE;
+/** FIT is decoded in one piece. A 48-hour file at 1 Hz with every sensor has about 15 MB. */
+export const MAX_FIT_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
+export const MAX_STRAVA_CSV_BYTES = 50 * BYTES_PER_MEGABYTE;
+export const MAX_SAMPLE_COUNT = MAX_POINT_COUNT;

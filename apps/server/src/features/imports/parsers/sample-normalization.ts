@@ -1,0 +1,73 @@
+import type { TrackPoint } from '@streetglow/core/activity';
+import { DAY_MS } from '@streetglow/core/clock';
+import { ActivityFileError } from './activity-file-error.ts';
+import { keepInRange, type FileSample, type TimedSample } from './file-content.ts';
+
+const MAX_TIMESTAMP_MS = Date.UTC(2200, 0);
+/** A sample this far from the median time comes from a clock that was not yet set. */
+const MAX_TIME_DEVIATION_MS = 365 * DAY_MS;
+const MIN_ELEVATION_METERS = -1000;
+const MAX_SENSOR_VALUE = 1_000_000_000;
+const MAX_STEP_COUNT = 100_000_000;
+
+function hasTimestamp(sample: FileSample): sample is TimedSample {
+  return keepInRange(sample.recordedAt, 0, MAX_TIMESTAMP_MS) !== null;
+}
+
+export function normalizeStepCount(value: number | null): number | null {
+  return Number.isInteger(value) ? keepInRange(value, 0, MAX_STEP_COUNT) : null;
+}
+
+/** Returns the samples that have a plausible time, in time order. The result is never empty. */
+export function orderSamples(samples: readonly FileSample[]): TimedSample[] {
+  if (samples.length === 0) throw new ActivityFileError('no_activity', 'file has no samples');
+  const timedSamples = samples.filter(hasTimestamp).sort((first, second) => first.recordedAt - second.recordedAt);
+  const medianSample = timedSamples[Math.floor(timedSamples.length / 2)];
+  // Some route planners stamp every point with the time of export.
+  const isTimeConstant = samples.length > 1 && timedSamples[0]?.recordedAt === timedSamples.at(-1)?.recordedAt;
+  if (!medianSample || isTimeConstant) {
+    throw new ActivityFileError('no_timestamps', `time does not advance over ${samples.length} samples`);
+  }
+  return timedSamples.filter(
+    (sample) => Math.abs(sample.recordedAt - medianSample.recordedAt) <= MAX_TIME_DEVIATION_MS,
+  );
+}
+
+function assertReadablePositions(samples: readonly TimedSample[]): void {
+  const positionedSamples = samples.filter((sample) => sample.lat !== null || sample.lon !== null);
+  const hasNumericPosition = positionedSamples.some(({ lat, lon }) => Number.isFinite(lat) && Number.isFinite(lon));
+  if (positionedSamples.length > 0 && !hasNumericPosition) {
+    throw new ActivityFileError('malformed_file', `none of ${positionedSamples.length} positions is numeric`);
+  }
+}
+
+/** Keeps the first valid position at each time. Returns no points for an indoor activity. */
+export function buildTrackPoints(samples: readonly TimedSample[], isOwnExport: boolean): TrackPoint[] {
+  assertReadablePositions(samples);
+  const points: TrackPoint[] = [];
+  let highestSegmentIndex = -1;
+  let recordingIntervalIndex = -1;
+  for (const sample of samples) {
+    const lat = keepInRange(sample.lat, -90, 90);
+    const lon = keepInRange(sample.lon, -180, 180);
+    // Devices write 0,0 until they have a fix.
+    const isPlaceholder = lat === 0 && lon === 0 && !isOwnExport;
+    if (lat === null || lon === null || isPlaceholder || sample.recordedAt === points.at(-1)?.recordedAt) continue;
+    // Tracks that overlap in time interleave, and would otherwise pause at every point.
+    if (sample.segmentIndex > highestSegmentIndex) {
+      highestSegmentIndex = sample.segmentIndex;
+      recordingIntervalIndex += 1;
+    }
+    points.push({
+      lat,
+      lon,
+      recordedAt: sample.recordedAt,
+      accuracyMeters: keepInRange(sample.accuracyMeters, 0, MAX_SENSOR_VALUE),
+      speedMetersPerSecond: keepInRange(sample.speedMetersPerSecond, 0, MAX_SENSOR_VALUE),
+      elevationMeters: keepInRange(sample.elevationMeters, MIN_ELEVATION_METERS, MAX_SENSOR_VALUE),
+      cumulativeStepCount: isOwnExport ? normalizeStepCount(sample.cumulativeStepCount) : null,
+      recordingIntervalIndex,
+    });
+  }
+  return points;
+}
