@@ -1,0 +1,98 @@
+import type { PlanarPoint } from '@streetglow/core/geometry';
+import { computePlanarDistance } from '../chords.ts';
+import { findRoutes, listRouteSegmentIndexes, type RouteStep, type SegmentGraph } from './segment-graph.ts';
+import { SAMPLE_SPACING_METERS } from './trace-sampling.ts';
+
+// A hidden Markov model whose states are the segments' end nodes and "off the network". Costs are negative log
+// probabilities, scaled so that a metre of route costs 1. A transition cost that is linear in the route's length lets
+// one Dijkstra search per sample serve every pair of states.
+
+/** A sample this far from its node costs as much as the route to the next sample. */
+const EMISSION_SCALE_METERS = 14;
+const MAX_MATCH_DISTANCE_METERS = 50;
+const MAX_TRANSITION_METERS = 80;
+
+/** Per sample: a trace that stays farther than 30 m from every way is better explained by an unmapped trail. */
+const OFF_NETWORK_SAMPLE_COST = SAMPLE_SPACING_METERS + computeEmissionCost(30);
+/** The cost of leaving or joining the network, which keeps a short GPS excursion on its street. */
+const NETWORK_SWITCH_COST = 150;
+/** States that cost this much more than the best one are dropped. */
+const BEAM_WIDTH = 250;
+
+type OffNetworkState = { nodeIndex: null; cost: number; previousState: State | null };
+type Origin = { nodeIndex: number; cost: number; state: State };
+type NodeState = { nodeIndex: number; cost: number; route: RouteStep<Origin> };
+type State = NodeState | OffNetworkState;
+
+export type MatchedPath = {
+  /** The segments that the path travels from end to end. */
+  segmentIndexes: number[];
+  /** In ascending order. */
+  offNetworkSampleIndexes: number[];
+};
+
+function computeEmissionCost(distanceMeters: number): number {
+  return SAMPLE_SPACING_METERS * (distanceMeters / EMISSION_SCALE_METERS) ** 2;
+}
+
+function listJoiningOrigins(graph: SegmentGraph, sample: PlanarPoint, state: OffNetworkState, cost: number): Origin[] {
+  return graph.searchSegments(sample, MAX_MATCH_DISTANCE_METERS).map((segmentIndex) => {
+    const { startNodeIndex, endNodeIndex } = graph.segments[segmentIndex]!;
+    const startMeters = computePlanarDistance(sample, graph.nodes[startNodeIndex]!);
+    const endMeters = computePlanarDistance(sample, graph.nodes[endNodeIndex]!);
+    return { nodeIndex: startMeters < endMeters ? startNodeIndex : endNodeIndex, cost, state };
+  });
+}
+
+function listNodeStates(graph: SegmentGraph, origins: Origin[], sample: PlanarPoint, maxCost: number): NodeState[] {
+  const states: NodeState[] = [];
+  for (const route of findRoutes(graph, origins, { maxLengthMeters: MAX_TRANSITION_METERS, maxCost }).values()) {
+    const distanceMeters = computePlanarDistance(sample, graph.nodes[route.nodeIndex]!);
+    if (distanceMeters > MAX_MATCH_DISTANCE_METERS) continue;
+    states.push({ nodeIndex: route.nodeIndex, cost: route.cost + computeEmissionCost(distanceMeters), route });
+  }
+  return states;
+}
+
+function findCheapestState(offNetworkState: OffNetworkState, nodeStates: readonly NodeState[]): State {
+  return nodeStates.reduce<State>((best, state) => (state.cost < best.cost ? state : best), offNetworkState);
+}
+
+function backtrackPath(finalState: State, sampleCount: number): MatchedPath {
+  const segmentIndexes: number[] = [];
+  const offNetworkSampleIndexes: number[] = [];
+  let state: State | null = finalState;
+  for (let sampleIndex = sampleCount - 1; state && sampleIndex >= 0; sampleIndex--) {
+    if (state.nodeIndex === null) {
+      offNetworkSampleIndexes.push(sampleIndex);
+      state = state.previousState;
+    } else {
+      segmentIndexes.push(...listRouteSegmentIndexes(state.route));
+      state = state.route.origin.state;
+    }
+  }
+  return { segmentIndexes, offNetworkSampleIndexes: offNetworkSampleIndexes.reverse() };
+}
+
+export function findMostLikelyPath(graph: SegmentGraph, samples: readonly PlanarPoint[]): MatchedPath {
+  let offNetworkState: OffNetworkState = { nodeIndex: null, cost: 0, previousState: null };
+  let nodeStates: NodeState[] = [];
+
+  for (const [sampleIndex, sample] of samples.entries()) {
+    const bestState = findCheapestState(offNetworkState, nodeStates);
+    const maxCost = bestState.cost + BEAM_WIDTH;
+
+    const origins = nodeStates.map((state): Origin => ({ nodeIndex: state.nodeIndex, cost: state.cost, state }));
+    const joiningCost = offNetworkState.cost + (sampleIndex === 0 ? 0 : NETWORK_SWITCH_COST);
+    if (joiningCost < maxCost) origins.push(...listJoiningOrigins(graph, sample, offNetworkState, joiningCost));
+    nodeStates = listNodeStates(graph, origins, sample, maxCost);
+
+    const leavingCost: number = bestState.cost + NETWORK_SWITCH_COST;
+    offNetworkState = {
+      nodeIndex: null,
+      cost: Math.min(leavingCost, offNetworkState.cost) + OFF_NETWORK_SAMPLE_COST,
+      previousState: leavingCost < offNetworkState.cost ? bestState : offNetworkState,
+    };
+  }
+  return backtrackPath(findCheapestState(offNetworkState, nodeStates), samples.length);
+}

@@ -1,0 +1,121 @@
+import type { PlanarPoint } from '@streetglow/core/geometry';
+import { decodePolyline } from '@streetglow/core/polyline';
+import { interpolateChord, type Chord } from '../chords.ts';
+import { createTileProjection, encodeTileLine, type TileProjection } from '../tile-grid.ts';
+import { createGlowCoverage } from './glow-coverage.ts';
+import { createMeanPositionFinder, type MeanPosition } from './mean-position.ts';
+import type { PublishedSegment } from './published-segment.ts';
+
+/** The encoded polylines along which one activity left the street network in one tile. */
+export type OffNetworkTrace = { userId: string; offNetworkLines: readonly string[] };
+
+type DerivationOptions = {
+  tileId: number;
+  minUserCount: number;
+  /** Every trace of the tile. */
+  traces: readonly OffNetworkTrace[];
+  /** The lines whose pieces may become segments. Earlier ones take precedence. */
+  seedLines: readonly string[];
+  /** Glow that the new segments must not duplicate. */
+  existingSegments: readonly PublishedSegment[];
+};
+
+/** Pieces in one cell with one heading have the same mean, so the work per tile is bounded by its area. */
+const SEED_CELL_METERS = 8;
+const SEED_HEADING_COUNT = 6;
+
+function listChords(points: readonly PlanarPoint[]): Chord[] {
+  return points.slice(1).map((end, index) => ({ start: points[index]!, end }));
+}
+
+function getSeedCell(chord: Chord): string {
+  const { x, y } = interpolateChord(chord, 0.5);
+  const halfTurns = Math.atan2(chord.end.y - chord.start.y, chord.end.x - chord.start.x) / Math.PI + 1;
+  const heading = Math.round(halfTurns * SEED_HEADING_COUNT) % SEED_HEADING_COUNT;
+  return `${Math.round(x / SEED_CELL_METERS)} ${Math.round(y / SEED_CELL_METERS)} ${heading}`;
+}
+
+/** Liang-Barsky clipping. The neighbouring tile derives and publishes the rest of the chord. */
+function clipChordToTile(chord: Chord, projection: TileProjection): Chord | null {
+  let startFraction = 0;
+  let endFraction = 1;
+  const axes = [
+    { start: chord.start.x, end: chord.end.x, limit: projection.halfWidthMeters },
+    { start: chord.start.y, end: chord.end.y, limit: projection.halfHeightMeters },
+  ];
+  for (const { start, end, limit } of axes) {
+    if (start === end && Math.abs(start) <= limit) continue;
+    const borderFractions = [(-limit - start) / (end - start), (limit - start) / (end - start)];
+    startFraction = Math.max(startFraction, Math.min(...borderFractions));
+    endFraction = Math.min(endFraction, Math.max(...borderFractions));
+  }
+  if (startFraction >= endFraction) return null;
+  return { start: interpolateChord(chord, startFraction), end: interpolateChord(chord, endFraction) };
+}
+
+/** Identifies a derived segment by the square metre of its midpoint. */
+function getDerivedSegmentKey(chord: Chord, { halfWidthMeters, halfHeightMeters }: TileProjection): number {
+  const { x, y } = interpolateChord(chord, 0.5);
+  const columnCount = Math.ceil(2 * halfWidthMeters) + 1;
+  return -1 - (Math.round(y + halfHeightMeters) * columnCount + Math.round(x + halfWidthMeters));
+}
+
+/** Whether any piece of the lines lacks glow. If none does, `deriveSegments` finds nothing along them. */
+export function hasUncoveredPiece(
+  options: Pick<DerivationOptions, 'tileId' | 'seedLines' | 'existingSegments'>,
+): boolean {
+  const projection = createTileProjection(options.tileId);
+  const coverage = createGlowCoverage(options.existingSegments, projection);
+  return options.seedLines
+    .flatMap((line) => listChords(decodePolyline(line).map(projection.project)))
+    .some((chord) => clipChordToTile(chord, projection) && !coverage.isCovered(chord));
+}
+
+/** Derives segments where at least `minUserCount` users left the street network together, at their mean position. */
+export function deriveSegments(options: DerivationOptions): PublishedSegment[] {
+  const { tileId, minUserCount, traces, seedLines, existingSegments } = options;
+  if (new Set(traces.map((trace) => trace.userId)).size < minUserCount) return [];
+
+  const projection = createTileProjection(tileId);
+  const projectLine = (line: string): PlanarPoint[] => decodePolyline(line).map(projection.project);
+  const findMeanPosition = createMeanPositionFinder(
+    traces.flatMap(({ userId, offNetworkLines }) =>
+      offNetworkLines.flatMap((line) =>
+        listChords(projectLine(line)).map(({ start, end }) => ({ start, end, userId })),
+      ),
+    ),
+  );
+  const coverage = createGlowCoverage(existingSegments, projection);
+  const rejectedSeedCells = new Set<string>();
+  const segmentByKey = new Map<number, PublishedSegment>();
+
+  function addSegment(meanChord: Chord, userCount: number): void {
+    coverage.addDerivedChord(meanChord);
+    const chord = clipChordToTile(meanChord, projection);
+    if (!chord) return;
+    const key = getDerivedSegmentKey(chord, projection);
+    const geometry = encodeTileLine(tileId, [chord.start, chord.end].map(projection.unproject));
+    segmentByKey.set(key, { key, name: null, geometry, userCount });
+  }
+
+  for (const line of seedLines) {
+    const points = projectLine(line);
+    const meanPositions: MeanPosition[] = [];
+    const getMeanPosition = (index: number): MeanPosition => {
+      const point = points[index]!;
+      const direction = { start: points[index - 1] ?? point, end: points[index + 1] ?? point };
+      return (meanPositions[index] ??= findMeanPosition(point, direction));
+    };
+
+    listChords(points).forEach((seedChord, index) => {
+      if (coverage.isCovered(seedChord) || rejectedSeedCells.has(getSeedCell(seedChord))) return;
+      const start = getMeanPosition(index);
+      const end = getMeanPosition(index + 1);
+      const meanChord = { start: start.point, end: end.point };
+      const userCount = start.userIds.intersection(end.userIds).size;
+      if (userCount >= minUserCount && !coverage.isCovered(meanChord)) addSegment(meanChord, userCount);
+      else rejectedSeedCells.add(getSeedCell(seedChord));
+    });
+  }
+  return [...segmentByKey.values()];
+}
