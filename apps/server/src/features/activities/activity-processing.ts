@@ -1,0 +1,66 @@
+import type { PointRange, TrackPoint } from '@streetglow/core/activity';
+import { analyzeActivity, type ActivityAnalysis } from '@streetglow/core/activity-analysis';
+import { computeHiddenCircles } from '@streetglow/core/hidden-circles';
+import { intersectRanges } from '@streetglow/core/point-ranges';
+import { computeLineLengthMeters, encodePolyline } from '@streetglow/core/polyline';
+import { buildRoutePreview } from '@streetglow/core/route-preview';
+import { buildTraceLines, computeVisibleRanges, simplifyTraceLines } from '@streetglow/core/trimming';
+import type { Database } from '../../infrastructure/database.ts';
+import { enqueueJob } from '../../infrastructure/jobs.ts';
+import { getTrimSettings } from '../account/users.ts';
+import { updateGlowContributionJob } from '../glow/glow-jobs.ts';
+import { incrementChangeNumber, type ActivityRow } from './activity-queries.ts';
+
+/** Below GPS accuracy, so simplification is invisible on a street map. */
+const PUBLIC_TRACE_TOLERANCE_METERS = 3;
+
+/** Derives the statistics and the public trace from the raw points. Nothing that the phone computed is trusted. */
+export async function processActivity(
+  transaction: Database,
+  activity: ActivityRow,
+  points: TrackPoint[],
+): Promise<ActivityRow> {
+  const analysis = analyzeActivity({ type: activity.type, points, stepCount: activity.stepCount });
+  const visibleRanges = await savePublicTrace(transaction, activity, analysis);
+  await scheduleGlowUpdate(transaction, activity.id);
+  return transaction
+    .updateTable('activities')
+    .set({
+      statistics: JSON.stringify(analysis.statistics),
+      visibleRanges: JSON.stringify(visibleRanges),
+      routePreview: buildRoutePreview(analysis),
+      changeNumber: await incrementChangeNumber(transaction, activity.userId),
+    })
+    .where('id', '=', activity.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Trims with the owner's current settings, and returns the part of `activity.visibleRanges` that stays visible. */
+export async function savePublicTrace(
+  transaction: Database,
+  activity: ActivityRow,
+  analysis: ActivityAnalysis,
+): Promise<PointRange[]> {
+  const settings = await getTrimSettings(transaction, activity.userId);
+  const hiddenCircles = computeHiddenCircles(analysis, settings);
+  const visibleRanges = intersectRanges(activity.visibleRanges, computeVisibleRanges(analysis, hiddenCircles));
+  const visibleLines = buildTraceLines(analysis, visibleRanges);
+  const trace = {
+    encodedLines: simplifyTraceLines(visibleLines, PUBLIC_TRACE_TOLERANCE_METERS, hiddenCircles).map((line) =>
+      encodePolyline(line),
+    ),
+    visibleMeters: visibleLines.reduce((total, line) => total + computeLineLengthMeters(line), 0),
+    trimVersion: settings.trimVersion,
+  };
+  await transaction
+    .insertInto('publicTraces')
+    .values({ activityId: activity.id, ...trace })
+    .onConflict((conflict) => conflict.column('activityId').doUpdateSet(trace))
+    .execute();
+  return visibleRanges;
+}
+
+export async function scheduleGlowUpdate(transaction: Database, activityId: string): Promise<void> {
+  await enqueueJob(transaction, updateGlowContributionJob, { activityId }, { deduplicationKey: activityId });
+}

@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+import { ORPCError } from '@orpc/server';
+import { SIGN_IN_CODE_LENGTH } from '@streetglow/api/contracts/auth';
+import { MINUTE_MS } from '@streetglow/core/clock';
+import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
+import { computeKeyedHash } from '../../infrastructure/keyed-hash.ts';
+import { consumeRateLimit, releaseRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPTS_PER_CODE = 5;
+
+const SENDS_PER_ADDRESS: RateLimit = { name: 'sign-in codes per address', maxCount: 5, windowSeconds: 3600 };
+/** High enough for a running club that signs up behind one carrier gateway. */
+const SENDS_PER_IP: RateLimit = { name: 'sign-in codes per IP address', maxCount: 200, windowSeconds: 3600 };
+const FAILURES_PER_ADDRESS: RateLimit = { name: 'failed sign-ins', maxCount: 20, windowSeconds: 86_400 };
+
+/** Replaces any earlier code. It never reads `users`, so known and unknown addresses answer alike. */
+export async function sendSignInCode(context: ServerContext, email: string, ipAddress: string): Promise<void> {
+  await consumeRateLimit(context, SENDS_PER_IP, ipAddress);
+  await consumeRateLimit(context, SENDS_PER_ADDRESS, email);
+
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  await storeCode(context, email, code);
+  try {
+    await context.mailer.sendMail({
+      to: email,
+      subject: `${code} is your Streetglow code`,
+      text: `Your Streetglow sign-in code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this e-mail.\n`,
+    });
+  } catch (error) {
+    context.logger.warn({ err: error }, 'sending a sign-in code failed');
+    await releaseRateLimit(context, SENDS_PER_ADDRESS, email);
+    throw new ORPCError('SERVICE_UNAVAILABLE', { message: 'the SMTP server did not accept the message' });
+  }
+}
+
+/** Returns whether `code` was valid. A valid code is deleted. */
+export async function consumeSignInCode(context: ServerContext, email: string, code: string): Promise<boolean> {
+  // Each attempt is counted before it is checked, so that concurrent guesses cannot exceed either limit.
+  await consumeRateLimit(context, FAILURES_PER_ADDRESS, email);
+  const { emailHash, codeHash } = hashCode(context, email, code);
+  const attempt = await context.database
+    .updateTable('signInCodes')
+    .set((expression) => ({ attemptCount: expression('attemptCount', '+', 1) }))
+    .where('emailHash', '=', emailHash)
+    .where('attemptCount', '<', MAX_ATTEMPTS_PER_CODE)
+    .where('expiresAt', '>', getCurrentDate(context))
+    .executeTakeFirst();
+  if (attempt.numUpdatedRows === 0n) return false;
+
+  const deletion = await context.database
+    .deleteFrom('signInCodes')
+    .where('emailHash', '=', emailHash)
+    .where('codeHash', '=', codeHash)
+    .executeTakeFirst();
+  if (deletion.numDeletedRows === 0n) return false;
+
+  await releaseRateLimit(context, FAILURES_PER_ADDRESS, email);
+  return true;
+}
+
+async function storeCode(context: ServerContext, email: string, code: string): Promise<void> {
+  const expiresAt = new Date(context.clock.getTimeMs() + CODE_LIFETIME_MINUTES * MINUTE_MS);
+  const row = { ...hashCode(context, email, code), attemptCount: 0, expiresAt };
+  await context.database
+    .insertInto('signInCodes')
+    .values(row)
+    .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(row))
+    .execute();
+}
+
+function hashCode({ settings }: ServerContext, email: string, code: string): { emailHash: string; codeHash: string } {
+  return { emailHash: computeKeyedHash(settings, email), codeHash: computeKeyedHash(settings, `${email} ${code}`) };
+}

@@ -1,0 +1,28 @@
+import { ORPCError } from '@orpc/server';
+import type { FastifyRequest } from 'fastify';
+import type { ServerContext } from './context.ts';
+import { consumePoint } from './rate-limit.ts';
+import { verifyToken } from './tokens.ts';
+
+export type Session = { userId: string; sessionId: string };
+
+export function authenticateRequest(context: ServerContext, request: FastifyRequest): Promise<Session> {
+  const sessionToken = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+  return authenticateToken(context, sessionToken);
+}
+
+/** Throws UNAUTHORIZED unless the token's session exists. Sign-out, suspension and account deletion delete sessions. */
+export async function authenticateToken(context: ServerContext, sessionToken: string): Promise<Session> {
+  const claims = await verifyToken(context, 'session', sessionToken);
+  if (!claims) throw new ORPCError('UNAUTHORIZED', { message: 'session token is missing, invalid or expired' });
+
+  const { userId, sessionId } = claims;
+  await consumePoint(context.requestLimiter, userId);
+  const session = await context.database
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session) throw new ORPCError('UNAUTHORIZED', { message: 'session was revoked' });
+  return { userId, sessionId };
+}

@@ -1,0 +1,48 @@
+import type { webcrypto } from 'node:crypto';
+import type { Clock } from '@streetglow/core/clock';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { Database } from './database.ts';
+import type { EventBus } from './event-bus.ts';
+import type { Mailer } from './mailer.ts';
+import type { PushSender } from './push/push-sender.ts';
+
+export type ServerSettings = {
+  /** Signs tokens and keys the stored hashes. Every instance needs the same value. */
+  secret: string;
+  /** Holds photos and pending imports. Every instance needs the same volume. */
+  mediaDirectory: string;
+  /** The operator's address, shown on the legal pages. */
+  contactEmail: string;
+  glowMinUsers: number;
+  isLiveShareEnabled: boolean;
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
+  /** The limit per user, or per IP address before sign-in. */
+  maxRequestsPerMinute: number;
+};
+
+/** What an entry point supplies. */
+export type ServerDependencies = {
+  databaseUrl: string;
+  settings: ServerSettings;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  pushSender: PushSender;
+};
+
+/** What request handlers, jobs and commands receive. */
+export type ServerContext = ServerDependencies & {
+  pool: Pool;
+  database: Database;
+  eventBus: EventBus;
+  tokenKey: webcrypto.CryptoKey;
+  /** Enforces `maxRequestsPerMinute` in this instance's memory, so that a flood never reaches the database. */
+  requestLimiter: RateLimiterMemory;
+};
+
+export function getCurrentDate({ clock }: { clock: Clock }): Date {
+  return new Date(clock.getTimeMs());
+}

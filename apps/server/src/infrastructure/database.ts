@@ -1,0 +1,36 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { DatabaseError, Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './database-schema.ts';
+
+/** A connection pool or an open transaction. */
+export type Database = Kysely<Tables>;
+
+const MAX_CONNECTION_COUNT = 20;
+/** Below the app's 10 s request timeout, so that an overloaded server answers instead of hanging. */
+const CONNECTION_TIMEOUT_MS = 8000;
+const UNIQUE_VIOLATION_CODE = '23505';
+
+export function createPool(databaseUrl: string, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a lost connection is an uncaught exception. The pool replaces the connection.
+  const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof DatabaseError && error.code === UNIQUE_VIOLATION_CODE;
+}
