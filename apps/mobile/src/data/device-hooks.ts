@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import type { PermissionName, PermissionStatus } from '../platform/permissions.ts';
+import { useServices, type Services } from './services.ts';
+
+export function useIsOnline(): boolean {
+  const { connectivity } = useServices().platform;
+  return useSyncExternalStore(connectivity.subscribeToChanges, connectivity.isOnline);
+}
+
+export function useIsInForeground(): boolean {
+  const { appLifecycle } = useServices().platform;
+  return useSyncExternalStore(appLifecycle.subscribeToChanges, appLifecycle.isInForeground);
+}
+
+/** Undefined until the first read. It is read again on return from the system settings. */
+export function usePermissionStatus(name: PermissionName): PermissionStatus | undefined {
+  const { permissions } = useServices().platform;
+  return useQuery({ queryKey: ['permissions', name], queryFn: () => permissions.getStatus(name) }).data;
+}
+
+/** Shows the system prompt if it still can, and updates every `usePermissionStatus`. */
+export async function requestPermission(services: Services, name: PermissionName): Promise<PermissionStatus> {
+  const status = await services.platform.permissions.requestPermission(name);
+  await services.queryClient.invalidateQueries({ queryKey: ['permissions'] });
+  return status;
+}

@@ -1,0 +1,34 @@
+import type { TrackPoint } from '@streetglow/core/activity';
+import type { LocalDatabase } from '../../platform/local-database.ts';
+
+/** Returns false, and changes nothing, when a point with the same `recordedAt` is already stored. */
+export function insertTrackPoint(database: LocalDatabase, activityId: string, point: TrackPoint): boolean {
+  const insertedCount = database.runStatement(
+    `insert into track_points (activity_id, recorded_at, lat, lon, accuracy_meters, speed_meters_per_second,
+       elevation_meters, cumulative_step_count, recording_interval_index)
+     values (?, ?, ?, ?, ?, ?, ?, ?, ?) on conflict do nothing`,
+    [
+      activityId,
+      point.recordedAt,
+      point.lat,
+      point.lon,
+      point.accuracyMeters,
+      point.speedMetersPerSecond,
+      point.elevationMeters,
+      point.cumulativeStepCount,
+      point.recordingIntervalIndex,
+    ],
+  );
+  return insertedCount > 0;
+}
+
+/** Returns the points in time order. */
+export function readTrackPoints(database: LocalDatabase, activityId: string): TrackPoint[] {
+  return database.getRows<TrackPoint>(
+    `select recorded_at as recordedAt, lat, lon, accuracy_meters as accuracyMeters,
+       speed_meters_per_second as speedMetersPerSecond, elevation_meters as elevationMeters,
+       cumulative_step_count as cumulativeStepCount, recording_interval_index as recordingIntervalIndex
+     from track_points where activity_id = ? order by recorded_at`,
+    [activityId],
+  );
+}

@@ -1,0 +1,41 @@
+import { downloadAccount } from './data/account.ts';
+import { connectQueryManagers } from './data/query-client.ts';
+import { downloadRemoteConfig } from './data/remote-config.ts';
+import { userServicesAtom, type Services, type UserServices } from './data/services.ts';
+import { revokeLeftoverTokens } from './data/session.ts';
+import { runOnSyncTriggers, startUploadRetries } from './data/sync-triggers.ts';
+import { downloadActivityChanges } from './features/activities/activity-sync.ts';
+import { watchSessionExpiry } from './features/sign-in/session-expiry.ts';
+import type { Unsubscribe } from './platform/device-state.ts';
+
+/** Starts the background work, and restarts the per-user part at each sign-in. */
+export function startServices(services: Services): Unsubscribe {
+  let userSubscriptions: Unsubscribe[] = [];
+
+  function switchUser(userServices: UserServices | null): void {
+    for (const unsubscribe of userSubscriptions) unsubscribe();
+    userSubscriptions = userServices ? startUserServices(userServices) : [];
+  }
+
+  const { store } = services;
+  connectQueryManagers(services.platform);
+  const stopRevokingTokens = runOnSyncTriggers(services, () => revokeLeftoverTokens(services));
+  const unsubscribeFromUser = store.sub(userServicesAtom, () => switchUser(store.get(userServicesAtom)));
+  switchUser(store.get(userServicesAtom));
+
+  return () => {
+    stopRevokingTokens();
+    unsubscribeFromUser();
+    switchUser(null);
+  };
+}
+
+function startUserServices(services: UserServices): Unsubscribe[] {
+  return [
+    watchSessionExpiry(services),
+    startUploadRetries(services),
+    runOnSyncTriggers(services, () => downloadAccount(services)),
+    runOnSyncTriggers(services, () => downloadActivityChanges(services)),
+    runOnSyncTriggers(services, () => downloadRemoteConfig(services)),
+  ];
+}
