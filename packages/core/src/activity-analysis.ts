@@ -1,6 +1,7 @@
 import type { ActivityStatistics, ActivityType, PointRange, TrackPoint } from './activity.ts';
 import { computeBestEfforts } from './best-efforts.ts';
 import { computeElevationGainMeters } from './elevation.ts';
+import type { Coordinate } from './geometry.ts';
 import { getPointRange } from './point-ranges.ts';
 import type { RoutePoint } from './route-builder.ts';
 import { selectLines } from './route-lines.ts';
@@ -21,6 +22,8 @@ export type ActivityAnalysis = {
   /** The parts that may add glow. Empty when the activity is unverified. */
   verifiedRanges: PointRange[];
   routePoints: readonly RoutePoint[];
+  /** The last fix that passed the filters, up to 30 m beyond the last route point. */
+  lastPosition: Coordinate | null;
 };
 
 function sumLengthMeters(lines: readonly RoutePoint[][]): number {
@@ -50,5 +53,6 @@ export function analyzeActivity({ type, points, stepCount }: ActivityRecording):
     },
     verifiedRanges: verified ? plausibleSections.map(getPointRange) : [],
     routePoints,
+    lastPosition: track.lastPosition,
   };
 }

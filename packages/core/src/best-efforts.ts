@@ -24,7 +24,10 @@ function findShortestDurationSeconds(section: readonly RoutePoint[], distanceMet
 /** Uses elapsed time, so that intervals with rests between them do not add up to a record. */
 export function computeBestEfforts(sections: readonly RoutePoint[][]): BestEffort[] {
   return BEST_EFFORT_DISTANCES_METERS.map((distanceMeters) => {
-    const durations = sections.map((section) => findShortestDurationSeconds(section, distanceMeters));
-    return { distanceMeters, durationSeconds: Math.round(Math.min(...durations)) };
+    const shortestSeconds = sections.reduce(
+      (seconds, section) => Math.min(seconds, findShortestDurationSeconds(section, distanceMeters)),
+      Infinity,
+    );
+    return { distanceMeters, durationSeconds: Math.round(shortestSeconds) };
   }).filter((effort) => Number.isFinite(effort.durationSeconds));
 }

@@ -1,10 +1,13 @@
 import { SECOND_MS } from './clock.ts';
+import { computePercentile } from './percentile.ts';
 import type { RoutePoint } from './route-builder.ts';
 import { selectLines } from './route-lines.ts';
 
 const SMOOTHING_RADIUS_MS = 15 * SECOND_MS;
-/** A change of direction smaller than this is treated as noise. */
-const HYSTERESIS_METERS = 5;
+/** A reversal smaller than the hysteresis is noise. The minimum suits a barometer and the maximum GPS altitude. */
+const MIN_HYSTERESIS_METERS = 2;
+const MAX_HYSTERESIS_METERS = 10;
+const HYSTERESIS_PER_RESIDUAL = 8;
 
 type ElevationSample = { recordedAt: number; elevationMeters: number };
 
@@ -32,13 +35,22 @@ function smoothElevations(samples: readonly ElevationSample[]): number[] {
   });
 }
 
-function sumClimbs(elevations: readonly number[]): number {
+/** Scales with the sensor's noise, measured as the median distance of a sample from the moving average. */
+function computeHysteresisMeters(samples: readonly ElevationSample[], smoothedElevations: readonly number[]): number {
+  const residuals = samples.map((sample, index) => Math.abs(sample.elevationMeters - smoothedElevations[index]!));
+  const hysteresisMeters = HYSTERESIS_PER_RESIDUAL * (computePercentile(residuals, 50) ?? 0);
+  return Math.min(MAX_HYSTERESIS_METERS, Math.max(MIN_HYSTERESIS_METERS, hysteresisMeters));
+}
+
+function sumClimbs(samples: readonly ElevationSample[]): number {
+  const elevations = smoothElevations(samples);
+  const hysteresisMeters = computeHysteresisMeters(samples, elevations);
   let gainMeters = 0;
   let extremum = elevations[0] ?? 0;
   let isClimbing = false;
   for (const elevation of elevations) {
     const change = elevation - extremum;
-    if (Math.abs(change) >= HYSTERESIS_METERS) isClimbing = change > 0;
+    if (Math.abs(change) >= hysteresisMeters) isClimbing = change > 0;
     const extendsTrend = isClimbing ? change > 0 : change < 0;
     if (!extendsTrend) continue;
     if (isClimbing) gainMeters += change;
@@ -51,5 +63,5 @@ function sumClimbs(elevations: readonly number[]): number {
 export function computeElevationGainMeters(routePoints: readonly RoutePoint[]): number | null {
   if (!routePoints.some(hasElevation)) return null;
   const lines = selectLines(routePoints, (_start, end) => end.connection !== 'none');
-  return lines.reduce((sum, line) => sum + sumClimbs(smoothElevations(line.filter(hasElevation))), 0);
+  return lines.reduce((sum, line) => sum + sumClimbs(line.filter(hasElevation)), 0);
 }

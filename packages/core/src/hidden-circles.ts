@@ -1,7 +1,6 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import type { ActivityAnalysis } from './activity-analysis.ts';
 import {
   computeDistanceMeters,
   METERS_PER_LATITUDE_DEGREE,
@@ -18,6 +17,9 @@ export const MAX_CIRCLE_OFFSET_METERS = 200;
 const GRID_CELL_METERS = 500;
 /** Less continuous movement than this before a discontinuity can be a cluster of wrong fixes. */
 const MIN_CONFIRMED_LINE_METERS = 100;
+
+/** An activity analysis, or the track accumulator of a recording in progress. */
+type Route = { routePoints: readonly RoutePoint[]; lastPosition?: Coordinate | null };
 
 function computeGridCellKey({ lat, lon }: Coordinate): string {
   const row = Math.floor((lat * METERS_PER_LATITUDE_DEGREE) / GRID_CELL_METERS);
@@ -53,12 +55,15 @@ function takeLinesUntilConfirmed(lines: readonly RoutePoint[][]): RoutePoint[][]
 }
 
 /** Returns each point that can be the real start or finish: two, unless the route is fragmented near an end. */
-function findEndPoints(routePoints: readonly RoutePoint[]): RoutePoint[] {
-  if (routePoints.length === 0) return [];
+function findEndPoints({ routePoints, lastPosition }: Route): Coordinate[] {
+  const first = routePoints[0];
+  const last = routePoints.at(-1);
+  if (!first || !last) return [];
   const lines = selectContinuousLines(routePoints);
   const startPoints = takeLinesUntilConfirmed(lines).map((line) => line[0]!);
   const finishPoints = takeLinesUntilConfirmed(lines.toReversed()).map((line) => line.at(-1)!);
-  return [...new Set([routePoints[0]!, ...startPoints, ...finishPoints, routePoints.at(-1)!])];
+  const innerPoints = [...startPoints, ...finishPoints].filter((point) => point !== first && point !== last);
+  return [first, ...innerPoints, lastPosition ?? last];
 }
 
 export function computeZoneCircles(settings: TrimSettings): HiddenCircle[] {
@@ -66,11 +71,8 @@ export function computeZoneCircles(settings: TrimSettings): HiddenCircle[] {
 }
 
 /** Returns the circles of the zones and, with `hideEnds`, of the start and finish. */
-export function computeHiddenCircles(
-  analysis: Pick<ActivityAnalysis, 'routePoints'>,
-  settings: TrimSettings,
-): HiddenCircle[] {
-  const endPoints = settings.hideEnds ? findEndPoints(analysis.routePoints) : [];
+export function computeHiddenCircles(route: Route, settings: TrimSettings): HiddenCircle[] {
+  const endPoints = settings.hideEnds ? findEndPoints(route) : [];
   const endCircles = endPoints.map((point) => createHiddenCircle(point, settings.endTrimMeters, settings.offsetSecret));
   return [...computeZoneCircles(settings), ...endCircles];
 }

@@ -22,6 +22,8 @@ type RouteBuilder = FixConsumer & {
   isStationary(): boolean;
   /** The time from the last route point to `nowMs` that is not known to be a rest. */
   getPendingSeconds(nowMs: number): number;
+  /** The last fix, which can be too close to the last route point to count. */
+  getLastPosition(): Coordinate | null;
 };
 
 /** Shorter edges are mostly GPS noise, which inflates a sum of distances. */
@@ -30,6 +32,8 @@ const MIN_MOVING_METERS_PER_SECOND = 0.5;
 export const AUTO_PAUSE_SECONDS = 10;
 const AUTO_PAUSE_METERS = MIN_MOVING_METERS_PER_SECOND * AUTO_PAUSE_SECONDS;
 const SIGNAL_GAP_SECONDS = 30;
+/** The assumed mean speed until one has been measured. */
+const WALKING_METERS_PER_SECOND = 1.4;
 
 function computeMinEdgeMeters(point: TrackPoint): number {
   return Math.max(MIN_EDGE_METERS, point.accuracyMeters ?? 0);
@@ -38,8 +42,10 @@ function computeMinEdgeMeters(point: TrackPoint): number {
 /** Sums distance and moving time over filtered fixes. */
 export function createRouteBuilder(): RouteBuilder {
   const routePoints: RoutePoint[] = [];
+  let lastPosition: Coordinate | null = null;
+  /** The last fix of the current section. */
   let previousPoint: TrackPoint | null = null;
-  /** The latest point that was `AUTO_PAUSE_METERS` from the one before it in this role. */
+  /** The origin of the auto-pause displacement. It advances every `AUTO_PAUSE_METERS`. */
   let lastMovedPoint: TrackPoint | null = null;
   /** Completed rests since the last route point. */
   let restSeconds = 0;
@@ -79,7 +85,8 @@ export function createRouteBuilder(): RouteBuilder {
   /** The distance into and out of a rest is timed at the mean pace, so that a rest leaves that pace unchanged. */
   function estimateMovingSeconds(meters: number): number {
     const last = routePoints.at(-1);
-    return last && last.distanceMeters > 0 ? (meters * last.movingSeconds) / last.distanceMeters : 0;
+    if (!last || last.distanceMeters === 0) return meters / WALKING_METERS_PER_SECOND;
+    return (meters * last.movingSeconds) / last.distanceMeters;
   }
 
   function addContinuousFix(fix: Fix, last: RoutePoint): void {
@@ -103,7 +110,9 @@ export function createRouteBuilder(): RouteBuilder {
         addContinuousFix(fix, last);
       }
       previousPoint = fix.point;
+      lastPosition = fix.point;
     },
+    getLastPosition: () => lastPosition,
     endSection() {
       previousPoint = null;
     },

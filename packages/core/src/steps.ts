@@ -1,5 +1,5 @@
 import type { TrackPoint } from './activity.ts';
-import { createInterpolator } from './interpolation.ts';
+import { createInterpolator, findLastIndexAtMost } from './interpolation.ts';
 import { groupByRecordingInterval } from './recording-intervals.ts';
 
 /** A reading of a counter with an arbitrary origin. A decrease between readings means that the device rebooted. */
@@ -35,7 +35,7 @@ function createIntervalSum(
     return { ...interval, offset };
   });
   return (timeMs) => {
-    const interval = summedIntervals.findLast(({ startedAt }) => startedAt <= timeMs);
+    const interval = summedIntervals[findLastIndexAtMost(intervals, ({ startedAt }) => startedAt, timeMs)];
     return interval ? interval.offset + getTotalAt(Math.min(timeMs, interval.endedAt)) : 0;
   };
 }

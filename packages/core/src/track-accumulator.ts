@@ -1,5 +1,6 @@
 import type { ActivityType, TrackPoint } from './activity.ts';
 import { SECOND_MS } from './clock.ts';
+import type { Coordinate } from './geometry.ts';
 import { createJumpFilter } from './jump-filter.ts';
 import { createOutlierFilter } from './outlier-filter.ts';
 import { AUTO_PAUSE_SECONDS, createRouteBuilder, type RoutePoint } from './route-builder.ts';
@@ -21,12 +22,13 @@ export type LiveMetrics = {
 export type TrackAccumulator = {
   /** Takes constant time. `point.recordedAt` must be later than that of every point added before. */
   addPoint(point: TrackPoint): void;
-  /** Resolves the fixes that still wait for a successor. Call it after the last point. */
-  finishTrack(): void;
-  /** During a manual pause, pass the time at which the pause began. */
+  /** Call it at Pause and Finish. It resolves the fixes that wait for a successor and stops the moving time. */
+  endInterval(): void;
   getLiveMetrics(nowMs: number): LiveMetrics;
   /** The length of the path that was rejected as too fast for the activity type. */
   getRejectedMeters(): number;
+  /** The last fix that passed the filters. */
+  getLastPosition(): Coordinate | null;
   /** The counted points. The array grows in place, and its elements never change. */
   routePoints: readonly RoutePoint[];
 };
@@ -48,22 +50,29 @@ export function createTrackAccumulator(type: ActivityType): TrackAccumulator {
   const { routePoints } = routeBuilder;
   let lastPoint: TrackPoint | null = null;
   let pointCount = 0;
+  let isIntervalOpen = false;
+
+  function endInterval(): void {
+    jumpFilter.endSection();
+    isIntervalOpen = false;
+  }
 
   function addPoint(point: TrackPoint): void {
     if (lastPoint && point.recordedAt <= lastPoint.recordedAt) {
       throw new RangeError(`recordedAt must be greater than ${lastPoint.recordedAt}, received ${point.recordedAt}`);
     }
-    if (lastPoint && point.recordingIntervalIndex !== lastPoint.recordingIntervalIndex) jumpFilter.endSection();
+    if (lastPoint && point.recordingIntervalIndex !== lastPoint.recordingIntervalIndex) endInterval();
     const isUsable = point.accuracyMeters === null || point.accuracyMeters <= MAX_USABLE_ACCURACY_METERS;
     if (isUsable) jumpFilter.addFix({ point, pointIndex: pointCount });
     lastPoint = point;
     pointCount += 1;
+    isIntervalOpen = true;
   }
 
   function getLiveMetrics(nowMs: number): LiveMetrics {
     const last = routePoints.at(-1);
     const haveFixesStopped = lastPoint !== null && nowMs - lastPoint.recordedAt > AUTO_PAUSE_SECONDS * SECOND_MS;
-    const isAutoPaused = haveFixesStopped || routeBuilder.isStationary();
+    const isAutoPaused = isIntervalOpen && (haveFixesStopped || routeBuilder.isStationary());
     const pendingSeconds = isAutoPaused ? 0 : routeBuilder.getPendingSeconds(nowMs);
     return {
       distanceMeters: last?.distanceMeters ?? 0,
@@ -76,9 +85,10 @@ export function createTrackAccumulator(type: ActivityType): TrackAccumulator {
 
   return {
     addPoint,
-    finishTrack: jumpFilter.endSection,
+    endInterval,
     getLiveMetrics,
     getRejectedMeters: jumpFilter.getRejectedMeters,
+    getLastPosition: routeBuilder.getLastPosition,
     routePoints,
   };
 }
@@ -89,17 +99,19 @@ export type Track = {
   distanceMeters: number;
   movingSeconds: number;
   rejectedMeters: number;
+  lastPosition: Coordinate | null;
 };
 
 export function accumulateTrack(type: ActivityType, points: readonly TrackPoint[]): Track {
   const accumulator = createTrackAccumulator(type);
   for (const point of points) accumulator.addPoint(point);
-  accumulator.finishTrack();
+  accumulator.endInterval();
   const last = accumulator.routePoints.at(-1);
   return {
     routePoints: accumulator.routePoints,
     distanceMeters: last?.distanceMeters ?? 0,
     movingSeconds: last?.movingSeconds ?? 0,
     rejectedMeters: accumulator.getRejectedMeters(),
+    lastPosition: accumulator.getLastPosition(),
   };
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from './clock.ts';
+import { DAY_MS, SECOND_MS } from './clock.ts';
 import { createInterpolator } from './interpolation.ts';
 import { computePercentile } from './percentile.ts';
 import type { RoutePoint } from './route-builder.ts';
@@ -12,6 +12,8 @@ const ACCELERATION_PERCENTILE = 95;
 const MAX_CYCLING_METERS_PER_SECOND_SQUARED = 0.8;
 const MEDIAN_FILTER_RADIUS_SECONDS = 2;
 const MIN_MOVING_METERS_PER_SECOND = 1;
+/** Bounds the 1 Hz series, which sparse fixes make up to 30 times longer than the input. */
+const MAX_ANALYZED_DURATION_MS = 3 * DAY_MS;
 
 /** Returns the cumulative distance at each second of a continuous line. */
 function resampleDistances(line: readonly RoutePoint[]): number[] {
@@ -39,6 +41,7 @@ function applyMedianFilter(values: readonly number[]): number[] {
   });
 }
 
+/** Returns magnitudes, so braking counts too. */
 function computeMovingAccelerations(distances: readonly number[]): number[] {
   const speeds = applyMedianFilter(differentiateSeries(distances, 1));
   return differentiateSeries(speeds, ACCELERATION_WINDOW_SECONDS)
@@ -48,7 +51,10 @@ function computeMovingAccelerations(distances: readonly number[]): number[] {
 
 /** A motor vehicle is both fast and quick to change speed. A bicycle is at most one of the two. */
 export function hasVehicleMotion(routePoints: readonly RoutePoint[]): boolean {
-  const distanceSeries = selectContinuousLines(routePoints).map(resampleDistances);
+  const analyzedPoints = routePoints.filter(
+    (point) => point.recordedAt - routePoints[0]!.recordedAt <= MAX_ANALYZED_DURATION_MS,
+  );
+  const distanceSeries = selectContinuousLines(analyzedPoints).map(resampleDistances);
   const speeds = distanceSeries
     .flatMap((distances) => differentiateSeries(distances, SPEED_WINDOW_SECONDS))
     .filter((speed) => speed >= MIN_MOVING_METERS_PER_SECOND);

@@ -2,6 +2,8 @@ import type { ActivityType, UnverifiedReason } from './activity.ts';
 import type { Track } from './track-accumulator.ts';
 import { hasVehicleMotion } from './vehicle-motion.ts';
 
+/** GPS drift alone can produce a shorter distance. */
+const MIN_MOVEMENT_METERS = 50;
 export const MIN_STEPS_PER_METER = 0.5;
 const MAX_STEPS_PER_METER = 3.3;
 export const MAX_MEAN_METERS_PER_SECOND: Record<ActivityType, number> = { run: 8, walk: 8, ride: 20 };
@@ -17,9 +19,9 @@ export function isTooFast({ type, distanceMeters, movingSeconds, rejectedMeters 
 
 /** Checks the activity as a whole. Returns null when it is verified. */
 export function findUnverifiedReason(input: VerificationInput): UnverifiedReason | null {
-  const { type, stepCount, routePoints, distanceMeters, movingSeconds } = input;
+  const { type, stepCount, routePoints, distanceMeters } = input;
   if (isTooFast(input)) return 'too_fast';
-  if (movingSeconds === 0) return 'no_movement';
+  if (distanceMeters < MIN_MOVEMENT_METERS) return 'no_movement';
   if (stepCount === null) return 'missing_steps';
   if (type === 'ride') {
     if (distanceMeters <= RIDE_METERS_PER_STEP * stepCount) return 'too_many_steps';
