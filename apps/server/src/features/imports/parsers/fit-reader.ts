@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@streetglow/core/clock';
+import { MINUTE_MS, SECOND_MS } from '@streetglow/core/clock';
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 import { ActivityFileError, assertByteCount } from './activity-file-error.ts';
 import { appendSample, createFileContent, type FileContent } from './file-content.ts';
@@ -7,6 +7,9 @@ import { MAX_FIT_FILE_BYTES } from './limits.ts';
 type Pause = { stoppedAt: number; resumedAt: number };
 
 const TIMER_STOP_EVENT_TYPES = new Set<unknown>(['stop', 'stop_all', 'stop_disable', 'stop_disable_all']);
+
+/** Devices stamp the first record after a pause up to this long before the timer's start event. */
+const RESUME_TOLERANCE_MS = 2 * SECOND_MS;
 
 export function isFitFile(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
@@ -45,13 +48,17 @@ function findPauses(fit: ParsedFit): Pause[] {
   return pauses.filter((pause) => pause.resumedAt > pause.stoppedAt);
 }
 
+function isAfterPause(recordedAt: number, pause: Pause): boolean {
+  return recordedAt > pause.stoppedAt && recordedAt >= pause.resumedAt - RESUME_TOLERANCE_MS;
+}
+
 /** Skips the records that some devices write while the timer is stopped. */
 function appendRecords(content: FileContent, fit: ParsedFit): void {
   const pauses = findPauses(fit);
   let pauseIndex = 0;
   for (const record of sortByTimestamp(fit.records)) {
     const recordedAt = getTimeMs(record.timestamp);
-    while (pauseIndex < pauses.length && recordedAt >= pauses[pauseIndex]!.resumedAt) pauseIndex += 1;
+    while (pauseIndex < pauses.length && isAfterPause(recordedAt, pauses[pauseIndex]!)) pauseIndex += 1;
     const nextPause = pauses[pauseIndex];
     if (nextPause && recordedAt > nextPause.stoppedAt) continue;
 
