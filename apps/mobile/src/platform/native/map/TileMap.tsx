@@ -1,28 +1,18 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useImperativeHandle, useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { type MapViewProps, type Region } from 'react-native-maps';
+import { StyleSheet, View } from 'react-native';
+import type MapView from 'react-native-maps';
+import type { Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { durationsMs } from '../../../ui/tokens.ts';
 import type { MapHandle, MapProps, MapRegion } from '../../map.ts';
 import { appLifecycle } from '../app-lifecycle.ts';
-import { GOOGLE_MAP_STYLE } from './google-map-style.ts';
+import { DarkMapView } from './DarkMapView.tsx';
 import { GridMap } from './GridMap.tsx';
 import { convertFromLatLng, convertFromNativeRegion, convertToNativeRegion } from './map-conversions.ts';
 import { NO_PADDING } from './map-defaults.ts';
 import { TileMapOverlays } from './TileMapOverlays.tsx';
-
-const APPLE_MAP_PROPS: MapViewProps = { mapType: 'mutedStandard', showsPointsOfInterests: false };
-
-const GOOGLE_MAP_PROPS: MapViewProps = {
-  mapType: 'standard',
-  customMapStyle: GOOGLE_MAP_STYLE,
-  moveOnMarkerPress: false,
-  poiClickEnabled: false,
-  showsBuildings: false,
-  showsIndoors: false,
-  toolbarEnabled: false,
-};
 
 /** Apple Maps on iOS and Google Maps on Android. It must be rendered inside a route. */
 export function TileMap({ ref, ...props }: MapProps): ReactElement {
@@ -75,31 +65,28 @@ export function TileMap({ ref, ...props }: MapProps): ReactElement {
 
   return (
     <View style={[StyleSheet.absoluteFill, { pointerEvents: isInteractive ? 'auto' : 'none' }]}>
-      <MapView
-        {...(Platform.OS === 'ios' ? APPLE_MAP_PROPS : GOOGLE_MAP_PROPS)}
-        ref={mapViewRef}
-        testID="tile-map"
-        style={StyleSheet.absoluteFill}
-        userInterfaceStyle="dark"
-        initialRegion={convertToNativeRegion(initialRegion)}
-        mapPadding={padding}
-        pitchEnabled={false}
-        rotateEnabled={false}
-        onMapReady={() => setReadyEventCount((count) => count + 1)}
-        onPress={({ nativeEvent }) => props.onPress?.(convertFromLatLng(nativeEvent.coordinate))}
-        onLongPress={({ nativeEvent }) => props.onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
-        onPanDrag={handlePanDrag}
-        onRegionChangeComplete={handleRegionChangeComplete}
-      >
-        {/* A reattached Android map restores overlays with their initial props and fires onMapReady again. */}
-        <TileMapOverlays
-          key={readyEventCount}
-          circles={circles}
-          polylines={polylines}
-          markers={markers}
-          isVisible={isVisible}
-        />
-      </MapView>
+      <SafeAreaProvider>
+        <DarkMapView
+          ref={mapViewRef}
+          testID="tile-map"
+          initialRegion={convertToNativeRegion(initialRegion)}
+          padding={padding}
+          onMapReady={() => setReadyEventCount((count) => count + 1)}
+          onPress={({ nativeEvent }) => props.onPress?.(convertFromLatLng(nativeEvent.coordinate))}
+          onLongPress={({ nativeEvent }) => props.onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
+          onPanDrag={handlePanDrag}
+          onRegionChangeComplete={handleRegionChangeComplete}
+        >
+          {/* A reattached Android map restores overlays with their initial props and fires onMapReady again. */}
+          <TileMapOverlays
+            key={readyEventCount}
+            circles={circles}
+            polylines={polylines}
+            markers={markers}
+            isVisible={isVisible}
+          />
+        </DarkMapView>
+      </SafeAreaProvider>
       {/* MapView mounts no children before onMapReady, which may never fire without tiles or Play services. */}
       {!isReady && <GridMap {...props} ref={gridMapRef} onRegionChange={handleGridRegionChange} />}
     </View>
