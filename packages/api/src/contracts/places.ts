@@ -1,1 +1,3 @@
+export const MAX_PLACE_QUERY_CHARACTERS = 120;
+
 export const placesContract = {};
