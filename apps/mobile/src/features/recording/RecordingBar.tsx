@@ -1,0 +1,64 @@
+import { formatDistance, formatDuration, joinMeasurement } from '@streetglow/core/units';
+import { router } from 'expo-router';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUnitSystem } from '../../data/account.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { Numeral } from '../../ui/Numeral.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { MAX_FONT_SCALE, sizes, spacing, tones } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
+import { useRecording } from './recording-state.ts';
+import { computeRecordingMetrics, isPaused } from './recording.ts';
+import { useCurrentTime } from './use-current-time.ts';
+
+/** Shows the recording in progress above the tab bar, and returns to it. */
+export function RecordingBar(): ReactNode {
+  const recording = useRecording();
+  const unitSystem = useUnitSystem();
+  const nowMs = useCurrentTime();
+  if (!recording) return null;
+
+  const metrics = computeRecordingMetrics(recording, nowMs);
+  const distance = formatDistance(metrics.distanceMeters, unitSystem);
+  const duration = formatDuration(metrics.elapsedSeconds);
+  const status = isPaused(recording)
+    ? { label: 'Paused', icon: Pause, ...tones.warning }
+    : { label: 'Recording', icon: ACTIVITY_TYPE_ICONS[recording.type], ...tones.accent };
+
+  return (
+    <Touchable
+      aria-label={`Return to your ${recording.type}. ${status.label}, ${joinMeasurement(distance)}, ${duration}`}
+      onPress={() => router.navigate('/record')}
+      style={[styles.bar, { backgroundColor: status.backgroundColor }]}
+    >
+      <Icon icon={status.icon} color={status.color} size={18} />
+      <Text
+        variant="control"
+        color={status.color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        style={styles.status}
+      >
+        {status.label}
+      </Text>
+      <Numeral {...distance} size="xs" />
+      <Numeral value={duration} size="xs" />
+      <Icon icon={ChevronUp} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+  },
+  status: { flex: 1, marginLeft: -spacing.xs },
+});
