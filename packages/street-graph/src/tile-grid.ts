@@ -1,5 +1,6 @@
 import {
   createLocalProjection,
+  offsetCoordinate,
   wrapLongitude,
   type BoundingBox,
   type Coordinate,
@@ -10,10 +11,10 @@ import { encodePolyline } from '@streetglow/core/polyline';
 // A tile is a square of `360 / 2 ** zoom` degrees. Its id counts tiles row by row from 180° W, 90° S.
 
 /** The zoom at which streets are stored, matched and published: tiles are 2.4 km high. */
-export const STREET_TILE_ZOOM = 14;
+const STREET_TILE_ZOOM = 14;
 
 /** Maps end here, and tiles nearer to a pole are narrower than the margins that matching needs. */
-export const MAX_GLOW_LATITUDE = 85;
+const MAX_GLOW_LATITUDE = 85;
 
 /** The last longitude before the antimeridian that an encoded polyline can hold. */
 const MAX_ENCODED_LONGITUDE = 179.99999;
@@ -56,6 +57,14 @@ export function listTileIds(bounds: BoundingBox, zoom = STREET_TILE_ZOOM): numbe
     for (let column = firstColumn; column < endColumn; column++) tileIds.push(toTileId(column, row, zoom));
   }
   return tileIds;
+}
+
+/** Lists the street tiles within `radiusMeters` along both axes, and none beyond the latitude where glow ends. */
+export function listTileIdsNear(position: Coordinate, radiusMeters: number): number[] {
+  if (Math.abs(position.lat) > MAX_GLOW_LATITUDE) return [];
+  const southwest = offsetCoordinate(position, -radiusMeters, -radiusMeters);
+  const northeast = offsetCoordinate(position, radiusMeters, radiusMeters);
+  return listTileIds({ minLon: southwest.lon, minLat: southwest.lat, maxLon: northeast.lon, maxLat: northeast.lat });
 }
 
 /** Lists a street tile and the eight around it. */

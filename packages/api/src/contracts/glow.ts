@@ -1,8 +1,5 @@
-import { oc } from '@orpc/contract';
-import { openapi } from '@orpc/openapi';
-import { ACTIVITY_TYPES } from '@streetglow/core/activity';
 import type { BoundingBox } from '@streetglow/core/geometry';
-import { type } from 'arktype';
+import { activityTypeSchema, coordinateSchema, defineRoute, type } from '../schema.ts';
 
 export const GLOW_LEVELS = [0, 1, 2, 3] as const;
 /** 0 is the dimmest. */
@@ -61,41 +58,37 @@ const boundingBoxParameter = type('string <= 200')
   .narrow((bounds, context) => bounds.minLat <= bounds.maxLat || context.mustBe('a box with minLat <= maxLat'));
 
 /** Empty means all types. */
-const typeParameter = type.enumerated(...ACTIVITY_TYPES, '');
+const typeParameter = activityTypeSchema.or("''");
 
-export const glowQuerySchema = type({ bbox: boundingBoxParameter, 'type?': typeParameter }).onUndeclaredKey('delete');
+export const glowQuerySchema = type({ bbox: boundingBoxParameter, 'type?': typeParameter });
 
 /** Adjacent segments of one level. `geometry` is an encoded polyline. */
 const glowPolylineSchema = type({
   segmentId: 'string',
   intensity: '0 <= number <= 1',
   geometry: 'string',
-}).onDeepUndeclaredKey('delete');
+});
 export type GlowPolyline = typeof glowPolylineSchema.infer;
 
-const nearestSegmentQuerySchema = type({
-  lat: '-90 <= number <= 90',
-  lon: '-180 <= number <= 180',
+const nearestSegmentQuerySchema = coordinateSchema.merge({
   radiusMeters: type.number.moreThan(0).atMost(MAX_NEAREST_SEGMENT_RADIUS_METERS),
   'type?': typeParameter,
-}).onDeepUndeclaredKey('delete');
+});
 
 /** `name` is null on unnamed paths. `position` is the segment's point nearest to the requested one. */
 const glowSegmentSchema = type({
   segmentId: 'string',
   name: 'string | null',
   distinctUsers90d: 'number.integer',
-  position: { lat: 'number', lon: 'number' },
-}).onDeepUndeclaredKey('delete');
+  position: coordinateSchema,
+});
 export type GlowSegment = typeof glowSegmentSchema.infer;
 
 export const glowContract = {
-  list: oc
-    .meta(openapi({ method: 'GET', path: '/glow', summary: 'List the glow polylines of the area around a box' }))
+  list: defineRoute('GET', '/glow', 'List the glow polylines of the area around a box')
     .input(glowQuerySchema)
     .output(glowPolylineSchema.array()),
-  findNearestSegment: oc
-    .meta(openapi({ method: 'GET', path: '/glow/nearest', summary: 'Find the glowing segment nearest to a position' }))
+  findNearestSegment: defineRoute('GET', '/glow/nearest', 'Find the glowing segment nearest to a position')
     .input(nearestSegmentQuerySchema)
-    .output(type({ segment: glowSegmentSchema.or('null') }).onDeepUndeclaredKey('delete')),
+    .output(type({ segment: glowSegmentSchema.or('null') })),
 };

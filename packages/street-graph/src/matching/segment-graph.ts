@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import TinyQueue from 'tinyqueue';
 import { createChordSearch, type Chord, type ChordSearch } from '../chords.ts';
 import type { SegmentTile, StreetSegment } from '../segments/segment-tile.ts';
@@ -19,6 +20,9 @@ export type RouteStep<Origin> = {
 /** A phone rarely has a fix underground, so a trace above a tunnel most likely follows the street. */
 const UNDERGROUND_COST_FACTOR = 2;
 
+/** About 110 MB, which holds a city of half a million people. */
+const MAX_CACHED_SEGMENT_COUNT = 250_000;
+
 export function getSegmentChord({ nodes }: SegmentTile, segment: StreetSegment): Chord {
   return { start: nodes[segment.startNodeIndex]!, end: nodes[segment.endNodeIndex]! };
 }
@@ -31,6 +35,10 @@ export function createSegmentGraph(tile: SegmentTile): SegmentGraph {
   });
   const searchSegments = createChordSearch(tile.segments.map((segment) => getSegmentChord(tile, segment)));
   return { nodes: tile.nodes, segments: tile.segments, segmentIndexesByNode, searchSegments };
+}
+
+export function createSegmentGraphCache<Key extends string | number>(): LRUCache<Key, SegmentGraph> {
+  return new LRUCache({ maxSize: MAX_CACHED_SEGMENT_COUNT, sizeCalculation: (graph) => graph.segments.length + 1 });
 }
 
 function compareCost(first: { cost: number }, second: { cost: number }): number {

@@ -1,7 +1,7 @@
-import { createLocalProjection, offsetCoordinate, type Coordinate, type PlanarPoint } from '@streetglow/core/geometry';
+import { createLocalProjection, type Coordinate, type PlanarPoint } from '@streetglow/core/geometry';
 import { computePlanarDistance, interpolateChord } from '../chords.ts';
 import { appendToMultimap } from '../multimap.ts';
-import { listTileIds, MAX_GLOW_LATITUDE } from '../tile-grid.ts';
+import { listTileIdsNear } from '../tile-grid.ts';
 
 export const SAMPLE_SPACING_METERS = 20;
 
@@ -53,13 +53,6 @@ export function sampleLine(line: readonly Coordinate[]): Coordinate[] {
     window = readSampleWindow(line, window.end, window.nextIndex);
   }
   return samples;
-}
-
-export function listTileIdsNear(position: Coordinate, radiusMeters: number): number[] {
-  if (Math.abs(position.lat) > MAX_GLOW_LATITUDE) return [];
-  const southwest = offsetCoordinate(position, -radiusMeters, -radiusMeters);
-  const northeast = offsetCoordinate(position, radiusMeters, radiusMeters);
-  return listTileIds({ minLon: southwest.lon, minLat: southwest.lat, maxLon: northeast.lon, maxLat: northeast.lat });
 }
 
 /** Returns, by street tile id, the sequences of consecutive samples that lie in or near the tile. */

@@ -6,14 +6,10 @@ import { createGlowCoverage } from './glow-coverage.ts';
 import { createMeanPositionFinder, type MeanPosition } from './mean-position.ts';
 import type { PublishedSegment } from './published-segment.ts';
 
-/** The encoded polylines along which one activity left the street network in one tile. */
-export type OffNetworkTrace = { userId: string; offNetworkLines: readonly string[] };
-
 type DerivationOptions = {
   tileId: number;
   minUserCount: number;
-  /** Every trace of the tile. */
-  traces: readonly OffNetworkTrace[];
+  contributions: readonly { userId: string; offNetworkLines: readonly string[] }[];
   /** The lines whose pieces may become segments. Earlier ones take precedence. */
   seedLines: readonly string[];
   /** Glow that the new segments must not duplicate. */
@@ -73,8 +69,9 @@ export function hasUncoveredPiece(
 
 /** Derives segments where at least `minUserCount` users left the street network together, at their mean position. */
 export function deriveSegments(options: DerivationOptions): PublishedSegment[] {
-  const { tileId, minUserCount, traces, seedLines, existingSegments } = options;
-  if (new Set(traces.map((trace) => trace.userId)).size < minUserCount) return [];
+  const { tileId, minUserCount, contributions, seedLines, existingSegments } = options;
+  const traces = contributions.filter((contribution) => contribution.offNetworkLines.length > 0);
+  if (seedLines.length === 0 || new Set(traces.map((trace) => trace.userId)).size < minUserCount) return [];
 
   const projection = createTileProjection(tileId);
   const projectLine = (line: string): PlanarPoint[] => decodePolyline(line).map(projection.project);
@@ -87,15 +84,18 @@ export function deriveSegments(options: DerivationOptions): PublishedSegment[] {
   );
   const coverage = createGlowCoverage(existingSegments, projection);
   const rejectedSeedCells = new Set<string>();
-  const segmentByKey = new Map<number, PublishedSegment>();
+  const usedKeys = new Set(existingSegments.map((segment) => segment.key));
+  const segments: PublishedSegment[] = [];
 
   function addSegment(meanChord: Chord, userCount: number): void {
     coverage.addDerivedChord(meanChord);
     const chord = clipChordToTile(meanChord, projection);
     if (!chord) return;
     const key = getDerivedSegmentKey(chord, projection);
+    if (usedKeys.has(key)) return;
+    usedKeys.add(key);
     const geometry = encodeTileLine(tileId, [chord.start, chord.end].map(projection.unproject));
-    segmentByKey.set(key, { key, name: null, geometry, userCount });
+    segments.push({ key, name: null, geometry, userCount });
   }
 
   for (const line of seedLines) {
@@ -117,5 +117,5 @@ export function deriveSegments(options: DerivationOptions): PublishedSegment[] {
       else rejectedSeedCells.add(getSeedCell(seedChord));
     });
   }
-  return [...segmentByKey.values()];
+  return segments;
 }

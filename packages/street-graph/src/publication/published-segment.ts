@@ -1,7 +1,7 @@
 import type { LocalProjection } from '@streetglow/core/geometry';
 import { decodePolyline } from '@streetglow/core/polyline';
 import type { Chord } from '../chords.ts';
-import type { SegmentShape, SegmentTile } from '../segments/segment-tile.ts';
+import type { SegmentShape } from '../segments/segment-tile.ts';
 
 export type PublishedSegment = SegmentShape & { userCount: number };
 
@@ -16,17 +16,4 @@ export function computeIntensity(userCount: number, maxUserCount: number): numbe
 export function projectSegment({ geometry }: Pick<SegmentShape, 'geometry'>, { project }: LocalProjection): Chord {
   const line = decodePolyline(geometry);
   return { start: project(line[0]!), end: project(line.at(-1)!) };
-}
-
-/** Pairs the tile's segments with their counts. Keys that a re-import removed from the tile are skipped. */
-export function listCountedSegments(
-  tile: SegmentTile,
-  userCountByKey: ReadonlyMap<number, number>,
-): PublishedSegment[] {
-  const countedSegments: PublishedSegment[] = [];
-  for (const { shape } of tile.segments) {
-    const userCount = shape && userCountByKey.get(shape.key);
-    if (userCount) countedSegments.push({ ...shape, userCount });
-  }
-  return countedSegments;
 }
