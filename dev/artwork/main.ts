@@ -1,9 +1,19 @@
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
+import { buildCityScene } from './city-scene.ts';
 import { drawAdaptiveIcon, drawAppIcon, drawNotificationIcon, drawSplashIcon } from './icons.ts';
+import {
+  drawLocationIllustration,
+  drawMotionIllustration,
+  drawNotificationsIllustration,
+  drawSignInIllustration,
+  drawZonesIllustration,
+} from './illustrations.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../apps/mobile/assets');
 const NOTIFICATION_ICON_SIZE = 96;
+// Default chroma subsampling dulls thin orange lines.
+const WEBP_OPTIONS = { quality: 88, smartSubsample: true };
 
 function rasterizeSvg(svg: string): Sharp {
   return sharp(Buffer.from(svg));
@@ -19,3 +29,13 @@ await writeAsset('icon.png', rasterizeSvg(drawAppIcon()).removeAlpha());
 await writeAsset('adaptive-icon.png', rasterizeSvg(drawAdaptiveIcon()));
 await writeAsset('splash-icon.png', rasterizeSvg(drawSplashIcon()));
 await writeAsset('notification-icon.png', rasterizeSvg(drawNotificationIcon()).resize(NOTIFICATION_ICON_SIZE));
+
+const scene = buildCityScene();
+await writeAsset('sign-in.webp', rasterizeSvg(drawSignInIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset('onboarding-location.webp', rasterizeSvg(drawLocationIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset('onboarding-motion.webp', rasterizeSvg(drawMotionIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset(
+  'onboarding-notifications.webp',
+  rasterizeSvg(drawNotificationsIllustration(scene)).webp(WEBP_OPTIONS),
+);
+await writeAsset('onboarding-zones.webp', rasterizeSvg(drawZonesIllustration(scene)).webp(WEBP_OPTIONS));
