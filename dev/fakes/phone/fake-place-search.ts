@@ -1,7 +1,6 @@
-type Place = { name: string; city: string; country: string; lat: number; lon: number };
+import type { Place, PlaceSearch } from '@streetglow/mobile/data/place-search.ts';
 
-export type FakePlaceSearch = {
-  search(text: string): Promise<Place[]>;
+export type FakePlaceSearch = PlaceSearch & {
   searchedTexts: string[];
   /** While false, `search` rejects. */
   setAvailable(isAvailable: boolean): void;
