@@ -1,0 +1,39 @@
+import type { Page, Route } from '@playwright/test';
+
+/** A path prefix such as `/glow`, or a pattern that is tested against the method and path, as in `POST /media`. */
+type RequestPattern = string | RegExp;
+
+export type RequestFaults = {
+  /** Leaves the matching API requests pending, and returns a function that releases them. */
+  holdRequests(pattern: RequestPattern): Promise<() => void>;
+  /** Answers the matching API requests with an error status, and returns a function that ends the failure. */
+  failRequests(pattern: RequestPattern, status?: number): Promise<() => void>;
+};
+
+function matchesPattern(route: Route, pattern: RequestPattern): boolean {
+  const { pathname } = new URL(route.request().url());
+  if (typeof pattern === 'string') return pathname.startsWith(pattern);
+  return pattern.test(`${route.request().method()} ${pathname}`);
+}
+
+export function createRequestFaults(page: Page, apiUrl: string): RequestFaults {
+  return {
+    async holdRequests(pattern) {
+      const { promise: releasePromise, resolve: releaseRequests } = Promise.withResolvers<void>();
+      await page.route(`${apiUrl}/**`, async (route) => {
+        if (matchesPattern(route, pattern)) await releasePromise;
+        await route.fallback();
+      });
+      return releaseRequests;
+    },
+    async failRequests(pattern, status = 500) {
+      let isFailing = true;
+      await page.route(`${apiUrl}/**`, (route) =>
+        isFailing && matchesPattern(route, pattern) ? route.fulfill({ status, json: {} }) : route.fallback(),
+      );
+      return () => {
+        isFailing = false;
+      };
+    },
+  };
+}
