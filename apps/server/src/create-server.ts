@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { registerGlowRoutes } from './features/glow/glow-router.ts';
+import { registerRealtimeRoutes } from './features/realtime/realtime-routes.ts';
 import type { ServerContext, ServerDependencies } from './infrastructure/context.ts';
 import { createHttpApp, registerRouter } from './infrastructure/http.ts';
 import { closeContext, openContext } from './infrastructure/open-context.ts';
@@ -21,6 +22,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const context = await openContext(dependencies);
   const app = createHttpApp(context);
   registerGlowRoutes(app, context);
+  await registerRealtimeRoutes(app, context);
   registerRouter(app, context, router);
 
   let worker: Worker | undefined;

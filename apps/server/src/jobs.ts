@@ -1,7 +1,18 @@
 import { retrimActivitiesJob } from './features/activities/retrim-job.ts';
 import { deleteExpiredCredentialsJob } from './features/auth/auth-jobs.ts';
 import { glowJobs } from './features/glow/glow-jobs.ts';
+import { expireLiveLocationsJob } from './features/live/live-jobs.ts';
+import { expireConnectionsJob } from './features/presence/presence.ts';
+import { sendPushJob } from './features/push/push-jobs.ts';
 import type { Job } from './infrastructure/jobs.ts';
 import { deleteExpiredRateLimitsJob } from './infrastructure/rate-limit.ts';
 
-export const jobs: Job[] = [deleteExpiredCredentialsJob, deleteExpiredRateLimitsJob, retrimActivitiesJob, ...glowJobs];
+export const jobs: Job[] = [
+  deleteExpiredCredentialsJob,
+  deleteExpiredRateLimitsJob,
+  retrimActivitiesJob,
+  ...glowJobs,
+  expireLiveLocationsJob,
+  expireConnectionsJob,
+  sendPushJob,
+];

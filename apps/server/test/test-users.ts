@@ -12,9 +12,12 @@ type RunningServer = { context: ServerContext; url: string };
 /** Creates a signed-in user with a profile. Its `api` stays signed in however far the clock advances. */
 export async function createTestUser(
   { context, url }: RunningServer,
-  { handle = `user_${randomBytes(6).toString('hex')}`, displayName = 'Test Runner' } = {},
+  {
+    handle = `user_${randomBytes(6).toString('hex')}`,
+    displayName = 'Test Runner',
+    email = `${handle}@example.com`,
+  }: { handle?: string; displayName?: string; email?: string } = {},
 ) {
-  const email = `${handle}@example.com`;
   const id = await findOrCreateUser(context, email);
   await updateProfile(context.database, id, { handle, displayName });
   const { tokens } = await signInUser(context, id);

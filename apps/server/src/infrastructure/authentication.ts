@@ -1,6 +1,7 @@
 import { ORPCError } from '@orpc/server';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from './context.ts';
+import type { Database } from './database.ts';
 import { consumePoint } from './rate-limit.ts';
 import { verifyToken } from './tokens.ts';
 
@@ -18,11 +19,11 @@ export async function authenticateToken(context: ServerContext, sessionToken: st
 
   const { userId, sessionId } = claims;
   await consumePoint(context.requestLimiter, userId);
-  const session = await context.database
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
-  if (!session) throw new ORPCError('UNAUTHORIZED', { message: 'session was revoked' });
+  await assertSessionExists(context.database, sessionId);
   return { userId, sessionId };
+}
+
+export async function assertSessionExists(database: Database, sessionId: string): Promise<void> {
+  const session = await database.selectFrom('sessions').select('id').where('id', '=', sessionId).executeTakeFirst();
+  if (!session) throw new ORPCError('UNAUTHORIZED', { message: 'session was revoked' });
 }

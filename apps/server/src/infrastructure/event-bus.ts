@@ -30,6 +30,7 @@ export async function publishEvent<Payload>(
 
 export async function connectEventBus(databaseUrl: string, logger: Logger): Promise<EventBus> {
   const emitter = new EventEmitter();
+  const pendingListenerCalls = new Set<Promise<void>>();
   let client: Client;
   let isClosed = false;
   let reconnectTimer: NodeJS.Timeout | undefined;
@@ -61,15 +62,17 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
   return {
     subscribe(topic, listener) {
       emitter.on(topic.name, (payload) => {
-        Promise.try(listener, payload).catch((error: unknown) => {
-          logger.error({ err: error, topicName: topic.name }, 'event listener failed');
-        });
+        const call = Promise.try(listener, payload)
+          .catch((error: unknown) => logger.error({ err: error, topicName: topic.name }, 'event listener failed'))
+          .finally(() => pendingListenerCalls.delete(call));
+        pendingListenerCalls.add(call);
       });
     },
     async close() {
       isClosed = true;
       clearTimeout(reconnectTimer);
       await client.end();
+      await Promise.all(pendingListenerCalls);
     },
   };
 }

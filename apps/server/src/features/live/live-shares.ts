@@ -1,0 +1,104 @@
+import { ORPCError } from '@orpc/server';
+import type { LiveUpdate } from '@streetglow/api/contracts/live';
+import { computeZoneCircles, isInsideHiddenCircle } from '@streetglow/core/hidden-circles';
+import type { Session } from '../../infrastructure/authentication.ts';
+import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
+import type { Database } from '../../infrastructure/database.ts';
+import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
+import { getTrimSettings, lockUser } from '../account/users.ts';
+import { listFriendIds } from '../friends/friendships.ts';
+import { presenceChangedTopic } from '../presence/presence.ts';
+import { enqueuePushes } from '../push/push-jobs.ts';
+
+export const liveLocationChangedTopic: EventTopic<{ userId: string }> = { name: 'liveLocationChanged' };
+
+export async function updateLiveShare(context: ServerContext, session: Session, update: LiveUpdate): Promise<void> {
+  if (!context.settings.isLiveShareEnabled)
+    throw new ORPCError('FORBIDDEN', { message: 'live_share_enabled is false' });
+
+  const { userId } = session;
+  await context.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const share = await transaction
+      .selectFrom('liveShares')
+      .select('isEnded')
+      .where((expression) => expression.and({ userId, id: update.shareId }))
+      .executeTakeFirst();
+    if (share?.isEnded) throw new ORPCError('GONE', { message: `live share ${update.shareId} has ended` });
+
+    const updatedAt = getCurrentDate(context);
+    if (!share) await startLiveShare(transaction, userId, update, updatedAt);
+    await saveLiveLocation(transaction, session, update, updatedAt);
+  });
+}
+
+/** Records the end even of an unknown share, because its first update may still be on the way. */
+export async function endLiveShare(context: ServerContext, userId: string, shareId: string): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    await transaction
+      .insertInto('liveShares')
+      .values({ userId, id: shareId, isEnded: true, createdAt: getCurrentDate(context) })
+      .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet({ isEnded: true }))
+      .execute();
+    await transaction
+      .deleteFrom('liveLocations')
+      .where((expression) => expression.and({ userId, shareId }))
+      .execute();
+    await publishLiveShareEnd(transaction, userId);
+  });
+}
+
+export async function publishLiveShareEnd(database: Database, userId: string): Promise<void> {
+  await publishEvent(database, liveLocationChangedTopic, { userId });
+  await publishEvent(database, presenceChangedTopic, { userId });
+}
+
+/** Friends get one push per activity, however often live share is switched off and on. */
+async function startLiveShare(
+  transaction: Database,
+  userId: string,
+  { shareId, activityId }: LiveUpdate,
+  createdAt: Date,
+): Promise<void> {
+  const earlierShare = await transaction
+    .selectFrom('liveShares')
+    .select('id')
+    .where((expression) => expression.and({ userId, activityId }))
+    .executeTakeFirst();
+  await transaction
+    .insertInto('liveShares')
+    .values({ userId, id: shareId, activityId, isEnded: false, createdAt })
+    .execute();
+  if (earlierShare) return;
+  await enqueuePushes(transaction, { kind: 'live_share', senderId: userId }, await listFriendIds(transaction, userId));
+}
+
+async function saveLiveLocation(
+  transaction: Database,
+  { userId, sessionId }: Session,
+  { shareId, activityType, position, recordedAt }: LiveUpdate,
+  updatedAt: Date,
+): Promise<void> {
+  const previousLocation = await transaction
+    .selectFrom('liveLocations')
+    .select(['shareId', 'recordedAt'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  const isOutOfOrder = previousLocation?.shareId === shareId && previousLocation.recordedAt.getTime() > recordedAt;
+  if (isOutOfOrder) return;
+
+  // The phone withholds these positions too, but it may not know a zone that was added on another phone.
+  const zoneCircles = computeZoneCircles(await getTrimSettings(transaction, userId));
+  const isVisible = position !== null && !isInsideHiddenCircle(position, zoneCircles);
+  const { lat, lon } = isVisible ? position : { lat: null, lon: null };
+
+  const row = { sessionId, shareId, activityType, lat, lon, recordedAt: new Date(recordedAt), updatedAt };
+  await transaction
+    .insertInto('liveLocations')
+    .values({ userId, ...row })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
+    .execute();
+  await publishEvent(transaction, liveLocationChangedTopic, { userId });
+  if (!previousLocation) await publishEvent(transaction, presenceChangedTopic, { userId });
+}

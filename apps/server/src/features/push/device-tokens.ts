@@ -1,0 +1,14 @@
+import type { Database } from '../../infrastructure/database.ts';
+import type { PushTarget } from '../../infrastructure/push/push-sender.ts';
+
+/** Replaces the session's token, and takes the token away from any other account that had it. */
+export async function registerDeviceToken(database: Database, sessionId: string, target: PushTarget): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('deviceTokens').where('sessionId', '=', sessionId).execute();
+    await transaction
+      .insertInto('deviceTokens')
+      .values({ ...target, sessionId })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet({ provider: target.provider, sessionId }))
+      .execute();
+  });
+}

@@ -1,0 +1,67 @@
+import type { Profile } from '@streetglow/api/contracts/profiles';
+import type { PushRouting } from '@streetglow/api/contracts/push';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import type { Database } from '../../infrastructure/database.ts';
+import { enqueueJob, type Job } from '../../infrastructure/jobs.ts';
+import { findProfile } from '../profiles/profiles.ts';
+
+/** A push names the sender only: never message text or a position. */
+const BODY_BY_KIND: Record<PushRouting['kind'], string> = {
+  friend_request: 'Sent you a friend request',
+  message: 'Sent you a message',
+  live_share: 'Started sharing live location',
+};
+
+/** Enqueues one job per phone, so that a retry for one phone never repeats the push on another. */
+export async function enqueuePushes(
+  transaction: Database,
+  routing: PushRouting,
+  recipientIds: string[],
+): Promise<void> {
+  const devices = await transaction
+    .selectFrom('deviceTokens')
+    .innerJoin('sessions', 'sessions.id', 'deviceTokens.sessionId')
+    .select('sessionId')
+    .where(sql<boolean>`sessions.user_id = any(${recipientIds})`)
+    .execute();
+  for (const { sessionId } of devices) await enqueueJob(transaction, sendPushJob, { sessionId, routing });
+}
+
+export const sendPushJob: Job<{ sessionId: string; routing: PushRouting }> = {
+  name: 'sendPush',
+  priority: -1,
+  // Eight attempts span about half an hour, after which a push is no longer news.
+  maxAttempts: 8,
+  run: (context, { sessionId, routing }) => sendPush(context, sessionId, routing),
+};
+
+async function sendPush(context: ServerContext, sessionId: string, routing: PushRouting): Promise<void> {
+  const device = await context.database
+    .selectFrom('deviceTokens')
+    .innerJoin('sessions', 'sessions.id', 'deviceTokens.sessionId')
+    .select(['token', 'provider', 'userId'])
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
+  if (!device) return;
+
+  // The audience is checked at delivery, because a block or an unfriending may have come since the event.
+  const sender = await findProfile(context, device.userId, routing.senderId);
+  if (!sender || !isEventCurrent(routing.kind, sender)) return;
+
+  const { token, provider } = device;
+  const message = { title: sender.displayName, body: BODY_BY_KIND[routing.kind], routingData: routing };
+  const result = await context.pushSender.sendPush({ token, provider }, message);
+  if (result === 'unregistered') await context.database.deleteFrom('deviceTokens').where('token', '=', token).execute();
+}
+
+function isEventCurrent(kind: PushRouting['kind'], sender: Profile): boolean {
+  switch (kind) {
+    case 'friend_request':
+      return sender.relationship === 'request_received';
+    case 'live_share':
+      return sender.presence?.isRecording === true;
+    case 'message':
+      return true;
+  }
+}
