@@ -1,5 +1,8 @@
 import type { Services } from './data/services.ts';
+import { recordFixes } from './features/recording/record-fixes.ts';
 import type { LocationFix } from './platform/location-provider.ts';
 
 /** The background location task's handler. It runs with or without a screen. */
-export async function handleLocationUpdate(_services: Services, _fixes: LocationFix[]): Promise<void> {}
+export async function handleLocationUpdate(services: Services, fixes: LocationFix[]): Promise<void> {
+  await recordFixes(services, fixes);
+}

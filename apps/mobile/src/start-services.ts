@@ -5,6 +5,7 @@ import { userServicesAtom, type Services, type UserServices } from './data/servi
 import { revokeLeftoverTokens } from './data/session.ts';
 import { runOnSyncTriggers, startUploadRetries } from './data/sync-triggers.ts';
 import { downloadActivityChanges } from './features/activities/activity-sync.ts';
+import { startRecorder } from './features/recording/start-recorder.ts';
 import { watchSessionExpiry } from './features/sign-in/session-expiry.ts';
 import type { Unsubscribe } from './platform/device-state.ts';
 
@@ -19,11 +20,13 @@ export function startServices(services: Services): Unsubscribe {
 
   const { store } = services;
   connectQueryManagers(services.platform);
+  const stopRecorder = startRecorder(services);
   const stopRevokingTokens = runOnSyncTriggers(services, () => revokeLeftoverTokens(services));
   const unsubscribeFromUser = store.sub(userServicesAtom, () => switchUser(store.get(userServicesAtom)));
   switchUser(store.get(userServicesAtom));
 
   return () => {
+    stopRecorder();
     stopRevokingTokens();
     unsubscribeFromUser();
     switchUser(null);

@@ -37,10 +37,25 @@ const INITIAL_SCHEMA = `
     type text not null,
     started_at integer not null,
     time_zone text not null,
+    -- The start as a wall-clock time in time_zone, which decides the activity's week and month.
+    local_start_time integer,
+    distance_meters real as (activity_json ->> '$.statistics.distanceMeters') stored,
+    moving_seconds real as (activity_json ->> '$.statistics.movingSeconds') stored,
+    -- bestEfforts is ordered by distance, and an effort implies every shorter one.
+    best_1k_seconds real as (activity_json ->> '$.statistics.bestEfforts[0].durationSeconds') stored,
+    best_5k_seconds real as (activity_json ->> '$.statistics.bestEfforts[1].durationSeconds') stored,
+    best_10k_seconds real as (activity_json ->> '$.statistics.bestEfforts[2].durationSeconds') stored,
+    best_half_marathon_seconds real as (activity_json ->> '$.statistics.bestEfforts[3].durationSeconds') stored,
     -- The API's Activity, in the states 'finished' and 'saved'.
     activity_json text
   ) strict;
   create index activities_by_state on activities (user_id, state, started_at);
+  create index activities_by_local_start_time
+    on activities (user_id, state, local_start_time, type, distance_meters, moving_seconds);
+  create index activities_by_best_1k on activities (user_id, state, best_1k_seconds, started_at);
+  create index activities_by_best_5k on activities (user_id, state, best_5k_seconds, started_at);
+  create index activities_by_best_10k on activities (user_id, state, best_10k_seconds, started_at);
+  create index activities_by_best_half_marathon on activities (user_id, state, best_half_marathon_seconds, started_at);
 
   create table recording_intervals (
     activity_id text not null references activities on delete cascade,

@@ -13,6 +13,7 @@ import {
 export const MAX_TITLE_CHARACTERS = 100;
 /** A 48-hour activity at one point a second has 172,800 points. */
 export const MAX_POINT_COUNT = 500_000;
+export const MAX_VISIBLE_RANGE_COUNT = 20_000;
 /** About 100 KB of JSON, which a weak connection uploads within the request timeout. */
 export const TRACK_POINT_BATCH_SIZE = 500;
 
@@ -25,7 +26,7 @@ export function sliceBatch(points: TrackPoint[], batchIndex: number): TrackPoint
 }
 
 // The sensor bounds are far beyond plausible values, so that one faulty fix never blocks an upload.
-const trackPointSchema = coordinateSchema.merge({
+export const trackPointSchema = coordinateSchema.merge({
   recordedAt: timestampSchema,
   accuracyMeters: '0 <= number <= 1000000000 | null',
   speedMetersPerSecond: '0 <= number <= 1000000000 | null',
@@ -65,7 +66,7 @@ const activityUploadSchema = activityEditSchema.merge({
   stepCount: countSchema.or('null'),
   pointCount: countSchema.atMost(MAX_POINT_COUNT),
   /** The points outside every hidden circle. The server can only narrow them. */
-  visibleRanges: type({ startIndex: countSchema, endIndex: countSchema }).array().atMostLength(20_000),
+  visibleRanges: type({ startIndex: countSchema, endIndex: countSchema }).array().atMostLength(MAX_VISIBLE_RANGE_COUNT),
 });
 export type ActivityUpload = typeof activityUploadSchema.infer;
 

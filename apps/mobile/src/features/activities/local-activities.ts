@@ -1,5 +1,6 @@
 import type { Activity } from '@streetglow/api/contracts/activities';
 import type { UserServices } from '../../data/services.ts';
+import { convertToLocalTime } from '../../ui/date-format.ts';
 
 export type LocalActivityState = 'recording' | 'paused' | 'finished' | 'saved' | 'deleted';
 
@@ -45,10 +46,14 @@ export function writeActivity(
   activity: Activity,
   state: 'finished' | 'saved',
 ): void {
+  const { id, type, startedAt, timeZone } = activity;
   platform.database.runStatement(
-    `insert into activities (id, user_id, state, type, started_at, time_zone, activity_json) values (?, ?, ?, ?, ?, ?, ?)
-     on conflict do update set state = excluded.state, activity_json = excluded.activity_json`,
-    [activity.id, userId, state, activity.type, activity.startedAt, activity.timeZone, JSON.stringify(activity)],
+    `insert into activities (id, user_id, state, type, started_at, time_zone, local_start_time, activity_json)
+     values (?, ?, ?, ?, ?, ?, ?, ?)
+     on conflict do update set
+       state = excluded.state, started_at = excluded.started_at, local_start_time = excluded.local_start_time,
+       activity_json = excluded.activity_json`,
+    [id, userId, state, type, startedAt, timeZone, convertToLocalTime(startedAt, timeZone), JSON.stringify(activity)],
   );
 }
 
