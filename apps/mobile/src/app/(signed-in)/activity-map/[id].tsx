@@ -1,0 +1,1 @@
+export { RouteMapScreen as default } from '../../../features/summary/RouteMapScreen.tsx';
