@@ -16,3 +16,18 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
   __esModule: true,
 }));
+
+// expo-linking reads the URL scheme from the native app manifest.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  addEventListener: () => ({ remove() {} }),
+  createURL: (path: string) => `streetglow://${path}`,
+  getLinkingURL: jest.fn(() => null),
+}));
+
+// expo-router's testing library implements Metro's `require.context` over the file system.
+jest.mock('../src/route-context.ts', () => {
+  const { getMockContext } =
+    jest.requireActual<typeof import('expo-router/testing-library')>('expo-router/testing-library');
+  return { routeContext: getMockContext(`${__dirname}/../src/app`) };
+});

@@ -15,11 +15,18 @@ export type ScreenProps = {
 };
 
 /** The scaffold of a screen whose content is a list or a map. The content has no margins and shrinks for the keyboard. */
-export function Screen({ header, footer, isFullBleed = false, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  isFullBleed = false,
+  isKeyboardAvoiding = true,
+  children,
+}: ScreenProps & { isKeyboardAvoiding?: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={isKeyboardAvoiding}
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}
     >

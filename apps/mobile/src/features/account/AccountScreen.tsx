@@ -1,0 +1,117 @@
+import { formatDistance } from '@streetglow/core/units';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import List from 'lucide-react-native/icons/list';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount, useTrimSettings, useUnitSystem } from '../../data/account.ts';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { RowGroup } from '../../ui/RowGroup.tsx';
+import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Statistic } from '../../ui/Statistic.tsx';
+import { StatisticRow } from '../../ui/StatisticRow.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
+import { useActivityTotals } from '../activities/activity-totals.ts';
+import { summarizeTrimSettings } from '../privacy/privacy-labels.ts';
+import { SignOutRow } from './SignOutRow.tsx';
+
+export function AccountScreen(): ReactNode {
+  const privacySummary = summarizeTrimSettings(useTrimSettings());
+  return (
+    <ScrollScreen contentStyle={styles.content}>
+      <ProfileHeader />
+      <TotalsCard />
+      <RowGroup>
+        <ListRow icon={List} title="History" onPress={() => router.navigate('/history')} />
+        <ListRow icon={Users} title="Friends" onPress={() => router.navigate('/friends')} />
+        <ListRow
+          icon={ShieldCheck}
+          title="Privacy"
+          subtitle={privacySummary}
+          onPress={() => router.navigate('/privacy')}
+        />
+        <ListRow icon={Ruler} title="Units and voice" onPress={() => router.navigate('/units')} />
+      </RowGroup>
+      <RowGroup>
+        <ListRow icon={Download} title="Import activities" onPress={() => router.navigate('/import')} />
+        <ListRow icon={Share} title="Export my data" onPress={() => router.navigate('/export')} />
+      </RowGroup>
+      <RowGroup>
+        <SignOutRow />
+        <ListRow
+          icon={Trash}
+          title="Delete account"
+          isDestructive
+          hasChevron={false}
+          onPress={() => router.navigate('/delete-account')}
+        />
+      </RowGroup>
+      <AccountFootnote />
+    </ScrollScreen>
+  );
+}
+
+function ProfileHeader(): ReactNode {
+  const { id, displayName, handle } = useAccount();
+  return (
+    <View style={styles.profile}>
+      <Avatar userId={id} name={displayName ?? ''} size={useIsSmallScreen() ? 56 : 68} />
+      <View style={styles.names}>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {displayName}
+        </Text>
+        <Text variant="callout" color="textSecondary" numberOfLines={1}>
+          @{handle}
+        </Text>
+      </View>
+      <Button
+        label="Edit"
+        accessibilityLabel="Edit profile"
+        variant="secondary"
+        size="small"
+        onPress={() => router.navigate('/edit-profile')}
+      />
+    </View>
+  );
+}
+
+function TotalsCard(): ReactNode {
+  const { thisWeek, allTime } = useActivityTotals();
+  const unitSystem = useUnitSystem();
+  const size = useIsSmallScreen() ? 'sm' : 'md';
+  return (
+    <Card>
+      <StatisticRow>
+        <Statistic label="This week" size={size} {...formatDistance(thisWeek.distanceMeters, unitSystem, 1)} />
+        <Statistic label="All time" size={size} {...formatDistance(allTime.distanceMeters, unitSystem, 0)} />
+        <Statistic label="Activities" size={size} value={String(allTime.activityCount)} />
+      </StatisticRow>
+    </Card>
+  );
+}
+
+function AccountFootnote(): ReactNode {
+  const { email } = useAccount();
+  return (
+    <Text variant="footnote" color="textSecondary" align="center">
+      {email ? `Signed in as ${email}\n` : ''}
+      Streets and places © OpenStreetMap contributors and GeoNames
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg, paddingBottom: spacing.lg },
+  profile: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  names: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useReopenUnsavedActivity } from '../recording/use-reopen-unsaved-activity.ts';
+import { TabBar } from './TabBar.tsx';
+
+export function TabsLayout(): ReactNode {
+  useReopenUnsavedActivity();
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

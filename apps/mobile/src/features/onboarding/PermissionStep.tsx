@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { logBackgroundError } from '../../data/errors.ts';
+import { useServices } from '../../data/services.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { StepLayout, type StepProps } from './StepLayout.tsx';
+
+export type PermissionWarning = { title: string; message: string };
+
+type PermissionStepProps = StepProps & {
+  artwork: ReactNode;
+  title: string;
+  description: string;
+  /** What the current permission status prevents, or null when nothing is missing. It is shown after the request. */
+  warning: PermissionWarning | null;
+  /** Shows the system prompts, and resolves to true when the user grants all of them. */
+  requestAccess: () => Promise<boolean>;
+};
+
+export function PermissionStep({
+  artwork,
+  title,
+  description,
+  warning,
+  requestAccess,
+  onComplete,
+}: PermissionStepProps): ReactNode {
+  const { permissions } = useServices().platform;
+  const request = useMutation({ mutationFn: requestAccess });
+  const hasRequested = request.isSuccess || request.isError;
+  const visibleWarning = hasRequested ? warning : null;
+
+  function startRequest(): void {
+    request.mutate(undefined, {
+      onSuccess(isGranted) {
+        if (isGranted) onComplete();
+      },
+    });
+  }
+
+  // Apple's guidelines require a neutral label on the button that precedes a system prompt.
+  const footer = visibleWarning ? (
+    <>
+      <Button label="Open Settings" onPress={() => permissions.openSettings().catch(logBackgroundError)} />
+      <Button label="Continue anyway" variant="secondary" onPress={onComplete} />
+    </>
+  ) : (
+    <Button label="Continue" isPending={request.isPending} onPress={hasRequested ? onComplete : startRequest} />
+  );
+  return (
+    <StepLayout artwork={artwork} title={title} footer={footer}>
+      {visibleWarning ? (
+        <Notice icon={TriangleAlert} tone="warning" {...visibleWarning} />
+      ) : (
+        <Text color="textSecondary">{description}</Text>
+      )}
+    </StepLayout>
+  );
+}

@@ -1,0 +1,25 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactNode } from 'react';
+import { usePermissionStatus } from '../../data/device-hooks.ts';
+import { logBackgroundError } from '../../data/errors.ts';
+import { useServices } from '../../data/services.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import type { LocateResult } from './locate-device.ts';
+
+/** Renders nothing unless the last attempt to locate the device failed. */
+export function LocateErrorBanner({ status }: { status: LocateResult['status'] | undefined }): ReactNode {
+  const { permissions } = useServices().platform;
+  const isPermitted = usePermissionStatus('location') === 'granted';
+
+  if (status === 'unavailable') {
+    return <Banner icon={LocateOff} message="Couldn’t find you. Search, or press and hold the map." />;
+  }
+  if (status !== 'notPermitted' || isPermitted) return null;
+  return (
+    <Banner
+      icon={LocateOff}
+      message="Precise location is off"
+      action={{ label: 'Open Settings', onPress: () => permissions.openSettings().catch(logBackgroundError) }}
+    />
+  );
+}

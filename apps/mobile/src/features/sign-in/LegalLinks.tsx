@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useServices } from '../../data/services.ts';
+import { Text } from '../../ui/Text.tsx';
+import { useShowToast } from '../../ui/toast.ts';
+import { sizes, spacing } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+
+export function LegalLinks(): ReactNode {
+  const { apiUrl } = useServices();
+  return (
+    <View style={styles.row}>
+      <WebLink label="Terms" url={`${apiUrl}/terms`} />
+      <WebLink label="Privacy Policy" url={`${apiUrl}/privacy`} />
+      <WebLink label="© OpenStreetMap" url="https://www.openstreetmap.org/copyright" />
+    </View>
+  );
+}
+
+function WebLink({ label, url }: { label: string; url: string }): ReactNode {
+  const showToast = useShowToast();
+
+  function openUrl(): void {
+    Linking.openURL(url).catch(() => showToast({ message: 'Couldn’t open your browser.', tone: 'danger' }));
+  }
+
+  return (
+    <Touchable role="link" onPress={openUrl} style={styles.link}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
+  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  label: { textDecorationLine: 'underline' },
+});

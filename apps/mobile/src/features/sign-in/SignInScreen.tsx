@@ -1,0 +1,61 @@
+import { useAtomValue } from 'jotai';
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isSessionExpiredAtom } from '../../data/token-manager.ts';
+import { Artwork } from '../../ui/Artwork.tsx';
+import { Banner } from '../../ui/Banner.tsx';
+import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { fontFamilies, spacing } from '../../ui/tokens.ts';
+import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
+import { EmailForm } from './EmailForm.tsx';
+import { LegalLinks } from './LegalLinks.tsx';
+
+/** Keeps the field's error and the button below it clear of the keyboard. */
+const CARET_CLEARANCE = 130;
+
+export function SignInScreen(): ReactNode {
+  const isSessionExpired = useAtomValue(isSessionExpiredAtom);
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollScreen isFullBleed caretClearance={CARET_CLEARANCE} contentStyle={{ paddingBottom: insets.bottom }}>
+      <Artwork source={require('../../../assets/sign-in.webp')} />
+      <View style={styles.content}>
+        <Slogan />
+        {isSessionExpired && <Banner icon={LogIn} message="Please sign in again. Nothing was lost." />}
+        <EmailForm />
+        <View>
+          <Text variant="footnote" color="textSecondary" align="center" style={styles.consent}>
+            By continuing you accept the Terms and Privacy Policy.
+          </Text>
+          <LegalLinks />
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+function Slogan(): ReactNode {
+  const headlineStyle = [styles.headline, useIsSmallScreen() && styles.smallHeadline];
+  return (
+    <View style={styles.slogan}>
+      <Text role="heading" allowFontScaling={false} style={headlineStyle}>
+        {'Run where\n'}
+        <Text color="accent" style={headlineStyle}>
+          the city glows
+        </Text>
+      </Text>
+      <Text color="textSecondary">Find the streets people love. Keep your own doorstep off the map.</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, marginTop: -spacing.xxl, paddingHorizontal: spacing.screenMargin },
+  slogan: { gap: spacing.sm, paddingBottom: spacing.sm },
+  headline: { fontFamily: fontFamilies.numeral, fontSize: 52, lineHeight: 52, textTransform: 'uppercase' },
+  smallHeadline: { fontSize: 40, lineHeight: 40 },
+  consent: { marginTop: spacing.xs, marginBottom: -spacing.sm, fontSize: 12 },
+});
