@@ -1,3 +1,1 @@
 create extension if not exists postgis;
-
-create extension if not exists pg_trgm;
