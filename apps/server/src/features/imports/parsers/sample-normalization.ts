@@ -45,19 +45,15 @@ function assertReadablePositions(samples: readonly TimedSample[]): void {
 export function buildTrackPoints(samples: readonly TimedSample[], isOwnExport: boolean): TrackPoint[] {
   assertReadablePositions(samples);
   const points: TrackPoint[] = [];
-  let highestSegmentIndex = -1;
-  let recordingIntervalIndex = -1;
+  // Only a segment's first point starts an interval, because segments that overlap in time interleave.
+  const seenSegmentIndexes = new Set<number>();
   for (const sample of samples) {
     const lat = keepInRange(sample.lat, -90, 90);
     const lon = keepInRange(sample.lon, -180, 180);
     // Devices write 0,0 until they have a fix.
     const isPlaceholder = lat === 0 && lon === 0 && !isOwnExport;
     if (lat === null || lon === null || isPlaceholder || sample.recordedAt === points.at(-1)?.recordedAt) continue;
-    // Tracks that overlap in time interleave, and would otherwise pause at every point.
-    if (sample.segmentIndex > highestSegmentIndex) {
-      highestSegmentIndex = sample.segmentIndex;
-      recordingIntervalIndex += 1;
-    }
+    seenSegmentIndexes.add(sample.segmentIndex);
     points.push({
       lat,
       lon,
@@ -66,7 +62,7 @@ export function buildTrackPoints(samples: readonly TimedSample[], isOwnExport: b
       speedMetersPerSecond: keepInRange(sample.speedMetersPerSecond, 0, MAX_SENSOR_VALUE),
       elevationMeters: keepInRange(sample.elevationMeters, MIN_ELEVATION_METERS, MAX_SENSOR_VALUE),
       cumulativeStepCount: isOwnExport ? normalizeStepCount(sample.cumulativeStepCount) : null,
-      recordingIntervalIndex,
+      recordingIntervalIndex: seenSegmentIndexes.size - 1,
     });
   }
   return points;

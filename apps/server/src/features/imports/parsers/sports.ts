@@ -30,7 +30,8 @@ export function classifySport(sportName: string | null): Sport {
     .trim()
     .toLowerCase();
   const isOtherSport = OTHER_SPORT_PATTERN.test(name);
-  const type = ACTIVITY_TYPES.find((candidate) => TYPE_PATTERNS[candidate].test(name)) ?? null;
+  // Rides take precedence, because "vélo de course" also contains a word for a run.
+  const type = ACTIVITY_TYPES.findLast((candidate) => TYPE_PATTERNS[candidate].test(name)) ?? null;
   return { type: isOtherSport ? null : type, isOtherSport, isVirtual: VIRTUAL_SPORT_PATTERN.test(name) };
 }
 
