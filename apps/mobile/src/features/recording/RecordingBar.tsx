@@ -12,14 +12,14 @@ import { MAX_FONT_SCALE, sizes, spacing, tones } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
 import { useRecording } from './recording-state.ts';
-import { computeRecordingMetrics, isPaused } from './recording.ts';
+import { computeRecordingMetrics, computeTimerOrigin, isPaused } from './recording.ts';
 import { useCurrentTime } from './use-current-time.ts';
 
 /** Shows the recording in progress above the tab bar, and returns to it. */
 export function RecordingBar(): ReactNode {
   const recording = useRecording();
   const unitSystem = useUnitSystem();
-  const nowMs = useCurrentTime();
+  const nowMs = useCurrentTime(recording ? computeTimerOrigin(recording) : 0);
   if (!recording) return null;
 
   const metrics = computeRecordingMetrics(recording, nowMs);

@@ -7,9 +7,10 @@ export type LiveLine = {
   /** One simplified line per continuous section. The array keeps its identity until the tail is frozen. */
   frozenLines: readonly (readonly Coordinate[])[];
   tail: readonly Coordinate[];
+  hasSignalGap: boolean;
 };
 
-export const EMPTY_LIVE_LINE: LiveLine = { frozenLines: [], tail: [] };
+export const EMPTY_LIVE_LINE: LiveLine = { frozenLines: [], tail: [], hasSignalGap: false };
 
 const MAX_TAIL_POINT_COUNT = 60;
 /** Less than a pixel at the zoom level of the live map. */
@@ -17,11 +18,12 @@ const TOLERANCE_METERS = 2;
 
 export function extendLiveLine(line: LiveLine, { lat, lon, connection }: RoutePoint): LiveLine {
   const coordinate = { lat, lon };
-  if (connection === 'none') return { frozenLines: freezeTail(line), tail: [coordinate] };
+  if (connection === 'none') return { ...line, frozenLines: freezeTail(line), tail: [coordinate] };
 
-  const extendedLine = { frozenLines: line.frozenLines, tail: [...line.tail, coordinate] };
+  const hasSignalGap = line.hasSignalGap || connection === 'signal_gap';
+  const extendedLine = { ...line, tail: [...line.tail, coordinate], hasSignalGap };
   if (extendedLine.tail.length < MAX_TAIL_POINT_COUNT) return extendedLine;
-  return { frozenLines: freezeTail(extendedLine), tail: [coordinate] };
+  return { ...extendedLine, frozenLines: freezeTail(extendedLine), tail: [coordinate] };
 }
 
 function freezeTail({ frozenLines, tail }: LiveLine): LiveLine['frozenLines'] {

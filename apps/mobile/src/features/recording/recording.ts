@@ -38,9 +38,12 @@ export type Recording = {
 export type RecordingMetrics = LiveMetrics & {
   /** Whole seconds since Start, excluding manual pauses. */
   elapsedSeconds: number;
-  /** Whole seconds in manual pauses. */
-  pausedSeconds: number;
+  /** The duration of the current manual pause in whole seconds, or null. */
+  pauseSeconds: number | null;
 };
+
+/** Without newer fixes the athlete may be moving, as in a tunnel, so the screen reports no auto-pause. */
+const MAX_REST_FIX_AGE_MS = 10 * SECOND_MS;
 
 /** Returns the start of the current manual pause, or null. */
 export function getPausedAt({ intervals }: Recording): number | null {
@@ -58,19 +61,30 @@ export function closeIntervals({ intervals }: Recording, endedAt: number): { sta
   }));
 }
 
+/** Returns `startedAt` plus the completed pauses: the time from which the elapsed time counts. */
+export function computeTimerOrigin({ intervals, startedAt }: Recording): number {
+  return intervals
+    .slice(1)
+    .reduce((originMs, interval, index) => originMs + (interval.startedAt - intervals[index]!.endedAt!), startedAt);
+}
+
 export function computeRecordingMetrics(recording: Recording, nowMs: number): RecordingMetrics {
-  const timeMs = Math.max(nowMs, recording.updatedAt, recording.startedAt);
-  const elapsedMs = closeIntervals(recording, timeMs).reduce(
-    (sum, { startedAt, endedAt }) => sum + (endedAt - startedAt),
-    0,
-  );
   const pausedAt = getPausedAt(recording);
-  const metrics = {
-    ...recording.track.getAccumulator().getLiveMetrics(pausedAt ?? timeMs),
-    elapsedSeconds: Math.floor(elapsedMs / SECOND_MS),
-    pausedSeconds: Math.floor((timeMs - recording.startedAt - elapsedMs) / SECOND_MS),
+  const timeMs = pausedAt ?? Math.max(nowMs, recording.updatedAt);
+  const liveMetrics = recording.track.getAccumulator().getLiveMetrics(timeMs);
+  const elapsedSeconds = countWholeSeconds(computeTimerOrigin(recording), timeMs);
+  const hasRecentFix = recording.lastFix !== null && timeMs - recording.lastFix.recordedAt <= MAX_REST_FIX_AGE_MS;
+  return {
+    ...liveMetrics,
+    elapsedSeconds,
+    // It is rounded to the nearest second, so it could otherwise exceed the elapsed time.
+    movingSeconds: Math.min(liveMetrics.movingSeconds, elapsedSeconds),
+    pauseSeconds: pausedAt === null ? null : countWholeSeconds(pausedAt, nowMs),
+    isAutoPaused: pausedAt === null && hasRecentFix && liveMetrics.isAutoPaused,
+    currentSpeedMetersPerSecond: pausedAt === null ? liveMetrics.currentSpeedMetersPerSecond : null,
   };
-  // movingSeconds is rounded to the nearest second, so it can exceed elapsedSeconds.
-  metrics.movingSeconds = Math.min(metrics.movingSeconds, metrics.elapsedSeconds);
-  return pausedAt === null ? metrics : { ...metrics, isAutoPaused: false, currentSpeedMetersPerSecond: null };
+}
+
+function countWholeSeconds(startMs: number, endMs: number): number {
+  return Math.max(0, Math.floor((endMs - startMs) / SECOND_MS));
 }

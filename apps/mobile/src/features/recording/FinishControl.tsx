@@ -1,0 +1,50 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { ActionSheet } from '../../ui/ActionSheet.tsx';
+import { HoldToFinishButton } from './HoldToFinishButton.tsx';
+import type { Recording } from './recording.ts';
+import { useDiscardRecording, useFinishRecording } from './use-recording-mutations.ts';
+
+type FinishControlProps = { recording: Recording; distanceMeters: number };
+
+/** GPS noise alone can add this distance to a phone that has not moved. */
+const MIN_DISTANCE_METERS = 10;
+
+export function FinishControl({ recording: { activityId, type }, distanceMeters }: FinishControlProps): ReactNode {
+  const finishMutation = useFinishRecording(activityId);
+  const discardMutation = useDiscardRecording();
+  const [visibleSheet, setVisibleSheet] = useState<'confirmation' | 'noDistance' | null>(null);
+  const hasDistance = distanceMeters >= MIN_DISTANCE_METERS;
+  const closeSheet = (): void => setVisibleSheet(null);
+  const cancelAction = { label: 'Keep going', icon: Play, onPress: closeSheet };
+
+  return (
+    <>
+      <HoldToFinishButton
+        isPending={finishMutation.isPending}
+        onHoldComplete={() => (hasDistance ? finishMutation.mutate() : setVisibleSheet('noDistance'))}
+        onTap={() => setVisibleSheet(hasDistance ? 'confirmation' : 'noDistance')}
+      />
+      <ActionSheet
+        isVisible={visibleSheet === 'confirmation'}
+        title={`Finish your ${type}?`}
+        message="Next time, hold the button to finish in one step."
+        actions={[{ label: `Finish ${type}`, icon: Flag, onPress: () => finishMutation.mutate() }, cancelAction]}
+        onClose={closeSheet}
+      />
+      <ActionSheet
+        isVisible={visibleSheet === 'noDistance'}
+        title="No distance yet"
+        message={`You haven’t moved far enough for this ${type} to have a route.`}
+        actions={[
+          { label: `Discard ${type}`, icon: Trash, isDestructive: true, onPress: () => discardMutation.mutate() },
+          { label: 'Finish anyway', icon: Flag, onPress: () => finishMutation.mutate() },
+          cancelAction,
+        ]}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

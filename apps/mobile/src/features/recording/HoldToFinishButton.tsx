@@ -1,0 +1,60 @@
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { durationsMs } from '../../ui/tokens.ts';
+import { ProgressRing } from './ProgressRing.tsx';
+import { RoundControl } from './RoundControl.tsx';
+import { useControlDiameters } from './use-control-diameters.ts';
+
+type HoldToFinishButtonProps = {
+  isPending: boolean;
+  onHoldComplete: () => void;
+  /** Called for a tap, which is also how screen readers and switch controls activate the button. */
+  onTap: () => void;
+};
+
+const HOLD_DURATION_MS = 1200;
+/** A longer press is a hold, and releasing it early does nothing. */
+const MAX_TAP_DURATION_MS = 300;
+// The ring shows the remaining hold time, so it also animates with Reduce Motion.
+const FILL_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+
+export function HoldToFinishButton({ isPending, onHoldComplete, onTap }: HoldToFinishButtonProps): ReactNode {
+  const diameter = useControlDiameters().secondary;
+  const fraction = useSharedValue(0);
+  const [isHeld, setIsHeld] = useState(false);
+
+  function resetHold(): void {
+    setIsHeld(false);
+    fraction.set(withTiming(0, { duration: durationsMs.short }));
+  }
+
+  const completeHold = useEffectEvent(() => {
+    resetHold();
+    onHoldComplete();
+  });
+
+  useEffect(() => {
+    if (!isHeld) return undefined;
+    const timer = setTimeout(() => completeHold(), HOLD_DURATION_MS - MAX_TAP_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isHeld]);
+
+  return (
+    <RoundControl
+      icon={Square}
+      isFilled
+      label="Hold to finish"
+      accessibilityHint="Asks you to confirm, without holding"
+      isPending={isPending}
+      disabled={isPending}
+      delayLongPress={MAX_TAP_DURATION_MS}
+      onPressIn={() => fraction.set(withTiming(1, FILL_TIMING))}
+      onLongPress={() => setIsHeld(true)}
+      onPressOut={resetHold}
+      onPress={() => onTap()}
+    >
+      <ProgressRing diameter={diameter} strokeWidth={4} fraction={fraction} />
+    </RoundControl>
+  );
+}

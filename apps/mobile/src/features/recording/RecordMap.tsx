@@ -1,0 +1,86 @@
+import type { ActivityType } from '@streetglow/core/activity';
+import { computeDistanceMeters, type Coordinate } from '@streetglow/core/geometry';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../data/services.ts';
+import type { MapCircle, MapHandle, MapRegion } from '../../platform/map.ts';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useGlowOverlays } from '../glow/use-glow-overlays.ts';
+import { createPositionMarker } from '../map/map-markers.tsx';
+import { createRegionAround } from '../map/map-region.ts';
+import type { LiveLine } from './live-line.ts';
+import { useLiveLineOverlays } from './use-live-line-overlays.ts';
+
+type RecordMapProps = {
+  type: ActivityType;
+  position: Coordinate | null;
+  line: LiveLine;
+  isGlowDimmed: boolean;
+  /** The height that the panel below covers. */
+  paddingBottom: number;
+  /** Shown over the map. */
+  children: ReactNode;
+};
+
+const SPAN_METERS_BY_TYPE: Record<ActivityType, number> = { run: 1100, walk: 700, ride: 2200 };
+/** The camera moves only after this fraction of its span, so that it rests between moves and glow can load. */
+const MIN_CAMERA_MOVE_FRACTION = 0.03;
+const WORLD_REGION: MapRegion = { lat: 20, lon: 0, latDelta: 100, lonDelta: 120 };
+const NO_CIRCLES: MapCircle[] = [];
+
+/** Shows the glow and the route so far, and follows `position` until the user drags the map. */
+export function RecordMap({ type, position, line, isGlowDimmed, paddingBottom, children }: RecordMapProps): ReactNode {
+  const { MapView } = useServices().platform;
+  const insets = useSafeAreaInsets();
+  const mapRef = useRef<MapHandle>(null);
+  const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [center, setCenter] = useState(position);
+
+  const spanMeters = SPAN_METERS_BY_TYPE[type];
+  if (position && (!center || computeDistanceMeters(center, position) > spanMeters * MIN_CAMERA_MOVE_FRACTION)) {
+    setCenter(position);
+  }
+  useEffect(() => {
+    if (center && isFollowing) mapRef.current?.animateToRegion(createRegionAround(center, spanMeters));
+  }, [center, isFollowing, spanMeters]);
+
+  const glowOverlays = useGlowOverlays(visibleRegion, type, { isDimmed: isGlowDimmed }).overlays;
+  const lineOverlays = useLiveLineOverlays(line);
+  const polylines = useMemo(() => [...glowOverlays, ...lineOverlays], [glowOverlays, lineOverlays]);
+
+  return (
+    <View style={[styles.container, { paddingBottom }]}>
+      <View style={StyleSheet.absoluteFill}>
+        <MapView
+          ref={mapRef}
+          initialRegion={center ? createRegionAround(center, spanMeters) : WORLD_REGION}
+          padding={{ top: insets.top, right: 0, bottom: paddingBottom, left: 0 }}
+          isInteractive
+          circles={NO_CIRCLES}
+          polylines={polylines}
+          markers={position ? [createPositionMarker(position)] : []}
+          onDragStart={() => setIsFollowing(false)}
+          onRegionChange={setVisibleRegion}
+        />
+      </View>
+      {children}
+      {position && !isFollowing && (
+        <IconButton
+          icon={LocateFixed}
+          label="Follow my location"
+          onPress={() => setIsFollowing(true)}
+          style={[styles.followButton, { top: insets.top + spacing.xs }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, minHeight: 170, overflow: 'hidden' },
+  followButton: { position: 'absolute', right: spacing.md },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Countdown } from './Countdown.tsx';
+import { computeRecordingMetrics, computeTimerOrigin, type Recording } from './recording.ts';
+import { RecordingOverlay } from './RecordingOverlay.tsx';
+import { RecordingPanel } from './RecordingPanel.tsx';
+import { RecordMap } from './RecordMap.tsx';
+import { useCurrentTime } from './use-current-time.ts';
+
+/** The Record screen from Start until Finish. The map loads behind the countdown. */
+export function RecordingView({ recording }: { recording: Recording }): ReactNode {
+  // `updatedAt` is later when the clock was set back, until the next change rebases the recording.
+  const nowMs = Math.max(useCurrentTime(computeTimerOrigin(recording)), recording.updatedAt);
+  const metrics = computeRecordingMetrics(recording, nowMs);
+  const isCountingDown = nowMs < recording.startedAt;
+  return (
+    <>
+      <View aria-hidden={isCountingDown} style={styles.content}>
+        <RecordMap
+          type={recording.type}
+          position={recording.lastFix}
+          line={recording.track.getLine()}
+          isGlowDimmed
+          paddingBottom={0}
+        >
+          <RecordingOverlay recording={recording} metrics={metrics} nowMs={nowMs} />
+        </RecordMap>
+        <RecordingPanel recording={recording} metrics={metrics} />
+      </View>
+      {isCountingDown && <Countdown recording={recording} nowMs={nowMs} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,33 @@
+import { ACTIVITY_TYPES } from '@streetglow/core/activity';
+import { useSetAtom } from 'jotai';
+import type { ReactNode } from 'react';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
+import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
+import { ControlRow } from './ControlRow.tsx';
+import { selectedActivityTypeAtom, useSelectedActivityType } from './selected-activity-type.ts';
+import { StartButton } from './StartButton.tsx';
+
+const TYPE_OPTIONS = ACTIVITY_TYPES.map((type) => ({
+  value: type,
+  label: ACTIVITY_TYPE_LABELS[type],
+  icon: ACTIVITY_TYPE_ICONS[type],
+}));
+
+export function StartControls(): ReactNode {
+  const type = useSelectedActivityType();
+  const setType = useSetAtom(selectedActivityTypeAtom);
+  return (
+    <>
+      <SegmentedControl
+        label="Activity type"
+        options={TYPE_OPTIONS}
+        value={type}
+        onChange={(value) => setType(value)}
+      />
+      <ControlRow alignItems="center">
+        <StartButton type={type} />
+      </ControlRow>
+    </>
+  );
+}
