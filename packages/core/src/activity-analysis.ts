@@ -4,7 +4,7 @@ import { computeElevationGainMeters } from './elevation.ts';
 import type { Coordinate } from './geometry.ts';
 import { getPointRange } from './point-ranges.ts';
 import type { RoutePoint } from './route-builder.ts';
-import { selectLines } from './route-lines.ts';
+import { selectLines, sumOverLines } from './route-lines.ts';
 import { accumulateTrack } from './track-accumulator.ts';
 import { findUnverifiedReason, isTooFast } from './verification.ts';
 import { selectPlausibleSections } from './verification-windows.ts';
@@ -26,10 +26,6 @@ export type ActivityAnalysis = {
   lastPosition: Coordinate | null;
 };
 
-function sumLengthMeters(lines: readonly RoutePoint[][]): number {
-  return lines.reduce((sum, line) => sum + (line.at(-1)!.distanceMeters - line[0]!.distanceMeters), 0);
-}
-
 export function analyzeActivity({ type, points, stepCount }: ActivityRecording): ActivityAnalysis {
   const track = accumulateTrack(type, points);
   const { routePoints, distanceMeters, movingSeconds } = track;
@@ -37,6 +33,7 @@ export function analyzeActivity({ type, points, stepCount }: ActivityRecording):
   const unverifiedReason = findUnverifiedReason(verificationInput);
   const verified = unverifiedReason === null;
   const plausibleSections = selectPlausibleSections({ type, points, stepCount, routePoints });
+  const signalGapLines = selectLines(routePoints, (_start, end) => end.connection === 'signal_gap');
   const hasBestEfforts = type === 'run' && !isTooFast(verificationInput);
 
   return {
@@ -45,10 +42,10 @@ export function analyzeActivity({ type, points, stepCount }: ActivityRecording):
       movingSeconds: Math.round(movingSeconds),
       elevationGainMeters: computeElevationGainMeters(routePoints),
       signalGapCount: routePoints.filter((point) => point.connection === 'signal_gap').length,
-      signalGapMeters: sumLengthMeters(selectLines(routePoints, (_start, end) => end.connection === 'signal_gap')),
+      signalGapMeters: sumOverLines(signalGapLines, 'distanceMeters'),
       verified,
       unverifiedReason,
-      unverifiedMeters: verified ? distanceMeters - sumLengthMeters(plausibleSections) : 0,
+      unverifiedMeters: verified ? distanceMeters - sumOverLines(plausibleSections, 'distanceMeters') : 0,
       bestEfforts: hasBestEfforts ? computeBestEfforts(plausibleSections) : [],
     },
     verifiedRanges: verified ? plausibleSections.map(getPointRange) : [],

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createPoint, createRun, overridePoints } from '../test/tracks.ts';
+import { createPoint, createRun, createRunLeg, createTrack, overridePoints } from '../test/tracks.ts';
 import { generateGpxChunks, writeGpx } from './gpx.ts';
 
 const ACTIVITY = { title: 'Morning run', type: 'run', points: createRun(100), stepCount: 300 } as const;
@@ -37,6 +37,16 @@ describe('writeGpx', () => {
 
   it('omits step counts from a trimmed file', () => {
     expect(writeGpx(ACTIVITY, VISIBLE_RANGES)).not.toContain('sg:step');
+  });
+
+  it('conceals the time spent between two visible ranges', () => {
+    const points = createTrack(createRunLeg(10), { seconds: 600, metersPerSecond: 0 }, createRunLeg(10));
+    const ranges = [
+      { startIndex: 0, endIndex: 2 },
+      { startIndex: 618, endIndex: 620 },
+    ];
+    const times = writeGpx({ ...ACTIVITY, points }, ranges).match(/\d\d:\d\d:\d\d/g);
+    expect(times).toEqual(['08:00:00', '08:00:02', '08:00:18', '08:00:20']);
   });
 
   it('writes no point of an entirely hidden route', () => {

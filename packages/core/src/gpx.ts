@@ -1,7 +1,7 @@
 import type { ActivityType, PointRange, TrackPoint } from './activity.ts';
-import { analyzeActivity, type ActivityRecording } from './activity-analysis.ts';
+import type { ActivityRecording } from './activity-analysis.ts';
 import { groupByRecordingInterval } from './recording-intervals.ts';
-import { selectTraceLines } from './trimming.ts';
+import { selectVisibleSegments } from './visible-segments.ts';
 
 type GpxActivity = ActivityRecording & { title: string | null };
 
@@ -43,13 +43,6 @@ function formatTrackPoint(point: TrackPoint): string {
       formatElement('sg:steps', point.cumulativeStepCount),
   );
   return `<trkpt lat="${formatDecimal(point.lat)}" lon="${formatDecimal(lon)}">${elevation}${time}${extensions}</trkpt>\n`;
-}
-
-/** Omits rejected fixes, which can lie in a hidden circle, and step counts, which reveal the hidden distance. */
-function selectVisibleSegments(activity: GpxActivity, visibleRanges: readonly PointRange[]): TrackPoint[][] {
-  return selectTraceLines(analyzeActivity(activity), visibleRanges).map((line) =>
-    line.map(({ pointIndex }) => ({ ...activity.points[pointIndex]!, cumulativeStepCount: null })),
-  );
 }
 
 /** Yields a GPX 1.1 document of every track point or, given `visibleRanges`, of the trimmed trace only. */

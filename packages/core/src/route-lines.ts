@@ -32,3 +32,7 @@ export function extractCoordinates(line: readonly Coordinate[]): Coordinate[] {
 export function buildRouteLines(routePoints: readonly RoutePoint[]): Coordinate[][] {
   return selectLines(routePoints, (_start, end) => end.connection !== 'none').map(extractCoordinates);
 }
+
+export function sumOverLines(lines: readonly RoutePoint[][], total: 'distanceMeters' | 'movingSeconds'): number {
+  return lines.reduce((sum, line) => sum + (line.at(-1)![total] - line[0]![total]), 0);
+}

@@ -1,11 +1,13 @@
 import type { PointRange } from './activity.ts';
-import type { ActivityAnalysis } from './activity-analysis.ts';
 import { findNearestPointOnSegment, METERS_PER_LATITUDE_DEGREE, type Coordinate } from './geometry.ts';
 import { getPointRange, groupPointsByRange } from './point-ranges.ts';
 import { simplifyLine } from './polyline.ts';
 import type { HiddenCircle } from './privacy.ts';
 import type { RoutePoint } from './route-builder.ts';
 import { extractCoordinates, selectContinuousLines, selectLines } from './route-lines.ts';
+
+/** An activity analysis or a track accumulator. */
+type Route = { routePoints: readonly RoutePoint[] };
 
 /** Keeps a line outside a circle after polyline encoding has rounded its vertices. */
 const CLEARANCE_METERS = 1;
@@ -25,27 +27,27 @@ function intersectsAnyCircle(start: Coordinate, end: Coordinate, circles: readon
  * Returns the ranges whose route points and edges are outside every circle. A range can span rejected fixes at any
  * position, so publish it through `buildTraceLines`, never as a slice of the raw points.
  */
-export function computeVisibleRanges(analysis: ActivityAnalysis, circles: readonly HiddenCircle[]): PointRange[] {
-  const lines = selectLines(analysis.routePoints, (start, end) => !intersectsAnyCircle(start, end, circles));
+export function computeVisibleRanges(route: Route, circles: readonly HiddenCircle[]): PointRange[] {
+  const lines = selectLines(route.routePoints, (start, end) => !intersectsAnyCircle(start, end, circles));
   return lines.map(getPointRange);
 }
 
 /** Returns the route points within `ranges`, split at range ends, manual pauses, jumps and signal gaps. */
-export function selectTraceLines(analysis: ActivityAnalysis, ranges: readonly PointRange[]): RoutePoint[][] {
-  return groupPointsByRange(analysis.routePoints, ranges).flatMap(selectContinuousLines);
+export function selectTraceLines(route: Route, ranges: readonly PointRange[]): RoutePoint[][] {
+  return groupPointsByRange(route.routePoints, ranges).flatMap(selectContinuousLines);
 }
 
 /** Returns the positions of `selectTraceLines`, which are safe to publish. */
-export function buildTraceLines(analysis: ActivityAnalysis, ranges: readonly PointRange[]): Coordinate[][] {
-  return selectTraceLines(analysis, ranges).map(extractCoordinates);
+export function buildTraceLines(route: Route, ranges: readonly PointRange[]): Coordinate[][] {
+  return selectTraceLines(route, ranges).map(extractCoordinates);
 }
 
 /** Returns the part of the owner's route that the trace omits, including signal gaps. It shares the trace's ends. */
-export function buildHiddenLines(analysis: ActivityAnalysis, visibleRanges: readonly PointRange[]): Coordinate[][] {
-  const traceLines = selectTraceLines(analysis, visibleRanges);
+export function buildHiddenLines(route: Route, visibleRanges: readonly PointRange[]): Coordinate[][] {
+  const traceLines = selectTraceLines(route, visibleRanges);
   const visibleEdgeEnds = new Set(traceLines.flatMap((line) => line.slice(1)));
   const hiddenLines = selectLines(
-    analysis.routePoints,
+    route.routePoints,
     (_start, end) => end.connection !== 'none' && !visibleEdgeEnds.has(end),
   );
   return hiddenLines.map(extractCoordinates);
