@@ -1,0 +1,41 @@
+import type { Place, PlaceQuery } from '@streetglow/api/contracts/places';
+import type { Coordinate } from '@streetglow/core/geometry';
+import type { Database } from '../../infrastructure/database.ts';
+import { findCityCandidates } from './city-candidates.ts';
+import { findImportedCandidates } from './imported-candidates.ts';
+import { rankPlaces, type PlaceCandidate } from './place-ranking.ts';
+import { parseSearchTerms, type SearchTerm } from './search-terms.ts';
+
+/** Imported places are read in order of distance, so a query without any position needs an arbitrary origin. */
+const DEFAULT_CENTER: Coordinate = { lat: 0, lon: 0 };
+
+/** Returns the most important city that the query names beside other terms, as in "Hauptstraße Leipzig". */
+function findNamedCity(cityCandidates: readonly PlaceCandidate[], terms: readonly SearchTerm[]): Place | null {
+  const termTexts = new Set(terms.map(({ text }) => text));
+  const [namedCity] = cityCandidates
+    .filter(({ nameWords }) => nameWords.length < terms.length && nameWords.every((word) => termTexts.has(word)))
+    .sort((first, second) => second.importance - first.importance);
+  return namedCity?.place ?? null;
+}
+
+async function findPlaces(
+  database: Database,
+  text: string,
+  center: Coordinate | null,
+  limit: number,
+): Promise<Place[]> {
+  const terms = parseSearchTerms(text);
+  const cityCandidates = await findCityCandidates(terms);
+  const centers = [center ?? DEFAULT_CENTER, findNamedCity(cityCandidates, terms)].filter((item) => item !== null);
+  const importedCandidates = await findImportedCandidates(database, terms, centers);
+  return rankPlaces([...cityCandidates, ...importedCandidates], { terms, center, limit });
+}
+
+export async function searchPlaces(database: Database, { q: text, limit, lat, lon }: PlaceQuery): Promise<Place[]> {
+  const center = lat === undefined || lon === undefined ? null : { lat, lon };
+  const places = await findPlaces(database, text, center, limit);
+  // A compound name is often typed as two words, as in "Alexander Platz".
+  const compoundText = text.replace(/(?<=\p{L})[\s-]+(?=\p{L})/u, '');
+  if (places.length > 0 || compoundText === text) return places;
+  return findPlaces(database, compoundText, center, limit);
+}
