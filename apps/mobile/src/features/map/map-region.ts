@@ -6,7 +6,7 @@ import {
   type BoundingBox,
   type Coordinate,
 } from '@streetglow/core/geometry';
-import type { MapRegion } from '../../platform/map.ts';
+import type { MapPadding, MapRegion } from '../../platform/map.ts';
 
 /** Keeps fitted content clear of the map's edges. */
 const FIT_MARGIN_FACTOR = 1.25;
@@ -58,4 +58,12 @@ export function areRegionsOverlapping(first: MapRegion, second: MapRegion): bool
     Math.abs(first.lat - second.lat) <= (first.latDelta + second.latDelta) / 2 &&
     Math.abs(wrapLongitude(first.lon - second.lon)) <= (first.lonDelta + second.lonDelta) / 2
   );
+}
+
+/** Extends `region` under the top and bottom padding of a map that is `mapHeight` points high. */
+export function includeVerticalPadding(region: MapRegion, { top, bottom }: MapPadding, mapHeight: number): MapRegion {
+  const degreesPerPoint = region.latDelta / Math.max(1, mapHeight - top - bottom);
+  const maxLat = Math.min(90, region.lat + region.latDelta / 2 + top * degreesPerPoint);
+  const minLat = Math.max(-90, region.lat - region.latDelta / 2 - bottom * degreesPerPoint);
+  return { ...region, lat: (minLat + maxLat) / 2, latDelta: maxLat - minLat };
 }

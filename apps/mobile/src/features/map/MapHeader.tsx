@@ -1,0 +1,86 @@
+import { ACTIVITY_TYPES } from '@streetglow/core/activity';
+import type { Coordinate } from '@streetglow/core/geometry';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Place } from '../../data/place-search.ts';
+import { ChipGroup } from '../../ui/ChipGroup.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
+import type { GlowFilter } from '../glow/glow-queries.ts';
+import { PlaceSearchField, type PlaceSearchHandle } from '../places/PlaceSearchField.tsx';
+import { LayersSheet } from './LayersSheet.tsx';
+import type { MapSettings } from './use-map-settings.ts';
+
+type MapHeaderProps = {
+  searchRef: Ref<PlaceSearchHandle>;
+  searchCenter: Coordinate;
+  settings: MapSettings;
+  onSettingsChange: (changes: Partial<MapSettings>) => void;
+  onSelectPlace: (place: Place) => void;
+  /** Banners and notices, shown under the filter. */
+  children: ReactNode;
+};
+
+/** The search field and the filter, below the top inset. */
+export const MAP_HEADER_HEIGHT = 108;
+
+const FILTER_OPTIONS: { value: GlowFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  ...ACTIVITY_TYPES.map((type) => ({ value: type, label: ACTIVITY_TYPE_LABELS[type] })),
+];
+
+export function MapHeader({
+  searchRef,
+  searchCenter,
+  settings,
+  onSettingsChange,
+  onSelectPlace,
+  children,
+}: MapHeaderProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [isLayersSheetVisible, setIsLayersSheetVisible] = useState(false);
+
+  function openLayersSheet(): void {
+    Keyboard.dismiss();
+    setIsLayersSheetVisible(true);
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.container, { paddingTop: insets.top }]}
+    >
+      <PlaceSearchField
+        ref={searchRef}
+        center={searchCenter}
+        onSelect={onSelectPlace}
+        trailing={<IconButton icon={Layers} label="Map layers" onPress={openLayersSheet} />}
+        style={styles.search}
+      >
+        <ChipGroup
+          label="Activity type"
+          options={FILTER_OPTIONS}
+          value={settings.filter}
+          onChange={(filter) => onSettingsChange({ filter })}
+        />
+        {children}
+      </PlaceSearchField>
+      <LayersSheet
+        isVisible={isLayersSheetVisible}
+        settings={settings}
+        onChange={onSettingsChange}
+        onClose={() => setIsLayersSheetVisible(false)}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The search results cover the bottom panel on a small screen.
+  container: { zIndex: 1, pointerEvents: 'box-none' },
+  search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+});

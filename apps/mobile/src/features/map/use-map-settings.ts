@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { useUserServices } from '../../data/services.ts';
+import { readStoredValue, type StorageKey } from '../../data/stored-values.ts';
+import type { GlowFilter } from '../glow/glow-queries.ts';
+import { storeMapValue } from './map-storage.ts';
+
+export type MapSettings = { filter: GlowFilter; isGlowVisible: boolean; areOwnTracesVisible: boolean };
+
+const DEFAULT_SETTINGS: MapSettings = { filter: 'all', isGlowVisible: true, areOwnTracesVisible: true };
+
+const SETTINGS_KEY: StorageKey<Partial<MapSettings>> = { name: 'mapSettings' };
+
+export function useMapSettings(): [MapSettings, (changes: Partial<MapSettings>) => void] {
+  const services = useUserServices();
+  const [settings, setSettings] = useState(() => ({ ...DEFAULT_SETTINGS, ...readStoredValue(services, SETTINGS_KEY) }));
+
+  function updateSettings(changes: Partial<MapSettings>): void {
+    const nextSettings = { ...settings, ...changes };
+    setSettings(nextSettings);
+    storeMapValue(services, SETTINGS_KEY, nextSettings);
+  }
+
+  return [settings, updateSettings];
+}
