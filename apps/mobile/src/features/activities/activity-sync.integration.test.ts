@@ -5,7 +5,8 @@ import { startTestServer } from '../../../../server/test/test-server.ts';
 import { createTestUser } from '../../../../server/test/test-users.ts';
 import { createConnectedPhone, relaunchPhone } from '../../../test/connected-phone.ts';
 import { deleteActivity, saveActivity, setActivityTitle, setTraceVisibility } from './activity-actions.ts';
-import { downloadActivityChanges, loadTrackPoints } from './activity-sync.ts';
+import { downloadActivityChanges } from './activity-sync.ts';
+import { loadTrackPoints } from './track-point-loading.ts';
 import { listSavedActivities, writeActivity } from './local-activities.ts';
 import { insertTrackPoint } from './local-track-points.ts';
 

@@ -1,18 +1,14 @@
-import { countBatches, type Activity, type ActivityChanges } from '@streetglow/api/contracts/activities';
+import type { Activity, ActivityChanges } from '@streetglow/api/contracts/activities';
 import { sendActivity } from '@streetglow/api/send-activity';
-import type { TrackPoint } from '@streetglow/core/activity';
-import { analyzeActivity } from '@streetglow/core/activity-analysis';
-import { computeHiddenCircles } from '@streetglow/core/hidden-circles';
-import { intersectRanges } from '@streetglow/core/point-ranges';
-import { computeVisibleRanges } from '@streetglow/core/trimming';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { getTrimSettings } from '../../data/account.ts';
 import { getErrorCode } from '../../data/errors.ts';
 import { notifyLocalChange } from '../../data/local-data.ts';
 import type { UserServices } from '../../data/services.ts';
 import { cancelUpload, type UploadHandler } from '../../data/uploads.ts';
+import { buildRoute, computeCurrentVisibleRanges } from './activity-route.ts';
 import { findActivity, findActivityState, removeActivity, writeActivity } from './local-activities.ts';
-import { insertTrackPoint, readTrackPoints } from './local-track-points.ts';
+import { readTrackPointsInPages } from './track-point-loading.ts';
 
 /** Brings the server's copy of one activity up to date with the local one, whatever changed. */
 export const activityUploadHandler: UploadHandler<{ activityId: string }> = {
@@ -46,32 +42,15 @@ export async function downloadActivityChanges(services: UserServices): Promise<v
   await services.queryClient.fetchQuery(getActivityChangesQuery(services));
 }
 
-/** Returns the activity's points, downloading and storing them if this phone did not record it. */
-export async function loadTrackPoints(services: UserServices, { id, pointCount }: Activity): Promise<TrackPoint[]> {
-  const { database } = services.platform;
-  const localPoints = readTrackPoints(database, id);
-  if (localPoints.length === pointCount) return localPoints;
-
-  const points: TrackPoint[] = [];
-  for (let batchIndex = 0; batchIndex < countBatches(pointCount); batchIndex++) {
-    points.push(...(await services.api.activities.getTrackPoints({ id, batchIndex })));
-  }
-  if (findActivity(services, id)) {
-    database.runTransaction(() => points.forEach((point) => insertTrackPoint(database, id, point)));
-  }
-  return points;
-}
-
-function uploadActivity(services: UserServices, activity: Activity): Promise<Activity> {
-  const points = readTrackPoints(services.platform.database, activity.id);
+async function uploadActivity(services: UserServices, activity: Activity): Promise<Activity> {
+  const points = await readTrackPointsInPages(services, activity.id);
   const hasLocalPoints = points.length === activity.pointCount;
   if (!hasLocalPoints) return sendActivity(services.api, activity, []);
 
   // A zone that was added since Finish may still be in the queue, so the server cannot apply it yet.
-  const analysis = analyzeActivity({ type: activity.type, points, stepCount: activity.stepCount });
-  const currentRanges = computeVisibleRanges(analysis, computeHiddenCircles(analysis, getTrimSettings(services)));
-  const upload = { ...activity, visibleRanges: intersectRanges(activity.visibleRanges, currentRanges) };
-  return sendActivity(services.api, upload, points);
+  const route = await buildRoute(activity.type, points);
+  const visibleRanges = computeCurrentVisibleRanges(activity, route, getTrimSettings(services));
+  return sendActivity(services.api, { ...activity, visibleRanges }, points);
 }
 
 /** Returns the last change number. */

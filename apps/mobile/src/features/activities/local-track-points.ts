@@ -1,6 +1,9 @@
 import type { TrackPoint } from '@streetglow/core/activity';
 import type { LocalDatabase } from '../../platform/local-database.ts';
 
+/** SQLite treats a negative `limit` as none. */
+const NO_LIMIT = -1;
+
 /** Returns false, and changes nothing, when a point with the same `recordedAt` is already stored. */
 export function insertTrackPoint(database: LocalDatabase, activityId: string, point: TrackPoint): boolean {
   const insertedCount = database.runStatement(
@@ -22,13 +25,17 @@ export function insertTrackPoint(database: LocalDatabase, activityId: string, po
   return insertedCount > 0;
 }
 
-/** Returns the points in time order. */
-export function readTrackPoints(database: LocalDatabase, activityId: string): TrackPoint[] {
+/** Returns the points in time order, by default all of them. */
+export function readTrackPoints(
+  database: LocalDatabase,
+  activityId: string,
+  { afterRecordedAt = Number.MIN_SAFE_INTEGER, limit = NO_LIMIT } = {},
+): TrackPoint[] {
   return database.getRows<TrackPoint>(
     `select recorded_at as recordedAt, lat, lon, accuracy_meters as accuracyMeters,
        speed_meters_per_second as speedMetersPerSecond, elevation_meters as elevationMeters,
        cumulative_step_count as cumulativeStepCount, recording_interval_index as recordingIntervalIndex
-     from track_points where activity_id = ? order by recorded_at`,
-    [activityId],
+     from track_points where activity_id = ? and recorded_at > ? order by recorded_at limit ?`,
+    [activityId, afterRecordedAt, limit],
   );
 }

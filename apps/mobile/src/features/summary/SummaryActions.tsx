@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
-import { hasRoute } from './activity-route.ts';
+import { hasRoute } from '../activities/activity-route.ts';
 import { ShareGpxRow } from './ShareGpxRow.tsx';
 
 type SummaryActionsProps = { activity: Activity; isSaved: boolean; onDelete: () => void };

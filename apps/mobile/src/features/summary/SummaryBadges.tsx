@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge.tsx';
 import { SyncBadge } from '../activities/SyncBadge.tsx';
 import { useSyncStatus } from '../activities/use-activity.ts';
-import { hasRoute } from './activity-route.ts';
+import { hasRoute } from '../activities/activity-route.ts';
 
 export function SummaryBadges({ activity, isSaved }: { activity: Activity; isSaved: boolean }): ReactNode {
   const syncState = useSyncStatus(activity.id).state;

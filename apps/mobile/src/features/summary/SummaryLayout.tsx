@@ -11,7 +11,7 @@ import { ScreenFooter } from '../../ui/ScreenFooter.tsx';
 import { colors, durationsMs, mapColors, sizes, spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { getActivityTitle } from '../activities/activity-labels.ts';
-import { hasRoute } from './activity-route.ts';
+import { hasRoute } from '../activities/activity-route.ts';
 import { RouteMap } from './RouteMap.tsx';
 
 type SummaryLayoutProps = { activity: Activity; footer: ReactNode; children: ReactNode };

@@ -7,7 +7,7 @@ import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactNode } from 'react';
 import { useUnitSystem } from '../../data/account.ts';
 import { Notice } from '../../ui/Notice.tsx';
-import { hasRoute } from './activity-route.ts';
+import { hasRoute } from '../activities/activity-route.ts';
 import { UnverifiedNotice } from './UnverifiedNotice.tsx';
 import { useRouteDetails } from './use-route-details.ts';
 

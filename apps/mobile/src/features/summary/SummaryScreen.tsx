@@ -4,7 +4,7 @@ import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { DeleteActivityDialog } from '../activities/DeleteActivityDialog.tsx';
 import { useActivity } from '../activities/use-activity.ts';
-import { hasRoute } from './activity-route.ts';
+import { hasRoute } from '../activities/activity-route.ts';
 import { MissingActivityScreen } from './MissingActivityScreen.tsx';
 import { SplitsSection } from './SplitsSection.tsx';
 import { SummaryActions } from './SummaryActions.tsx';

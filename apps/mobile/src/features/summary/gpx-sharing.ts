@@ -4,9 +4,9 @@ import { getTrimSettings } from '../../data/account.ts';
 import type { UserServices } from '../../data/services.ts';
 import { convertToLocalTime } from '../../ui/date-format.ts';
 import { getActivityTitle } from '../activities/activity-labels.ts';
-import { loadTrackPoints } from '../activities/activity-sync.ts';
+import { loadTrackPoints } from '../activities/track-point-loading.ts';
 import { yieldToEventLoop } from '../activities/yield-to-event-loop.ts';
-import { buildRoute, computeCurrentVisibleRanges } from './route-details.ts';
+import { buildRoute, computeCurrentVisibleRanges } from '../activities/activity-route.ts';
 
 export type GpxScope = 'trimmed' | 'full';
 

@@ -1,42 +1,20 @@
 import type { Activity } from '@streetglow/api/contracts/activities';
-import type { ActivityType, PointRange, TrackPoint } from '@streetglow/core/activity';
-import type { ActivityAnalysis } from '@streetglow/core/activity-analysis';
+import type { TrackPoint } from '@streetglow/core/activity';
 import type { Coordinate } from '@streetglow/core/geometry';
-import { computeHiddenCircles } from '@streetglow/core/hidden-circles';
-import { intersectRanges } from '@streetglow/core/point-ranges';
 import { simplifyLine } from '@streetglow/core/polyline';
 import type { TrimSettings } from '@streetglow/core/privacy';
-import { createTrackAccumulator } from '@streetglow/core/track-accumulator';
-import { buildHiddenLines, buildTraceLines, computeVisibleRanges } from '@streetglow/core/trimming';
+import { buildHiddenLines, buildTraceLines } from '@streetglow/core/trimming';
 import type { UnitSystem } from '@streetglow/core/units';
-import { yieldToEventLoop } from '../activities/yield-to-event-loop.ts';
+import { buildRoute, computeCurrentVisibleRanges } from '../activities/activity-route.ts';
+import { CHUNK_POINT_COUNT, yieldToEventLoop } from '../activities/yield-to-event-loop.ts';
 import { buildSplitBars, type SplitBar } from './split-bars.ts';
-
-type Route = Pick<ActivityAnalysis, 'routePoints' | 'lastPosition'>;
 
 /** The parts of the Summary that need the track points. The lines are simplified for display. */
 export type RouteDetails = { visibleLines: Coordinate[][]; hiddenLines: Coordinate[][]; splitBars: SplitBar[] };
 
-/** The number of points processed between two yields to the event loop. */
-const CHUNK_POINT_COUNT = 5000;
 const MIN_TOLERANCE_METERS = 2;
 /** The tolerance grows with the distance, which bounds the vertex count of a very long route. */
 const TOLERANCE_PER_METER = 1 / 20_000;
-
-export async function buildRoute(type: ActivityType, points: readonly TrackPoint[]): Promise<Route> {
-  const accumulator = createTrackAccumulator(type);
-  for (let startIndex = 0; startIndex < points.length; startIndex += CHUNK_POINT_COUNT) {
-    for (const point of points.slice(startIndex, startIndex + CHUNK_POINT_COUNT)) accumulator.addPoint(point);
-    await yieldToEventLoop();
-  }
-  accumulator.endInterval();
-  return { routePoints: accumulator.routePoints, lastPosition: accumulator.getLastPosition() };
-}
-
-/** Hiding is retroactive and revealing is not, so both the stored ranges and the current settings apply. */
-export function computeCurrentVisibleRanges(activity: Activity, route: Route, settings: TrimSettings): PointRange[] {
-  return intersectRanges(activity.visibleRanges, computeVisibleRanges(route, computeHiddenCircles(route, settings)));
-}
 
 export async function buildRouteDetails(
   activity: Activity,

@@ -2,7 +2,7 @@ import type { Activity } from '@streetglow/api/contracts/activities';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTrimSettings, useUnitSystem } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
-import { loadTrackPoints } from '../activities/activity-sync.ts';
+import { loadTrackPoints } from '../activities/track-point-loading.ts';
 import { buildRouteDetails, type RouteDetails } from './route-details.ts';
 
 /** Fails while offline if another phone recorded the activity and this one has not opened it before. */
