@@ -4,6 +4,7 @@ import { atom, useAtomValue, type createStore } from 'jotai';
 import { createContext, use } from 'react';
 import type { Platform } from '../platform/platform.ts';
 import type { PlaceSearch } from './place-search.ts';
+import type { RealtimeClient } from './realtime-client.ts';
 import type { TokenManager } from './token-manager.ts';
 import type { UploadQueue } from './upload-queue.ts';
 
@@ -20,7 +21,12 @@ export type Services = {
 };
 
 /** The services of one sign-in. After sign-out its requests fail, so they can never reach another account. */
-export type UserServices = Services & { userId: string; api: ApiClient; tokenManager: TokenManager };
+export type UserServices = Services & {
+  userId: string;
+  api: ApiClient;
+  tokenManager: TokenManager;
+  realtime: RealtimeClient;
+};
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -2,6 +2,7 @@ import { addSessionToken, createApiClient } from '@streetglow/api/client';
 import type { SignInResult } from '@streetglow/api/contracts/auth';
 import { logBackgroundError } from './errors.ts';
 import { sendWithTimeout } from './http.ts';
+import { createRealtimeClient } from './realtime-client.ts';
 import { userServicesAtom, type Services, type UserServices } from './services.ts';
 import { createTokenManager, deleteTokens, isSessionExpiredAtom, readTokens, writeTokens } from './token-manager.ts';
 
@@ -53,5 +54,5 @@ function createUserServices(services: Services, userId: string): UserServices {
       sendWithTimeout(services.platform.connectivity, url, addSessionToken(init, sessionToken)),
     ),
   );
-  return { ...services, userId, api, tokenManager };
+  return { ...services, userId, api, tokenManager, realtime: createRealtimeClient(services, tokenManager) };
 }

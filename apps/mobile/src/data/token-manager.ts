@@ -9,6 +9,8 @@ import type { Services } from './services.ts';
 export type TokenManager = {
   /** Returns a session token that stays valid for at least five minutes. */
   getSessionToken(): Promise<string>;
+  /** Returns a successor of a token that the server refused. Concurrent callers share one refresh. */
+  replaceSessionToken(staleSessionToken: string): Promise<string>;
   /** Calls `sendRequest`, and after a 401 once more with a refreshed token. */
   sendWithToken<Result extends { status: number }>(
     sendRequest: (sessionToken: string) => Promise<Result>,
@@ -71,7 +73,6 @@ export function createTokenManager({ platform, publicApi, store }: Services): To
     return cachedTokens.sessionToken;
   }
 
-  /** Concurrent callers share one refresh. */
   async function replaceSessionToken(staleSessionToken: string): Promise<string> {
     const { sessionToken, refreshToken } = await loadTokens();
     if (sessionToken !== staleSessionToken) return sessionToken;
@@ -89,6 +90,7 @@ export function createTokenManager({ platform, publicApi, store }: Services): To
 
   return {
     getSessionToken,
+    replaceSessionToken,
     async sendWithToken(sendRequest) {
       const sessionToken = await getSessionToken();
       const result = await sendRequest(sessionToken);
