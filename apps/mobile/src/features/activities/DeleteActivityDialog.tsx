@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { useShowToast } from '../../ui/toast.ts';
 import { deleteActivity } from './activity-actions.ts';
 import { ACTIVITY_TYPE_LABELS, getActivityTitle } from './activity-labels.ts';
-import { useLocalWrite } from './use-local-write.ts';
+import { useLocalWrite } from '../../data/use-local-write.ts';
 
 type DeleteActivityDialogProps = {
   activity: Activity;

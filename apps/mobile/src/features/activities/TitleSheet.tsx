@@ -7,7 +7,7 @@ import { TextField } from '../../ui/TextField.tsx';
 import { setActivityTitle } from './activity-actions.ts';
 import { getActivityTitle } from './activity-labels.ts';
 import { findTitleError, normalizeTitle } from './title-input.ts';
-import { useLocalWrite } from './use-local-write.ts';
+import { useLocalWrite } from '../../data/use-local-write.ts';
 
 type TitleSheetProps = { activity: Activity; isVisible: boolean; onClose: () => void };
 

@@ -9,7 +9,7 @@ import { useShowToast } from '../../ui/toast.ts';
 import { spacing } from '../../ui/tokens.ts';
 import { saveActivity } from '../activities/activity-actions.ts';
 import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
-import { useLocalWrite } from '../activities/use-local-write.ts';
+import { useLocalWrite } from '../../data/use-local-write.ts';
 
 type SummaryFooterProps = { activity: Activity; isSaved: boolean; onDiscard: () => void };
 

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { OptionSheet } from '../../ui/OptionSheet.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { setTraceVisibility } from '../activities/activity-actions.ts';
-import { useLocalWrite } from '../activities/use-local-write.ts';
+import { useLocalWrite } from '../../data/use-local-write.ts';
 
 const VISIBILITY_CHOICES = {
   everyone: {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+export const LOCAL_WRITE_ERROR_MESSAGE = 'Your phone couldn’t store this change. Free up some space and try again.';
+
 type LocalWrite = {
   /** Returns false, and sets `errorMessage`, when `write` throws. */
   runWrite: (write: () => void) => boolean;
@@ -18,7 +20,7 @@ export function useLocalWrite(): LocalWrite {
       return true;
     } catch (error) {
       console.warn('local database write failed', error);
-      setErrorMessage('Your phone couldn’t store this change. Free up some space and try again.');
+      setErrorMessage(LOCAL_WRITE_ERROR_MESSAGE);
       return false;
     }
   }
