@@ -22,6 +22,10 @@ export function computeDistanceOutsideTile(point: PlanarPoint, projection: TileP
   return Math.max(Math.abs(point.x) - projection.halfWidthMeters, Math.abs(point.y) - projection.halfHeightMeters);
 }
 
+export function listChords(points: readonly PlanarPoint[]): Chord[] {
+  return points.slice(1).map((end, index) => ({ start: points[index]!, end }));
+}
+
 export function interpolateChord({ start, end }: Chord, fraction: number): PlanarPoint {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }

@@ -37,6 +37,8 @@ export function createSegmentGraph(tile: SegmentTile): SegmentGraph {
   return { nodes: tile.nodes, segments: tile.segments, segmentIndexesByNode, searchSegments };
 }
 
+export const EMPTY_GRAPH = createSegmentGraph({ nodes: [], segments: [] });
+
 export function createSegmentGraphCache<Key extends string | number>(): LRUCache<Key, SegmentGraph> {
   return new LRUCache({ maxSize: MAX_CACHED_SEGMENT_COUNT, sizeCalculation: (graph) => graph.segments.length + 1 });
 }

@@ -1,6 +1,6 @@
 import type { PlanarPoint } from '@streetglow/core/geometry';
 import { decodePolyline } from '@streetglow/core/polyline';
-import { interpolateChord, type Chord } from '../chords.ts';
+import { interpolateChord, listChords, type Chord } from '../chords.ts';
 import { createTileProjection, encodeTileLine, type TileProjection } from '../tile-grid.ts';
 import { createGlowCoverage } from './glow-coverage.ts';
 import { createMeanPositionFinder, type MeanPosition } from './mean-position.ts';
@@ -19,10 +19,6 @@ type DerivationOptions = {
 /** Pieces in one cell with one heading have the same mean, so the work per tile is bounded by its area. */
 const SEED_CELL_METERS = 8;
 const SEED_HEADING_COUNT = 6;
-
-function listChords(points: readonly PlanarPoint[]): Chord[] {
-  return points.slice(1).map((end, index) => ({ start: points[index]!, end }));
-}
 
 function getSeedCell(chord: Chord): string {
   const { x, y } = interpolateChord(chord, 0.5);

@@ -5,6 +5,7 @@ import { ConfigurationError } from '../../infrastructure/command.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { rematchGlowTilesJob } from '../glow/glow-jobs.ts';
+import { insertRegionPlaces } from '../places/region-places.ts';
 import { acquireLock, STREET_TILES_LOCK } from './advisory-locks.ts';
 import { rebuildStreetTiles, type ImportProgress } from './tile-building.ts';
 
@@ -29,6 +30,7 @@ async function* generateBatches(records: MapRecords): AsyncGenerator<MapRecord[]
 
 async function insertBatch(transaction: Database, regionId: number, batch: MapRecord[]): Promise<ImportSummary> {
   const places = batch.filter((record) => record.recordType === 'place');
+  await insertRegionPlaces(transaction, regionId, places);
 
   const tiledRecords = batch
     .filter((record) => record.recordType !== 'place')
@@ -80,6 +82,8 @@ export function importRegion(database: Database, options: ImportOptions): Promis
       throw new ConfigurationError(`Region "${regionName}" has no streets or places: pass an unfiltered extract.`);
     }
 
+    // Without statistics for the new rows, tile building and place search would scan whole tables.
+    await sql`analyze street_records, places, place_words, place_vocabulary`.execute(transaction);
     const changedTileIds = new Set([...previousTileIds, ...(await listRegionTileIds(transaction, regionName))]);
     const tileIds = await rebuildStreetTiles(transaction, [...changedTileIds], onProgress);
     await acquireLock(transaction, STREET_TILES_LOCK);

@@ -2,11 +2,10 @@ import type { StreetEdge } from '@streetglow/street-graph/edges/street-edges';
 import {
   createSegmentGraph,
   createSegmentGraphCache,
+  EMPTY_GRAPH,
   type SegmentGraph,
 } from '@streetglow/street-graph/matching/segment-graph';
 import type { Database } from '../../infrastructure/database.ts';
-
-const EMPTY_GRAPH = createSegmentGraph({ nodes: [], segments: [] });
 
 /** Keyed by a tile's random version, so an entry never becomes wrong and no import has to invalidate it. */
 const graphCache = createSegmentGraphCache<string>();
