@@ -4,4 +4,4 @@ export function yieldToEventLoop(): Promise<void> {
 }
 
 /** The number of track points to process between two yields. A 48-hour activity has 172,800. */
-export const CHUNK_POINT_COUNT = 5000;
+export const CHUNK_POINT_COUNT = 2000;
