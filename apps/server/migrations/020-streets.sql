@@ -14,10 +14,12 @@ create table street_records (
 create index on street_records (region_id);
 create index on street_records using gin (tile_ids) with (fastupdate = off);
 
--- `edges` and `segments` are JSON text that is only ever read whole. `version` keys the workers' caches.
+-- Each column is only ever read whole: `edges` and `shapes` are JSON text, and `graph` is in V8's serialization format.
+-- The last two are null only while an import builds the tile. `version` keys the workers' caches.
 create table street_tiles (
   tile_id integer primary key,
   version uuid not null default gen_random_uuid(),
   edges text not null,
-  segments text not null default '{"nodes":[],"segments":[]}'
+  shapes text,
+  graph bytea
 );

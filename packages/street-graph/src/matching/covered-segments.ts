@@ -1,24 +1,23 @@
 import { PROBES_PER_SEGMENT } from '../segments/parallel-segments.ts';
-import { findRoutes, listRouteSegmentIndexes, type SegmentGraph } from './segment-graph.ts';
+import type { SegmentGraph } from '../segments/segment-graph.ts';
+import { findRoutes, listRouteSegmentIndexes, startRoute } from './route-search.ts';
 
 const MAX_GAP_METERS = 50;
 
-/** Returns the kept segments among `travelledIndexes`, and those that the others cover by at least half. */
+/** Returns the kept segments that the travelled ones cover by at least half. */
 function resolveKeptSegments(graph: SegmentGraph, travelledIndexes: readonly number[]): Set<number> {
+  const { offsets, values } = graph.coveredProbes;
   const keptIndexes = new Set<number>();
-  const probes = new Set<number>();
-  for (const segmentIndex of travelledIndexes) {
-    const { coveredProbes } = graph.segments[segmentIndex]!;
-    if (coveredProbes) coveredProbes.forEach((probe) => probes.add(probe));
-    else keptIndexes.add(segmentIndex);
-  }
-
-  const probeCountBySegment = new Map<number, number>();
-  for (const probe of probes) {
-    const segmentIndex = Math.floor(probe / PROBES_PER_SEGMENT);
-    const probeCount = (probeCountBySegment.get(segmentIndex) ?? 0) + 1;
-    probeCountBySegment.set(segmentIndex, probeCount);
-    if (probeCount >= PROBES_PER_SEGMENT / 2) keptIndexes.add(segmentIndex);
+  const firstProbeBySegment = new Map<number, number>();
+  for (const travelledIndex of travelledIndexes) {
+    for (let offset = offsets[travelledIndex]!; offset < offsets[travelledIndex + 1]!; offset++) {
+      const probe = values[offset]!;
+      const segmentIndex = Math.floor(probe / PROBES_PER_SEGMENT);
+      const firstProbe = firstProbeBySegment.get(segmentIndex);
+      // Two different probes are half of a segment's four.
+      if (firstProbe === undefined) firstProbeBySegment.set(segmentIndex, probe);
+      else if (firstProbe !== probe) keptIndexes.add(segmentIndex);
+    }
   }
   return keptIndexes;
 }
@@ -27,9 +26,9 @@ function resolveKeptSegments(graph: SegmentGraph, travelledIndexes: readonly num
 function listTerminalNodes(graph: SegmentGraph, segmentIndexes: ReadonlySet<number>): number[] {
   const degreeByNode = new Map<number, number>();
   for (const segmentIndex of segmentIndexes) {
-    const { startNodeIndex, endNodeIndex } = graph.segments[segmentIndex]!;
-    degreeByNode.set(startNodeIndex, (degreeByNode.get(startNodeIndex) ?? 0) + 1);
-    degreeByNode.set(endNodeIndex, (degreeByNode.get(endNodeIndex) ?? 0) + 1);
+    for (const nodeIndex of [graph.startNodeIndexes[segmentIndex]!, graph.endNodeIndexes[segmentIndex]!]) {
+      degreeByNode.set(nodeIndex, (degreeByNode.get(nodeIndex) ?? 0) + 1);
+    }
   }
   return [...degreeByNode.keys()].filter((nodeIndex) => degreeByNode.get(nodeIndex) === 1);
 }
@@ -38,8 +37,8 @@ function listTerminalNodes(graph: SegmentGraph, segmentIndexes: ReadonlySet<numb
 function listGapSegments(graph: SegmentGraph, keptIndexes: ReadonlySet<number>): number[] {
   const terminalNodes = listTerminalNodes(graph, keptIndexes);
   return terminalNodes.flatMap((nodeIndex, index) => {
-    const limits = { maxLengthMeters: MAX_GAP_METERS, maxCost: Infinity };
-    const routeByNode = findRoutes(graph, [{ nodeIndex, cost: 0 }], limits);
+    const limits = { maxLengthMeters: MAX_GAP_METERS, getMaxCost: () => Infinity };
+    const routeByNode = findRoutes(graph, [startRoute(null, nodeIndex, 0)], limits);
     return terminalNodes.slice(index + 1).flatMap((otherNodeIndex) => {
       const route = routeByNode.get(otherNodeIndex);
       return route ? listRouteSegmentIndexes(route) : [];

@@ -3,9 +3,9 @@ import { encodePolyline } from '@streetglow/core/polyline';
 import type { HiddenCircle } from '@streetglow/core/privacy';
 import { computePlanarDistance, interpolateChord } from '../chords.ts';
 import { appendToMultimap } from '../multimap.ts';
+import { getNodePoint, NO_KEY, type SegmentGraph } from '../segments/segment-graph.ts';
 import { createTileProjection } from '../tile-grid.ts';
 import { findCoveredSegments } from './covered-segments.ts';
-import { getSegmentChord, type SegmentGraph } from './segment-graph.ts';
 import { sampleLine, splitSamplesByTile } from './trace-sampling.ts';
 import { findMostLikelyPath } from './viterbi.ts';
 
@@ -68,13 +68,16 @@ export function computeTileContribution(
     const path = findMostLikelyPath(graph, points);
 
     for (const segmentIndex of findCoveredSegments(graph, path.segmentIndexes)) {
-      const segment = graph.segments[segmentIndex]!;
+      const key = graph.keys[segmentIndex]!;
+      const start = getNodePoint(graph, graph.startNodeIndexes[segmentIndex]!);
+      const end = getNodePoint(graph, graph.endNodeIndexes[segmentIndex]!);
       // However a segment curves, it stays within half its length of its chord's midpoint.
-      const midpoint = interpolateChord(getSegmentChord(graph, segment), 0.5);
+      const midpoint = interpolateChord({ start, end }, 0.5);
+      const halfLengthMeters = graph.lengthsMeters[segmentIndex]! / 2;
       const isClear =
-        isClearOfCircles(midpoint, cutCircles, segment.lengthMeters / 2) &&
-        isClearOfCircles(midpoint, planarHiddenCircles, segment.lengthMeters / 2 + SEGMENT_CLEARANCE_METERS);
-      if (segment.shape && isClear) segmentKeys.add(segment.shape.key);
+        isClearOfCircles(midpoint, cutCircles, halfLengthMeters) &&
+        isClearOfCircles(midpoint, planarHiddenCircles, halfLengthMeters + SEGMENT_CLEARANCE_METERS);
+      if (key !== NO_KEY && isClear) segmentKeys.add(key);
     }
 
     const clearSampleIndexes = path.offNetworkSampleIndexes.filter(

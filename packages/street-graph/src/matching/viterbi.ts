@@ -1,6 +1,8 @@
 import type { PlanarPoint } from '@streetglow/core/geometry';
+import KDBush from 'kdbush';
 import { computePlanarDistance } from '../chords.ts';
-import { findRoutes, listRouteSegmentIndexes, type RouteStep, type SegmentGraph } from './segment-graph.ts';
+import { getNodePoint, type SegmentGraph } from '../segments/segment-graph.ts';
+import { findRoutes, listRouteSegmentIndexes, startRoute, type RouteStep } from './route-search.ts';
 import { SAMPLE_SPACING_METERS } from './trace-sampling.ts';
 
 // A hidden Markov model whose states are the segments' end nodes and "off the network". Costs are negative log
@@ -9,7 +11,7 @@ import { SAMPLE_SPACING_METERS } from './trace-sampling.ts';
 
 /** A sample this far from its node costs as much as the route to the next sample. */
 const EMISSION_SCALE_METERS = 14;
-const MAX_MATCH_DISTANCE_METERS = 50;
+const MAX_JOINING_METERS = 40;
 const MAX_TRANSITION_METERS = 80;
 
 /** Per sample: a trace that stays farther than 30 m from every way is better explained by an unmapped trail. */
@@ -20,8 +22,7 @@ const NETWORK_SWITCH_COST = 150;
 const BEAM_WIDTH = 250;
 
 type OffNetworkState = { nodeIndex: null; cost: number; previousState: State | null };
-type Origin = { nodeIndex: number; cost: number; state: State };
-type NodeState = { nodeIndex: number; cost: number; route: RouteStep<Origin> };
+type NodeState = { nodeIndex: number; cost: number; route: RouteStep<State> };
 type State = NodeState | OffNetworkState;
 
 export type MatchedPath = {
@@ -35,21 +36,23 @@ function computeEmissionCost(distanceMeters: number): number {
   return SAMPLE_SPACING_METERS * (distanceMeters / EMISSION_SCALE_METERS) ** 2;
 }
 
-function listJoiningOrigins(graph: SegmentGraph, sample: PlanarPoint, state: OffNetworkState, cost: number): Origin[] {
-  return graph.searchSegments(sample, MAX_MATCH_DISTANCE_METERS).map((segmentIndex) => {
-    const { startNodeIndex, endNodeIndex } = graph.segments[segmentIndex]!;
-    const startMeters = computePlanarDistance(sample, graph.nodes[startNodeIndex]!);
-    const endMeters = computePlanarDistance(sample, graph.nodes[endNodeIndex]!);
-    return { nodeIndex: startMeters < endMeters ? startNodeIndex : endNodeIndex, cost, state };
+function listNodeStates(
+  graph: SegmentGraph,
+  firstSteps: RouteStep<State>[],
+  sample: PlanarPoint,
+  maxCost: number,
+): NodeState[] {
+  const getEmissionCost = (nodeIndex: number): number =>
+    computeEmissionCost(computePlanarDistance(sample, getNodePoint(graph, nodeIndex)));
+  const routeByNode = findRoutes(graph, firstSteps, {
+    maxLengthMeters: MAX_TRANSITION_METERS,
+    getMaxCost: (nodeIndex) => maxCost - getEmissionCost(nodeIndex),
   });
-}
 
-function listNodeStates(graph: SegmentGraph, origins: Origin[], sample: PlanarPoint, maxCost: number): NodeState[] {
   const states: NodeState[] = [];
-  for (const route of findRoutes(graph, origins, { maxLengthMeters: MAX_TRANSITION_METERS, maxCost }).values()) {
-    const distanceMeters = computePlanarDistance(sample, graph.nodes[route.nodeIndex]!);
-    if (distanceMeters > MAX_MATCH_DISTANCE_METERS) continue;
-    states.push({ nodeIndex: route.nodeIndex, cost: route.cost + computeEmissionCost(distanceMeters), route });
+  for (const route of routeByNode.values()) {
+    const cost = route.cost + getEmissionCost(route.nodeIndex);
+    if (cost <= maxCost) states.push({ nodeIndex: route.nodeIndex, cost, route });
   }
   return states;
 }
@@ -75,6 +78,7 @@ function backtrackPath(finalState: State, sampleCount: number): MatchedPath {
 }
 
 export function findMostLikelyPath(graph: SegmentGraph, samples: readonly PlanarPoint[]): MatchedPath {
+  const nodeTree = KDBush.from(graph.nodeTree);
   let offNetworkState: OffNetworkState = { nodeIndex: null, cost: 0, previousState: null };
   let nodeStates: NodeState[] = [];
 
@@ -82,10 +86,14 @@ export function findMostLikelyPath(graph: SegmentGraph, samples: readonly Planar
     const bestState = findCheapestState(offNetworkState, nodeStates);
     const maxCost = bestState.cost + BEAM_WIDTH;
 
-    const origins = nodeStates.map((state): Origin => ({ nodeIndex: state.nodeIndex, cost: state.cost, state }));
+    const firstSteps = nodeStates.map((state) => startRoute<State>(state, state.nodeIndex, state.cost));
     const joiningCost = offNetworkState.cost + (sampleIndex === 0 ? 0 : NETWORK_SWITCH_COST);
-    if (joiningCost < maxCost) origins.push(...listJoiningOrigins(graph, sample, offNetworkState, joiningCost));
-    nodeStates = listNodeStates(graph, origins, sample, maxCost);
+    if (joiningCost < maxCost) {
+      for (const nodeIndex of nodeTree.within(sample.x, sample.y, MAX_JOINING_METERS)) {
+        firstSteps.push(startRoute(offNetworkState, nodeIndex, joiningCost));
+      }
+    }
+    nodeStates = listNodeStates(graph, firstSteps, sample, maxCost);
 
     const leavingCost: number = bestState.cost + NETWORK_SWITCH_COST;
     offNetworkState = {

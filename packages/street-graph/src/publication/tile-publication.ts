@@ -1,5 +1,5 @@
 import type { TileContribution } from '../matching/tile-contribution.ts';
-import type { SegmentTile } from '../segments/segment-tile.ts';
+import type { SegmentShape } from '../segments/segment-tile.ts';
 import { deriveSegments, hasUncoveredPiece } from './derived-segments.ts';
 import type { PublishedSegment } from './published-segment.ts';
 
@@ -7,7 +7,7 @@ export type UserContribution = TileContribution & { userId: string };
 
 type TileData = {
   tileId: number;
-  tile: SegmentTile;
+  shapes: readonly SegmentShape[];
   /** In a fixed order, so that the result depends on nothing but the activities that still count. */
   contributions: readonly UserContribution[];
   minUserCount: number;
@@ -23,11 +23,10 @@ function countUsersBySegmentKey(contributions: readonly UserContribution[]): Map
   return userCountByKey;
 }
 
-function listStreetSegments({ tile, contributions, minUserCount }: TileData): PublishedSegment[] {
+function listStreetSegments({ shapes, contributions, minUserCount }: TileData): PublishedSegment[] {
   const userCountByKey = countUsersBySegmentKey(contributions);
   const segments: PublishedSegment[] = [];
-  for (const { shape } of tile.segments) {
-    if (!shape) continue;
+  for (const shape of shapes) {
     const userCount = userCountByKey.get(shape.key) ?? 0;
     if (userCount >= minUserCount) segments.push({ ...shape, userCount });
   }

@@ -36,10 +36,10 @@ function listProbes(segmentIndex: number): number[] {
 }
 
 /**
- * Keeps one of each group of parallel segments. Returns, by segment index, null for a kept segment and for any other
- * the probes of the kept segments that travelling it covers.
+ * Keeps one of each group of parallel segments. Returns, by segment index, whether it is kept and which probes
+ * of kept segments travelling it covers.
  */
-export function mergeParallelSegments(segments: readonly EdgeChord[]): (number[] | null)[] {
+export function mergeParallelSegments(segments: readonly EdgeChord[]): { isKept: boolean; coveredProbes: number[] }[] {
   const searchSegments = createChordSearch(segments);
   const keptIndexes = new Set<number>();
 
@@ -70,5 +70,8 @@ export function mergeParallelSegments(segments: readonly EdgeChord[]): (number[]
   for (const index of indexesByPriority) {
     if (findKeptParallels(segments[index]!).nearestMeters > MERGE_DISTANCE_METERS) keptIndexes.add(index);
   }
-  return segments.map((segment, index) => (keptIndexes.has(index) ? null : listCoveredProbes(segment)));
+  return segments.map((segment, index) => {
+    const isKept = keptIndexes.has(index);
+    return { isKept, coveredProbes: isKept ? listProbes(index) : listCoveredProbes(segment) };
+  });
 }

@@ -5,26 +5,19 @@ import type { StreetEdge } from '../edges/street-edges.ts';
 import { createTileProjection, encodeTileLine, listNeighborhoodTileIds } from '../tile-grid.ts';
 import { splitEdge } from './edge-splitting.ts';
 import { mergeParallelSegments } from './parallel-segments.ts';
+import { createSegmentGraph, NO_KEY, type GraphSegment } from './segment-graph.ts';
 
 /** What is published of a segment. `key` is unique in its tile, and negative for a segment derived from traces. */
 export type SegmentShape = { key: number; name: string | null; geometry: string };
 
-export type StreetSegment = {
-  startNodeIndex: number;
-  endNodeIndex: number;
-  lengthMeters: number;
-  isUnderground: boolean;
-  /** Null for a kept segment; see `mergeParallelSegments`. */
-  coveredProbes: number[] | null;
-  /** Null unless the segment is kept and lies in the tile itself. */
-  shape: SegmentShape | null;
-};
-
-/** The segments of a street tile and its margin, on the tile's plane. Serializable as JSON. */
-export type SegmentTile = { nodes: PlanarPoint[]; segments: StreetSegment[] };
+/** Matching needs only the graph, and publication only the shapes. */
+export type SegmentTile = { graph: SegmentGraph; shapes: SegmentShape[] };
 
 /** Exceeds a trace's overlap into neighbouring tiles by the matching radius. */
 const MARGIN_METERS = 150;
+
+/** A phone rarely has a fix underground, so a trace above a tunnel most likely follows the street. */
+const UNDERGROUND_COST_FACTOR = 2;
 
 type SegmentDraft = Chord & {
   edge: StreetEdge;
@@ -62,23 +55,20 @@ function allocateSegmentKey({ edge, indexInEdge, edgeSegmentCount }: SegmentDraf
   return key;
 }
 
-function roundToDecimeters(meters: number): number {
-  return Math.round(meters * 10) / 10;
-}
-
 /** `edgesByTileId` holds the edges of the tile and of its neighbours. */
 export function buildSegmentTile(
   tileId: number,
   edgesByTileId: ReadonlyMap<number, readonly StreetEdge[]>,
 ): SegmentTile {
   const drafts = listSegmentDrafts(tileId, edgesByTileId);
-  const coveredProbesByIndex = mergeParallelSegments(drafts);
+  const mergeResults = mergeParallelSegments(drafts);
   const nodes: PlanarPoint[] = [];
   const nodeIndexByJunctionId = new Map<number, number>();
   const usedKeys = new Set<number>();
+  const shapes: SegmentShape[] = [];
 
-  function addNode({ x, y }: PlanarPoint): number {
-    return nodes.push({ x: roundToDecimeters(x), y: roundToDecimeters(y) }) - 1;
+  function addNode(point: PlanarPoint): number {
+    return nodes.push(point) - 1;
   }
 
   function getJunctionIndex(junctionId: number, point: PlanarPoint): number {
@@ -87,12 +77,13 @@ export function buildSegmentTile(
     return nodeIndex;
   }
 
-  function createShape(draft: SegmentDraft): SegmentShape {
+  function addShape(draft: SegmentDraft): number {
     const key = allocateSegmentKey(draft, usedKeys);
-    return { key, name: draft.edge.name, geometry: encodeTileLine(tileId, draft.line) };
+    shapes.push({ key, name: draft.edge.name, geometry: encodeTileLine(tileId, draft.line) });
+    return key;
   }
 
-  const segments: StreetSegment[] = [];
+  const segments: GraphSegment[] = [];
   drafts.forEach((draft, index) => {
     const { edge, start, end, indexInEdge, edgeSegmentCount } = draft;
     const previousDraft = drafts[index - 1];
@@ -100,15 +91,16 @@ export function buildSegmentTile(
       previousDraft?.edge === edge && previousDraft.indexInEdge === indexInEdge - 1
         ? segments[index - 1]!.endNodeIndex
         : addNode(start);
-    const coveredProbes = coveredProbesByIndex[index] ?? null;
+    const { isKept, coveredProbes } = mergeResults[index]!;
+    const lengthMeters = edge.lengthMeters / edgeSegmentCount;
     segments.push({
       startNodeIndex: indexInEdge === 0 ? getJunctionIndex(edge.startNodeId, start) : getInnerStartIndex(),
       endNodeIndex: indexInEdge === edgeSegmentCount - 1 ? getJunctionIndex(edge.endNodeId, end) : addNode(end),
-      lengthMeters: roundToDecimeters(edge.lengthMeters / edgeSegmentCount),
-      isUnderground: edge.layer < 0,
+      lengthMeters,
+      cost: lengthMeters * (edge.layer < 0 ? UNDERGROUND_COST_FACTOR : 1),
+      key: isKept && !draft.isInMargin ? addShape(draft) : NO_KEY,
       coveredProbes,
-      shape: coveredProbes || draft.isInMargin ? null : createShape(draft),
     });
   });
-  return { nodes, segments };
+  return { graph: createSegmentGraph(nodes, segments), shapes };
 }

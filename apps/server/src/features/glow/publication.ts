@@ -6,7 +6,7 @@ import {
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { acquireLock } from '../streets/advisory-locks.ts';
-import { loadSegmentGraph } from '../streets/street-tiles.ts';
+import { loadSegmentShapes } from '../streets/street-tiles.ts';
 import { getWindowStart, loadContributions, type ActivityContribution } from './contributions.ts';
 import { GLOW_FILTERS } from './glow-filter.ts';
 import { deletePublishedSegments, insertPublishedSegments, loadPublishedSegments } from './published-segments.ts';
@@ -38,7 +38,7 @@ export function publishNewSegments(context: ServerContext, contribution: Activit
 
       const tileData = {
         tileId,
-        tile: await loadSegmentGraph(transaction, tileId),
+        shapes: await loadSegmentShapes(transaction, tileId),
         contributions: await loadContributions(
           transaction,
           { tileId, filter },
@@ -56,12 +56,12 @@ export function publishNewSegments(context: ServerContext, contribution: Activit
 /** Replaces everything published in the tile with the result of its current contributions. */
 export function recomputeTile(context: ServerContext, tileId: number): Promise<void> {
   return runWithTileLock(context.database, tileId, async (transaction) => {
-    const tile = await loadSegmentGraph(transaction, tileId);
+    const shapes = await loadSegmentShapes(transaction, tileId);
     for (const filter of GLOW_FILTERS) {
       const contributions = await loadContributions(transaction, { tileId, filter }, getWindowStart(context));
       const segments = computeTileSegments({
         tileId,
-        tile,
+        shapes,
         contributions,
         minUserCount: context.settings.glowMinUsers,
       });

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { buildTileEdges, type StreetEdge } from '@streetglow/street-graph/edges/street-edges';
 import type { ParkRecord, WayRecord } from '@streetglow/street-graph/map-records';
 import { buildSegmentTile } from '@streetglow/street-graph/segments/segment-tile';
 import { listNeighborhoodTileIds } from '@streetglow/street-graph/tile-grid';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database.ts';
-import { loadTileEdges } from './street-tiles.ts';
+import { loadTileEdges, saveSegmentTile, saveTileEdges } from './street-tiles.ts';
 
 export type ImportProgress =
   | { stage: 'records'; completedCount: number }
@@ -21,14 +20,7 @@ async function rebuildEdges(transaction: Database, tileId: number): Promise<void
     .orderBy('id')
     .execute();
   const records = rows.map((row): WayRecord | ParkRecord => JSON.parse(row.record));
-  const edges = buildTileEdges(tileId, records);
-
-  await transaction.deleteFrom('streetTiles').where('tileId', '=', tileId).execute();
-  if (edges.length === 0) return;
-  await transaction
-    .insertInto('streetTiles')
-    .values({ tileId, edges: JSON.stringify(edges) })
-    .execute();
+  await saveTileEdges(transaction, tileId, buildTileEdges(tileId, records));
 }
 
 /**
@@ -55,11 +47,7 @@ export async function rebuildStreetTiles(
     }
     previousEdgesByTileId = edgesByTileId;
 
-    await transaction
-      .updateTable('streetTiles')
-      .set({ segments: JSON.stringify(buildSegmentTile(tileId, edgesByTileId)), version: randomUUID() })
-      .where('tileId', '=', tileId)
-      .execute();
+    await saveSegmentTile(transaction, tileId, buildSegmentTile(tileId, edgesByTileId));
     onProgress({ stage: 'segments', completedCount: index + 1, totalCount: tileIds.length });
   }
   return tileIds;
