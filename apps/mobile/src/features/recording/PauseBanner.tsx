@@ -5,7 +5,7 @@ import { Numeral } from '../../ui/Numeral.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, spacing } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
-import type { RecordingMetrics } from './recording.ts';
+import type { RecordingMetrics } from './recording-metrics.ts';
 
 export function PauseBanner({ metrics: { pauseSeconds, isAutoPaused } }: { metrics: RecordingMetrics }): ReactNode {
   useAnnouncement(isAutoPaused ? 'Auto-paused' : null);

@@ -11,8 +11,9 @@ import { Text } from '../../ui/Text.tsx';
 import { MAX_FONT_SCALE, sizes, spacing, tones } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
+import { computeRecordingMetrics, computeTimerOrigin } from './recording-metrics.ts';
 import { useRecording } from './recording-state.ts';
-import { computeRecordingMetrics, computeTimerOrigin, isPaused } from './recording.ts';
+import { isPaused } from './recording.ts';
 import { useCurrentTime } from './use-current-time.ts';
 
 /** Shows the recording in progress above the tab bar, and returns to it. */

@@ -10,7 +10,8 @@ import { getGpsStatus } from './gps-status.ts';
 import { MapOverlay } from './MapOverlay.tsx';
 import { PauseBanner } from './PauseBanner.tsx';
 import { listRecordingWarnings, type RecordingWarning } from './recording-warnings.ts';
-import type { Recording, RecordingMetrics } from './recording.ts';
+import type { RecordingMetrics } from './recording-metrics.ts';
+import type { Recording } from './recording.ts';
 import { useSensorAccess } from './sensor-access.ts';
 import { WarningList } from './WarningList.tsx';
 

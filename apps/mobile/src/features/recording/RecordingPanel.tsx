@@ -6,7 +6,8 @@ import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { ControlRow } from './ControlRow.tsx';
 import { FinishControl } from './FinishControl.tsx';
 import { PauseButton } from './PauseButton.tsx';
-import type { Recording, RecordingMetrics } from './recording.ts';
+import type { RecordingMetrics } from './recording-metrics.ts';
+import type { Recording } from './recording.ts';
 import { RecordingStatistics } from './RecordingStatistics.tsx';
 
 type RecordingPanelProps = { recording: Recording; metrics: RecordingMetrics };

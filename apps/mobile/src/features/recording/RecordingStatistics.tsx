@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, numeralSizes, radii, spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { formatPaceOrSpeed } from '../activities/activity-labels.ts';
-import type { RecordingMetrics } from './recording.ts';
+import type { RecordingMetrics } from './recording-metrics.ts';
 
 type RecordingStatisticsProps = { type: ActivityType; metrics: RecordingMetrics };
 

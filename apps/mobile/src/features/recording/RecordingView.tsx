@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Countdown } from './Countdown.tsx';
-import { computeRecordingMetrics, computeTimerOrigin, type Recording } from './recording.ts';
+import { computeRecordingMetrics, computeTimerOrigin } from './recording-metrics.ts';
+import type { Recording } from './recording.ts';
 import { RecordingOverlay } from './RecordingOverlay.tsx';
 import { RecordingPanel } from './RecordingPanel.tsx';
 import { RecordMap } from './RecordMap.tsx';

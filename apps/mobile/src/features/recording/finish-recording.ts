@@ -1,4 +1,4 @@
-import type { Activity } from '@streetglow/api/contracts/activities';
+import { MAX_VISIBLE_RANGE_COUNT, type Activity } from '@streetglow/api/contracts/activities';
 import type { TrackPoint } from '@streetglow/core/activity';
 import { analyzeActivity } from '@streetglow/core/activity-analysis';
 import { computeHiddenCircles } from '@streetglow/core/hidden-circles';
@@ -88,7 +88,7 @@ function buildActivity(
     traceVisibilityEditedAt: 0,
     stepCount,
     pointCount: points.length,
-    visibleRanges: computeVisibleRanges(analysis, hiddenCircles),
+    visibleRanges: computeVisibleRanges(analysis, hiddenCircles).slice(0, MAX_VISIBLE_RANGE_COUNT),
     statistics: analysis.statistics,
     routePreview: buildRoutePreview(analysis),
   };

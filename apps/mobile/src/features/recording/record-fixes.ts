@@ -1,5 +1,4 @@
-import { MAX_POINT_COUNT } from '@streetglow/api/contracts/activities';
-import { coordinateSchema, timestampSchema } from '@streetglow/api/schema';
+import { MAX_POINT_COUNT, trackPointSchema } from '@streetglow/api/contracts/activities';
 import { logBackgroundError } from '../../data/errors.ts';
 import { userServicesAtom, type Services, type UserServices } from '../../data/services.ts';
 import type { LocationFix } from '../../platform/location-provider.ts';
@@ -43,7 +42,7 @@ export async function recordStepSamples(services: UserServices): Promise<void> {
 
 /** The server refuses a whole activity for one invalid point. */
 function isValidFix(fix: LocationFix): boolean {
-  return coordinateSchema.allows(fix) && timestampSchema.allows(fix.recordedAt);
+  return trackPointSchema.allows({ ...fix, cumulativeStepCount: null, recordingIntervalIndex: 0 });
 }
 
 /** A fix belongs to the interval of its timestamp, whenever it arrives. Fixes before Start or in a pause have none. */

@@ -7,7 +7,7 @@ import { findActivityState, findUnsavedActivity, removeActivity } from '../activ
 import { createLiveTrack } from './live-track.ts';
 import { reconcileSensors } from './recording-sensors.ts';
 import { clearRecording, getRecording, setRecording, updateRecording } from './recording-state.ts';
-import { closeIntervals, isPaused } from './recording.ts';
+import { closeIntervals, getPausedAt, isPaused } from './recording.ts';
 
 /** After a shorter outage the athlete is probably still on the route, and the outage counts as a signal gap. */
 const MIN_INTERRUPTION_MS = 30 * MINUTE_MS;
@@ -59,8 +59,11 @@ export function pauseRecording(services: UserServices): void {
 
 export function resumeRecording(services: UserServices): void {
   updateRecording(services, (recording, nowMs) => {
-    if (!isPaused(recording) || recording.pauseReason === 'finishing') return {};
-    return { intervals: [...recording.intervals, { startedAt: nowMs, endedAt: null }], pauseReason: null };
+    const pausedAt = getPausedAt(recording);
+    if (pausedAt === null || recording.pauseReason === 'finishing') return {};
+    // A pause during the countdown lies in the future.
+    const interval = { startedAt: Math.max(nowMs, pausedAt), endedAt: null };
+    return { intervals: [...recording.intervals, interval], pauseReason: null };
   });
 }
 
