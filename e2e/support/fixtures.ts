@@ -31,12 +31,6 @@ type TestFixtures = {
   user: TestUser;
 };
 
-export const STREET_INPUT_PATTERNS = [
-  'apps/server/src/features/streets/*.ts',
-  'dev/demo/city/city-*.ts',
-  'packages/street-graph/src/*.ts',
-];
-
 export const test = baseTest.extend<TestFixtures, { template: Template }>({
   serverSettings: [{}, { option: true }],
   hasBaseMap: [false, { option: true }],
@@ -47,7 +41,7 @@ export const test = baseTest.extend<TestFixtures, { template: Template }>({
       await provideFixture(
         await prepareTemplate({
           name: 'city',
-          inputPatterns: STREET_INPUT_PATTERNS,
+          inputPatterns: ['dev/demo/city/city-*.ts'],
           seedData: (target) => runWithServer(target, importDemoCity),
         }),
       );

@@ -10,7 +10,7 @@ export type Template = { databaseUrl: string; mediaDirectory: string };
 
 type TemplateOptions = {
   name: string;
-  /** Glob patterns, relative to the repository, of the source files that determine the content. */
+  /** Glob patterns, relative to the repository, of the demo files that determine the content. */
   inputPatterns: string[];
   /** Any other value that determines the content. */
   inputValue?: string;
@@ -19,12 +19,19 @@ type TemplateOptions = {
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../..');
 const MEDIA_ROOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.data/templates');
+/** The production code through which the data passes. `E2E_IGNORE_PIPELINE_CHANGES` leaves it out of the hash. */
+const PIPELINE_PATTERNS = [
+  'apps/server/src/features/{activities,glow,places,streets}/*.ts',
+  'dev/{simulation,streets}/*.ts',
+  'packages/{core,street-graph}/src/**/*.ts',
+];
 /** A concurrent run may still use an older template. */
 const RETAINED_TEMPLATE_COUNT = 5;
 
 function computeInputHash({ inputPatterns, inputValue = '' }: TemplateOptions): string {
   const hash = createHash('sha256').update(REPOSITORY_DIRECTORY).update(inputValue);
-  const filePaths = globSync(['apps/server/migrations/*.sql', ...inputPatterns], {
+  const pipelinePatterns = process.env.E2E_IGNORE_PIPELINE_CHANGES ? [] : PIPELINE_PATTERNS;
+  const filePaths = globSync(['apps/server/migrations/*.sql', ...inputPatterns, ...pipelinePatterns], {
     cwd: REPOSITORY_DIRECTORY,
     exclude: ['**/*.test.ts'],
   });

@@ -1,7 +1,7 @@
 import { DEMO_ACCOUNT } from '@streetglow/dev/demo/demo-constants.ts';
 import { seedDemoData } from '@streetglow/dev/demo/seed-demo-data.ts';
 import { createTestUser } from '../../../apps/server/test/test-users.ts';
-import { test as browserTest, STREET_INPUT_PATTERNS } from '../../support/fixtures.ts';
+import { test as browserTest } from '../../support/fixtures.ts';
 import type { Phone } from '../../support/phone.ts';
 import { prepareTemplate } from '../../support/template-database.ts';
 import { writeScreenshot } from './capture-screen.ts';
@@ -20,7 +20,7 @@ export const test = browserTest.extend<ScreenshotFixtures>({
     async ({}, provideFixture) => {
       const template = await prepareTemplate({
         name: 'demo',
-        inputPatterns: [...STREET_INPUT_PATTERNS, 'dev/demo/**/*.ts'],
+        inputPatterns: ['dev/demo/**/*.ts'],
         // The demo history ends on the day of seeding.
         inputValue: new Date().toDateString(),
         seedData: seedDemoData,
