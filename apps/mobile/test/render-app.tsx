@@ -2,7 +2,7 @@ import { jest } from '@jest/globals';
 import { createFakeConnectivity } from '@streetglow/dev/fakes/phone/fake-connectivity.ts';
 import { createFakePlaceSearch } from '@streetglow/dev/fakes/phone/fake-place-search.ts';
 import { createFakePlatform, type FakePlatform } from '@streetglow/dev/fakes/phone/fake-platform.ts';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { createURL, getLinkingURL } from 'expo-linking';
 import { AppRoot } from '../src/AppRoot.tsx';
 import { createServices } from '../src/create-services.ts';
@@ -10,6 +10,9 @@ import { connectQueryManagers } from '../src/data/query-client.ts';
 import type { Services } from '../src/data/services.ts';
 import { createFakeApi } from './fake-api.ts';
 import { buildTestAccount, signInTestAccount, TEST_API_URL, type TestAccountOverrides } from './test-account.ts';
+
+// A route's modules are transformed on first navigation, which exceeds the default of one second.
+configure({ asyncUtilTimeout: 10_000 });
 
 type TestAppOptions = { account?: TestAccountOverrides; platform?: Partial<FakePlatform> };
 

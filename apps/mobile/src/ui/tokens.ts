@@ -18,6 +18,7 @@ export const colors = {
   successSurface: '#122E26',
   warningSurface: '#302819',
   dangerSurface: '#321B20',
+  glow: '#FFF1C9',
   ownTrace: '#4FD1FF',
   hiddenTrace: '#7C8397',
 } as const;
@@ -54,7 +55,7 @@ export const glowStyles = [
   { line: { color: '#8F3418', width: 1.5 }, halo: null },
   { line: { color: '#E2571E', width: 2 }, halo: null },
   { line: { color: '#FFA63D', width: 2.5 }, halo: { color: 'rgba(255, 122, 47, 0.2)', width: 7 } },
-  { line: { color: '#FFF1C9', width: 3.5 }, halo: { color: 'rgba(255, 154, 61, 0.28)', width: 11 } },
+  { line: { color: colors.glow, width: 3.5 }, halo: { color: 'rgba(255, 154, 61, 0.28)', width: 11 } },
 ] as const satisfies readonly { line: LineStyle; halo: LineStyle | null }[];
 
 /** The casing is drawn under the own and hidden lines. */
