@@ -14,7 +14,7 @@ export function NotificationsCard({
   const ownPushes = pushes.filter((push) => push.deviceToken === snapshot.deviceToken).slice(0, MAX_PUSH_COUNT);
   return (
     <PanelCard title="Notifications">
-      {ownPushes.length === 0 && <p>Pushes to this phone appear here. Click one to open it.</p>}
+      {ownPushes.length === 0 && <p>Pushes appear here. Click one to open it.</p>}
       {ownPushes.map(({ title, body, routingData }, index) => (
         <button
           key={index}

@@ -50,7 +50,7 @@
   gap: 12px;
   box-sizing: border-box;
   min-width: 330px;
-  height: min(100%, 860px);
+  height: min(100%, 700px);
   padding: 20px 0;
   overflow-y: auto;
 

@@ -16,7 +16,7 @@ import { createPhoneStore } from './phone-store.ts';
 
 /** The preview's counterpart of the production entry: it gives the app a simulated phone's capabilities. */
 export async function launchPhone(setup: PhoneSetup): Promise<void> {
-  const store = createPhoneStore(setup.state);
+  const store = createPhoneStore(localStorage, setup.state);
   const [platform, { apiUrl }] = await Promise.all([createBrowserPlatform(store), fetchPreviewConfig()]);
   const simulator = createMovementSimulator({ store, platform, fetchRoute: fetchStreetRoute });
   await simulator.setPosition(store.getState().position);

@@ -32,14 +32,17 @@ function createDefaultState(): PhoneState {
   };
 }
 
-export function createPhoneStore(firstLaunchState: Partial<PhoneState> = {}): PhoneStore {
+export function createPhoneStore(
+  storage: Pick<Storage, 'getItem' | 'setItem'>,
+  firstLaunchState: Partial<PhoneState> = {},
+): PhoneStore {
   const listeners = createListenerSet();
-  const storedJson = localStorage.getItem(STORAGE_KEY);
+  const storedJson = storage.getItem(STORAGE_KEY);
   let state = createDefaultState();
 
   function updateState(changes: Partial<PhoneState>): void {
     state = { ...state, ...changes };
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+    storage.setItem(STORAGE_KEY, JSON.stringify(state));
     listeners.notifyListeners();
   }
 
