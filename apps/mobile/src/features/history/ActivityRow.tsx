@@ -61,15 +61,14 @@ export function ActivityRow({ activityId, localStartTime, onOpenMenu }: Activity
           </View>
           <View style={styles.distanceRow}>
             <Numeral size="sm" {...distance} />
-            {syncState === 'synced' ? (
-              <Icon icon={CloudCheck} color="hiddenTrace" size={18} />
-            ) : (
-              <SyncBadge state={syncState} />
-            )}
+            {syncState !== 'synced' && <SyncBadge state={syncState} />}
           </View>
-          <Text variant="caption" color="textSecondary">
-            {details.join(' · ')}
-          </Text>
+          <View style={styles.detailsRow}>
+            <Text variant="caption" color="textSecondary" style={styles.content}>
+              {details.join(' · ')}
+            </Text>
+            {syncState === 'synced' && <Icon icon={CloudCheck} color="hiddenTrace" size={16} />}
+          </View>
         </View>
       </Touchable>
       <IconButton
@@ -95,5 +94,6 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: spacing.xxxl },
   distanceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  detailsRow: { flexDirection: 'row', alignItems: 'center' },
   menuButton: { position: 'absolute', top: 0, right: 7 },
 });

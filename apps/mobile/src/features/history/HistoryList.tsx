@@ -87,7 +87,6 @@ export function HistoryList({ download }: { download: HistoryDownload }): ReactN
         ListHeaderComponent={header}
         ListEmptyComponent={emptyFilterResult}
         refreshControl={<PullToRefresh onRefresh={download.refreshHistory} />}
-        indicatorStyle="white"
         style={styles.list}
         contentContainerStyle={{ paddingBottom }}
       />

@@ -6,11 +6,11 @@ import { requestPermission, usePermissionStatus } from '../../data/device-hooks.
 import { useUserServices } from '../../data/services.ts';
 import type { ButtonProps } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { explainUnverifiedReason } from './verification-text.ts';
+import { describeUnverifiedReason } from './verification-text.ts';
 
 export function UnverifiedNotice({ activity, reason }: { activity: Activity; reason: UnverifiedReason }): ReactNode {
   const motionAccessAction = useMotionAccessAction();
-  const { title, message } = explainUnverifiedReason(reason, activity);
+  const { title, message } = describeUnverifiedReason(reason, activity);
   const action = reason === 'missing_steps' && activity.source === 'recorded' ? motionAccessAction : undefined;
   const advice = action ? ' Allow motion access to verify the next one.' : '';
   return (

@@ -2,6 +2,7 @@ import type { Activity } from '@streetglow/api/contracts/activities';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTrimSettings, useUnitSystem } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
+import { hasRoute } from '../activities/activity-route.ts';
 import { loadTrackPoints } from '../activities/track-point-loading.ts';
 import { buildRouteDetails, type RouteDetails } from './route-details.ts';
 
@@ -12,6 +13,7 @@ export function useRouteDetails(activity: Activity): UseQueryResult<RouteDetails
   return useQuery({
     queryKey: ['routeDetails', activity.id, activity.visibleRanges, settings],
     queryFn: async () => buildRouteDetails(activity, await loadTrackPoints(services, activity), settings),
+    enabled: hasRoute(activity),
     // Track points never change, and every other input is part of the key.
     staleTime: Infinity,
     placeholderData: keepPreviousData,

@@ -3,7 +3,7 @@ import type { UnverifiedReason } from '@streetglow/core/activity';
 
 type Explanation = { title: string; message: string };
 
-export function explainUnverifiedReason(
+export function describeUnverifiedReason(
   reason: UnverifiedReason,
   { type, source }: Pick<Activity, 'type' | 'source'>,
 ): Explanation {
