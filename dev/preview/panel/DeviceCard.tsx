@@ -31,6 +31,11 @@ export function DeviceCard({
         isOn={snapshot.isLocationServiceEnabled}
         onChange={(isLocationServiceEnabled) => updateSettings({ isLocationServiceEnabled })}
       />
+      <PanelSwitch
+        label="Storage full"
+        isOn={snapshot.isStorageFull}
+        onChange={(isStorageFull) => updateSettings({ isStorageFull })}
+      />
       <PanelSwitch label="Small screen (320 × 568)" isOn={isSmallScreen} onChange={onSmallScreenChange} />
     </PanelCard>
   );

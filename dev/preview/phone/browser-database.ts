@@ -5,7 +5,9 @@ import { createPersistedValue } from './persisted-value.ts';
 
 const STORAGE_KEY = 'database';
 
-export async function openBrowserDatabase(): Promise<LocalDatabase & { flushChanges(): Promise<void> }> {
+export async function openBrowserDatabase(
+  isStorageFull: () => boolean,
+): Promise<LocalDatabase & { flushChanges(): Promise<void> }> {
   const sqlJs = await initSqlJs({ locateFile: (fileName) => `/_preview/libraries/${fileName}` });
   const connection = new sqlJs.Database(await get<Uint8Array>(STORAGE_KEY));
   connection.run('PRAGMA foreign_keys = ON');
@@ -17,8 +19,13 @@ export async function openBrowserDatabase(): Promise<LocalDatabase & { flushChan
     return bytes;
   });
 
+  function prepareWrite(): void {
+    if (isStorageFull()) throw new Error('database or disk is full');
+    persistedBytes.scheduleSave();
+  }
+
   function getRows<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
-    if (/\bRETURNING\b/i.test(sql)) persistedBytes.scheduleSave();
+    if (/\bRETURNING\b/i.test(sql)) prepareWrite();
     const statement = connection.prepare(sql, parameters);
     try {
       const rows: Row[] = [];
@@ -37,7 +44,7 @@ export async function openBrowserDatabase(): Promise<LocalDatabase & { flushChan
       connection.exec(sql);
     },
     runStatement(sql, parameters = []) {
-      persistedBytes.scheduleSave();
+      prepareWrite();
       return connection.run(sql, parameters).getRowsModified();
     },
     runTransaction(action) {

@@ -46,12 +46,16 @@ export async function createBrowserPlatform(store: PhoneStore): Promise<BrowserP
   const permissions = createFakePermissions(launchState.permissions);
   const location = createFakeLocationProvider(clock, permissions);
   const stepCounter = createFakeStepCounter(clock, permissions);
-  const [database, fileStore] = await Promise.all([openBrowserDatabase(), openBrowserFileStore(connectivity)]);
+  const [database, fileStore] = await Promise.all([
+    openBrowserDatabase(() => store.getState().isStorageFull),
+    openBrowserFileStore(connectivity),
+  ]);
 
   function applySettings(): void {
-    const { isLocked, isOnline, isLocationServiceEnabled, unitSystem } = store.getState();
+    const { isLocked, isOnline, isLocationServiceEnabled, isBatteryOptimizationEnabled, unitSystem } = store.getState();
     locale.updateSettings({ unitSystem });
     location.setLocationServiceEnabled(isLocationServiceEnabled);
+    location.setBatteryOptimizationEnabled(isBatteryOptimizationEnabled);
     connectivity.setOnline(isOnline);
     appLifecycle.setInForeground(!isLocked);
   }

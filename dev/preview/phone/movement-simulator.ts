@@ -81,6 +81,8 @@ export function createMovementSimulator({ store, platform, fetchRoute }: Simulat
         const batch = samples.slice(startIndex, startIndex + BATCH_SECONDS);
         advanceTime(batch.length * SECOND_MS);
         await emitSamples(batch);
+        // A phone delivers each batch in a task of its own, so React commits between batches.
+        await new Promise((resolve) => setTimeout(resolve));
       }
     } finally {
       isReplaying = false;

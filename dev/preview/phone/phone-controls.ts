@@ -14,6 +14,9 @@ export type PhoneSettings = {
   isLocked: boolean;
   hasGpsSignal: boolean;
   isLocationServiceEnabled: boolean;
+  isBatteryOptimizationEnabled: boolean;
+  /** While true, every write to the app's database throws. */
+  isStorageFull: boolean;
   unitSystem: 'metric' | 'imperial';
 };
 

@@ -21,6 +21,8 @@ function createDefaultState(): PhoneState {
     isLocked: false,
     hasGpsSignal: true,
     isLocationServiceEnabled: true,
+    isBatteryOptimizationEnabled: false,
+    isStorageFull: false,
     unitSystem: 'metric',
     permissions: createPermissionStatuses('undetermined'),
     position: DEMO_HOME,
