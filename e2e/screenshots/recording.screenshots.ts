@@ -96,6 +96,20 @@ test('record: countdown without GPS', async ({ user, openPhone, captureScreen })
   await captureScreen('record', 'countdown');
 });
 
+test('record: holding Finish', async ({ user, openPhone, captureScreen }) => {
+  const phone = await openPhone(user, { path: '/record' });
+  const { page } = phone;
+  await startRecording(phone, 'Walk');
+  await phone.moveAlongRoute(buildStreetRoute({ lengthMeters: 1200 }), 'walk');
+  await captureScreen('record', 'walk');
+
+  await page.getByRole('button', { name: 'Hold to finish' }).hover();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await page.mouse.down();
+  await page.clock.runFor(800);
+  await captureScreen('record', 'holding-finish');
+});
+
 test('record: long ride with faults', async ({ user, openPhone, captureScreen }) => {
   const phone = await openPhone(user, { path: '/record', unitSystem: 'imperial' });
   const { page } = phone;

@@ -11,6 +11,7 @@ import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { ProgressRing } from './ProgressRing.tsx';
 import { skipCountdown } from './recording-actions.ts';
+import { getRecording } from './recording-state.ts';
 import type { Recording } from './recording.ts';
 import { COUNTDOWN_MS, useDiscardRecording } from './use-recording-mutations.ts';
 
@@ -29,6 +30,12 @@ export function Countdown({ recording, nowMs }: { recording: Recording; nowMs: n
     haptics.triggerHaptic('selection');
     fraction.set(withTiming((remainingSeconds * SECOND_MS) / COUNTDOWN_MS, { duration: durationsMs.long }));
   }, [remainingSeconds, fraction, haptics]);
+  useEffect(() => {
+    return () => {
+      const isCancelled = getRecording(services) === null;
+      if (!isCancelled) haptics.triggerHaptic('success');
+    };
+  }, [services, haptics]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen, { paddingBottom }]}>

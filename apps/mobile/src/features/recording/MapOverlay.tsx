@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../ui/tokens.ts';
 
 type MapOverlayProps = {
-  /** A button in the top left corner. The top right corner is reserved for the map's own button. */
+  /** Buttons in the top left corner. The top right corner is reserved for the map's own button. */
   leading?: ReactNode;
   badges: ReactNode;
   /** Shown at the bottom edge. */
@@ -27,9 +27,10 @@ export function MapOverlay({ leading, badges, children }: MapOverlayProps): Reac
 const styles = StyleSheet.create({
   overlay: { flex: 1, pointerEvents: 'box-none' },
   topRow: { flexDirection: 'row', marginBottom: 'auto', paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
-  leading: { width: sizes.touchTarget, pointerEvents: 'box-none' },
+  leading: { width: sizes.touchTarget, gap: spacing.sm, pointerEvents: 'box-none' },
   badges: {
     flex: 1,
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -24,7 +24,7 @@ export function ReadyView(): ReactNode {
         type={type}
         position={position}
         line={EMPTY_LIVE_LINE}
-        isGlowDimmed={false}
+        isRecording={false}
         paddingBottom={READY_PANEL_OVERLAP}
       >
         {access && !findLocationBlocker(access) && (

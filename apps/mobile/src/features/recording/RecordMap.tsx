@@ -4,13 +4,16 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocalData } from '../../data/local-data.ts';
 import { useServices } from '../../data/services.ts';
 import type { MapCircle, MapHandle, MapRegion } from '../../platform/map.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useGlowOverlays } from '../glow/use-glow-overlays.ts';
+import { findInitialRegion, WORLD_REGION } from '../map/initial-region.ts';
 import { createPositionMarker } from '../map/map-markers.tsx';
 import { createRegionAround } from '../map/map-region.ts';
+import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
 import type { LiveLine } from './live-line.ts';
 import { useLiveLineOverlays } from './use-live-line-overlays.ts';
 
@@ -18,7 +21,7 @@ type RecordMapProps = {
   type: ActivityType;
   position: Coordinate | null;
   line: LiveLine;
-  isGlowDimmed: boolean;
+  isRecording: boolean;
   /** The height that the panel below covers. */
   paddingBottom: number;
   /** Shown over the map. */
@@ -26,29 +29,32 @@ type RecordMapProps = {
 };
 
 const SPAN_METERS_BY_TYPE: Record<ActivityType, number> = { run: 1100, walk: 700, ride: 2200 };
+/** Before Start, a wider view shows where the glow leads. */
+const READY_SPAN_FACTOR = 2;
 /** The camera moves only after this fraction of its span, so that it rests between moves and glow can load. */
 const MIN_CAMERA_MOVE_FRACTION = 0.03;
-const WORLD_REGION: MapRegion = { lat: 20, lon: 0, latDelta: 100, lonDelta: 120 };
 const NO_CIRCLES: MapCircle[] = [];
 
 /** Shows the glow and the route so far, and follows `position` until the user drags the map. */
-export function RecordMap({ type, position, line, isGlowDimmed, paddingBottom, children }: RecordMapProps): ReactNode {
+export function RecordMap({ type, position, line, isRecording, paddingBottom, children }: RecordMapProps): ReactNode {
   const { MapView } = useServices().platform;
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
   const [isFollowing, setIsFollowing] = useState(true);
-  const [center, setCenter] = useState(position);
+  const lastKnownCenter = useLocalData('activities', findInitialRegion);
+  const target = position ?? lastKnownCenter;
+  const [center, setCenter] = useState(target);
 
-  const spanMeters = SPAN_METERS_BY_TYPE[type];
-  if (position && (!center || computeDistanceMeters(center, position) > spanMeters * MIN_CAMERA_MOVE_FRACTION)) {
-    setCenter(position);
+  const spanMeters = SPAN_METERS_BY_TYPE[type] * (isRecording ? 1 : READY_SPAN_FACTOR);
+  if (target && (!center || computeDistanceMeters(center, target) > spanMeters * MIN_CAMERA_MOVE_FRACTION)) {
+    setCenter(target);
   }
   useEffect(() => {
     if (center && isFollowing) mapRef.current?.animateToRegion(createRegionAround(center, spanMeters));
   }, [center, isFollowing, spanMeters]);
 
-  const glowOverlays = useGlowOverlays(visibleRegion, type, { isDimmed: isGlowDimmed }).overlays;
+  const glowOverlays = useGlowOverlays(visibleRegion, type, { isDimmed: isRecording }).overlays;
   const lineOverlays = useLiveLineOverlays(line);
   const polylines = useMemo(() => [...glowOverlays, ...lineOverlays], [glowOverlays, lineOverlays]);
 
@@ -57,7 +63,7 @@ export function RecordMap({ type, position, line, isGlowDimmed, paddingBottom, c
       <View style={StyleSheet.absoluteFill}>
         <MapView
           ref={mapRef}
-          initialRegion={center ? createRegionAround(center, spanMeters) : WORLD_REGION}
+          initialRegion={initialRegion}
           padding={{ top: insets.top, right: 0, bottom: paddingBottom, left: 0 }}
           isInteractive
           circles={NO_CIRCLES}
@@ -67,6 +73,7 @@ export function RecordMap({ type, position, line, isGlowDimmed, paddingBottom, c
           onRegionChange={setVisibleRegion}
         />
       </View>
+      <StatusBarScrim />
       {children}
       {position && !isFollowing && (
         <IconButton
@@ -81,6 +88,6 @@ export function RecordMap({ type, position, line, isGlowDimmed, paddingBottom, c
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, minHeight: 170, overflow: 'hidden' },
+  container: { flex: 1, minHeight: 150, overflow: 'hidden' },
   followButton: { position: 'absolute', right: spacing.md },
 });

@@ -1,13 +1,10 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { finishActivity, ROUTE_ORIGIN } from '../../../test/test-recording.ts';
 import { startRecording } from './recording-actions.ts';
 import { getRecording } from './recording-state.ts';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('before Start', () => {
   it('searches for GPS until the first fix', async () => {

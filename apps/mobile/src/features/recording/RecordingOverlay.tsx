@@ -8,20 +8,14 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { GpsBadge } from './GpsBadge.tsx';
 import { getGpsStatus } from './gps-status.ts';
 import { MapOverlay } from './MapOverlay.tsx';
-import { PauseBanner } from './PauseBanner.tsx';
 import { listRecordingWarnings, type RecordingWarning } from './recording-warnings.ts';
-import type { RecordingMetrics } from './recording-metrics.ts';
 import type { Recording } from './recording.ts';
 import { useSensorAccess } from './sensor-access.ts';
 import { WarningList } from './WarningList.tsx';
 
-type RecordingOverlayProps = {
-  recording: Recording;
-  metrics: RecordingMetrics;
-  nowMs: number;
-};
+type RecordingOverlayProps = { recording: Recording; nowMs: number };
 
-export function RecordingOverlay({ recording, metrics, nowMs }: RecordingOverlayProps): ReactNode {
+export function RecordingOverlay({ recording, nowMs }: RecordingOverlayProps): ReactNode {
   const access = useSensorAccess();
   const isOnline = useIsOnline();
   const [dismissedWarnings, setDismissedWarnings] = useState<RecordingWarning[]>([]);
@@ -49,7 +43,6 @@ export function RecordingOverlay({ recording, metrics, nowMs }: RecordingOverlay
           onDismiss={(warning) => setDismissedWarnings([...dismissedWarnings, warning])}
         />
       )}
-      {recording.pauseReason !== 'finishing' && <PauseBanner metrics={metrics} />}
     </MapOverlay>
   );
 }

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   unit: { marginTop: -spacing.sm },
   movingTime: {
     flexDirection: 'row',
-    alignItems: 'baseline',
+    alignItems: 'center',
     alignSelf: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,

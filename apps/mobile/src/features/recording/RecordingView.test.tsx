@@ -1,6 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import type { ActivityType } from '@streetglow/core/activity';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { buildFix, finishActivity, recordMovement } from '../../../test/test-recording.ts';
 import { findUnsavedActivity } from '../activities/local-activities.ts';
@@ -20,11 +21,7 @@ async function renderRecording(type?: ActivityType) {
   return app;
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function holdFinish(duration = 1500) {
+async function longPressFinishButton(duration = 1500) {
   await userEvent.longPress(screen.getByRole('button', { name: 'Hold to finish' }), { duration });
 }
 
@@ -83,13 +80,13 @@ describe('pausing', () => {
 describe('finishing', () => {
   it('opens the Summary after a hold', async () => {
     await renderRecording();
-    await holdFinish();
+    await longPressFinishButton();
     expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
 
   it('does nothing when the hold ends early', async () => {
     const app = await renderRecording();
-    await holdFinish(500);
+    await longPressFinishButton(500);
     expect(findUnsavedActivity(app)?.state).toBe('recording');
   });
 
@@ -104,7 +101,7 @@ describe('finishing', () => {
     const app = await createTestApp();
     await startRecording(app, 'walk');
     await renderApp(app, '/record');
-    await holdFinish();
+    await longPressFinishButton();
     await pressButton('Discard walk');
     await waitFor(() => expect(findUnsavedActivity(app)).toBeNull());
   });
@@ -113,7 +110,7 @@ describe('finishing', () => {
     jest.spyOn(console, 'warn').mockReturnValue();
     const app = await renderRecording();
     app.platform.database.setReadOnly(true);
-    await holdFinish();
+    await longPressFinishButton();
     expect(await screen.findByText(/^Couldn’t finish/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
   });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Countdown } from './Countdown.tsx';
+import { PauseBanner } from './PauseBanner.tsx';
 import { computeRecordingMetrics, computeTimerOrigin } from './recording-metrics.ts';
 import type { Recording } from './recording.ts';
 import { RecordingOverlay } from './RecordingOverlay.tsx';
@@ -21,11 +22,12 @@ export function RecordingView({ recording }: { recording: Recording }): ReactNod
           type={recording.type}
           position={recording.lastFix}
           line={recording.track.getLine()}
-          isGlowDimmed
+          isRecording
           paddingBottom={0}
         >
-          <RecordingOverlay recording={recording} metrics={metrics} nowMs={nowMs} />
+          <RecordingOverlay recording={recording} nowMs={nowMs} />
         </RecordMap>
+        {recording.pauseReason !== 'finishing' && <PauseBanner metrics={metrics} />}
         <RecordingPanel recording={recording} metrics={metrics} />
       </View>
       {isCountingDown && <Countdown recording={recording} nowMs={nowMs} />}

@@ -67,7 +67,8 @@ function WarningButton({ warning, onPress }: { warning: RecordingWarning; onPres
 }
 
 const styles = StyleSheet.create({
-  list: { alignItems: 'center', paddingHorizontal: spacing.md, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
+  // The bottom padding leaves the map provider's attribution visible.
+  list: { alignItems: 'center', paddingHorizontal: spacing.md, paddingBottom: spacing.xxl, pointerEvents: 'box-none' },
   touchTarget: { maxWidth: '100%', paddingVertical: (sizes.touchTarget - sizes.compactControl) / 2 },
   pill: {
     flexDirection: 'row',
