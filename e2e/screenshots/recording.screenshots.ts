@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { HOUR_MS, MINUTE_MS } from '@streetglow/core/clock';
+import { HOUR_MS } from '@streetglow/core/clock';
 import { DEMO_HOME } from '@streetglow/dev/demo/demo-constants.ts';
 import { buildLoopRoute } from '@streetglow/dev/simulation/routes.ts';
 import { finishRecording, startRecording } from '../support/recording.ts';
@@ -115,15 +115,26 @@ test('record: long ride with faults', async ({ user, openPhone, captureScreen })
   const { page } = phone;
   await startRecording(phone, 'Ride');
   await phone.moveAlongRoute(buildLoopRoute({ start: DEMO_HOME, lengthMeters: 28_000, bearingDegrees: 270 }), 'ride');
-  await phone.moveAlongRoute(buildStreetRoute(), 'ride');
+  const [routeBeforeGap, remainingRoute] = splitRoute(buildStreetRoute({ bearingDegrees: 50 }), 1500);
+  const [gapRoute, routeAfterGap] = splitRoute(remainingRoute, 800);
+  await phone.moveAlongRoute(routeBeforeGap, 'ride');
   await captureScreen('record', 'ride-in-miles');
 
   await phone.updateSettings({ hasGpsSignal: false, isOnline: false });
-  await phone.advanceTime(MINUTE_MS);
+  await phone.moveAlongRoute(gapRoute, 'ride');
   await expect(page.getByText('No GPS signal')).toBeVisible();
   await captureScreen('record', 'signal-lost');
 
-  await phone.setOnline(true);
+  await phone.updateSettings({ hasGpsSignal: true, isOnline: true, isBatteryOptimizationEnabled: true });
+  await phone.moveAlongRoute(routeAfterGap, 'ride');
+  await expect(page.getByText('Battery saving may cause gaps')).toBeVisible();
+  await captureScreen('record', 'battery-optimization');
+
+  await phone.updateSettings({ isStorageFull: true });
+  await expect(page.getByText('Your phone’s storage is full')).toBeVisible();
+  await captureScreen('record', 'storage-full');
+
+  await phone.updateSettings({ isStorageFull: false, hasGpsSignal: false });
   await phone.advanceTime(HOUR_MS);
   await phone.launchApp();
   await expect(page.getByText('Recording was interrupted')).toBeVisible();

@@ -63,7 +63,7 @@ export function RecordMap({ type, position, line, isRecording, paddingBottom, ch
       <View style={StyleSheet.absoluteFill}>
         <MapView
           ref={mapRef}
-          initialRegion={initialRegion}
+          initialRegion={center ? createRegionAround(center, spanMeters) : WORLD_REGION}
           padding={{ top: insets.top, right: 0, bottom: paddingBottom, left: 0 }}
           isInteractive
           circles={NO_CIRCLES}
