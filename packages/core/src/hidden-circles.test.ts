@@ -5,7 +5,7 @@ import {
   analyzeTrack,
   createRun,
   createTrimSettings,
-  displaceNorth,
+  createNorthOffset,
   getPosition,
   ORIGIN,
   overridePoints,
@@ -27,13 +27,13 @@ describe('computeZoneCircles', () => {
     expect(computeZoneCircle(createZone(ORIGIN)).radiusMeters).toBe(600);
   });
 
-  it('displaces the centre by at most 200 m, so the configured circle stays hidden', () => {
+  it('displaces the centre by at most 200 m, so the configured circle stays hidden', async () => {
     const property = fc.property(originArbitrary, fc.stringMatching(/^[0-9a-f]{64}$/), (origin, offsetSecret) => {
       expect(computeDistanceMeters(origin, computeZoneCircle(createZone(origin), offsetSecret).center)).toBeLessThan(
         200.01,
       );
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
   it('keeps the offset when a zone is recreated a few metres away with another radius', () => {
@@ -65,17 +65,17 @@ describe('computeHiddenCircles', () => {
   });
 
   it.each([1, 3, 20])('hides the real start after %i wrong first fixes', (fixCount) => {
-    const analysis = analyzeTrack(overridePoints(createRun(1000), displaceNorth(5000), 0, fixCount));
+    const analysis = analyzeTrack(overridePoints(createRun(1000), createNorthOffset(5000), 0, fixCount));
     expect(isInsideHiddenCircle(getPosition(350), computeHiddenCircles(analysis, createTrimSettings()))).toBe(true);
   });
 
   it.each([1, 3, 20])('hides the real finish before %i wrong last fixes', (fixCount) => {
-    const analysis = analyzeTrack(overridePoints(createRun(1000), displaceNorth(5000), 1001 - fixCount));
+    const analysis = analyzeTrack(overridePoints(createRun(1000), createNorthOffset(5000), 1001 - fixCount));
     expect(isInsideHiddenCircle(getPosition(2650), computeHiddenCircles(analysis, createTrimSettings()))).toBe(true);
   });
 
   it('hides the real start when a wrong first fix precedes a signal gap', () => {
-    const points = overridePoints(createRun(1500), displaceNorth(900), 0, 1).toSpliced(1, 299);
+    const points = overridePoints(createRun(1500), createNorthOffset(900), 0, 1).toSpliced(1, 299);
     const circles = computeHiddenCircles(analyzeTrack(points), createTrimSettings());
     expect(isInsideHiddenCircle(getPosition(1250), circles)).toBe(true);
   });

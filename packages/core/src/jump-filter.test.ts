@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createRun, createTrack, displaceNorth, overridePoints } from '../test/tracks.ts';
+import { createRun, createTrack, createNorthOffset, overridePoints } from '../test/tracks.ts';
 import { accumulateTrack } from './track-accumulator.ts';
 
 describe('jump filter', () => {
@@ -19,17 +19,17 @@ describe('jump filter', () => {
   );
 
   it('bridges a burst of four displaced fixes', () => {
-    const points = overridePoints(createRun(100), displaceNorth(900), 51, 55);
+    const points = overridePoints(createRun(100), createNorthOffset(900), 51, 55);
     expect(accumulateTrack('run', points).routePoints.filter((point) => point.lat !== points[0]!.lat)).toEqual([]);
   });
 
   it('continues after five agreeing fixes without adding the jump', () => {
-    const points = overridePoints(createRun(101), displaceNorth(900), 51);
+    const points = overridePoints(createRun(101), createNorthOffset(900), 51);
     expect(accumulateTrack('run', points).distanceMeters).toBeCloseTo(300, 0);
   });
 
   it('drops a first fix that is 50 km away', () => {
-    const points = overridePoints(createRun(101), displaceNorth(50_000), 0, 1);
+    const points = overridePoints(createRun(101), createNorthOffset(50_000), 0, 1);
     expect(accumulateTrack('run', points).routePoints[0]?.pointIndex).toBe(1);
   });
 
@@ -38,8 +38,8 @@ describe('jump filter', () => {
   });
 
   it('leaves a burst of outliers out of the rejected path', () => {
-    expect(accumulateTrack('run', overridePoints(createRun(100), displaceNorth(50_000), 51, 55)).rejectedMeters).toBe(
-      0,
-    );
+    expect(
+      accumulateTrack('run', overridePoints(createRun(100), createNorthOffset(50_000), 51, 55)).rejectedMeters,
+    ).toBe(0);
   });
 });

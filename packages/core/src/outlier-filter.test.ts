@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createPoint, createRun, displaceNorth, downsamplePoints, overridePoints } from '../test/tracks.ts';
+import { createPoint, createRun, createNorthOffset, downsamplePoints, overridePoints } from '../test/tracks.ts';
 import { accumulateTrack } from './track-accumulator.ts';
 
 function createSparseTrack(eastPositionsMeters: number[]) {
@@ -13,7 +13,7 @@ describe('outlier filter', () => {
     { position: 'middle', index: 5, expectedMeters: 750 },
     { position: 'last', index: 10, expectedMeters: 675 },
   ])('drops a $position fix that is 300 m off but under the speed limit', ({ index, expectedMeters }) => {
-    const points = overridePoints(downsamplePoints(createRun(250), 25), displaceNorth(300), index, index + 1);
+    const points = overridePoints(downsamplePoints(createRun(250), 25), createNorthOffset(300), index, index + 1);
     expect(accumulateTrack('run', points).distanceMeters).toBeCloseTo(expectedMeters);
   });
 

@@ -15,13 +15,13 @@ function listCoveredPositions(ranges: PointRange[]) {
 }
 
 describe('intersectRanges', () => {
-  it('covers exactly the points and edges that both inputs cover', () => {
+  it('covers exactly the points and edges that both inputs cover', async () => {
     const property = fc.property(rangesArbitrary, rangesArbitrary, (first, second) => {
       const secondPositions = listCoveredPositions(second);
       const expectedPositions = listCoveredPositions(first).filter((position) => secondPositions.includes(position));
       expect(listCoveredPositions(intersectRanges(first, second))).toEqual(expectedPositions);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
   it('merges unordered, overlapping ranges', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { analyzeTrack, createRun, displaceNorth, getEastExtents, overridePoints } from '../test/tracks.ts';
+import { analyzeTrack, createRun, createNorthOffset, getEastExtents, overridePoints } from '../test/tracks.ts';
 import type { TrackPoint } from './activity.ts';
 import { decodePolyline } from './polyline.ts';
 import { buildRoutePreview } from './route-preview.ts';
@@ -22,7 +22,7 @@ describe('buildRoutePreview', () => {
   });
 
   it.each([
-    { name: 'winding', getOverrides: (index: number) => displaceNorth(60 * Math.sin(index / 10)) },
+    { name: 'winding', getOverrides: (index: number) => createNorthOffset(60 * Math.sin(index / 10)) },
     { name: 'often paused', getOverrides: (index: number) => ({ recordingIntervalIndex: Math.floor(index / 20) }) },
   ])('has at most 400 vertices for a long, $name route', ({ getOverrides }) => {
     const points = createRun(30_000).map((point, index) => ({ ...point, ...getOverrides(index) }));

@@ -84,7 +84,7 @@ describe('getLiveMetrics', () => {
 });
 
 describe('accumulateTrack', () => {
-  it('measures a straight line to within one edge anywhere on Earth', () => {
+  it('measures a straight line to within one edge anywhere on Earth', async () => {
     const property = fc.property(originArbitrary, fc.integer({ min: 1, max: 14 }), (origin, metersPerSecond) => {
       const points = Array.from({ length: 301 }, (_, seconds) =>
         createPoint(seconds, 0, offsetCoordinate(origin, seconds * metersPerSecond, 0)),
@@ -92,17 +92,17 @@ describe('accumulateTrack', () => {
       const errorMeters = accumulateTrack('run', points).distanceMeters - 300 * metersPerSecond;
       expect(Math.abs(errorMeters)).toBeLessThan(5.1);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('never measures more than the unfiltered sum', () => {
+  it('never measures more than the unfiltered sum', async () => {
     const property = fc.property(trackArbitrary, (points) => {
       expect(accumulateTrack('run', points).distanceMeters).toBeLessThanOrEqual(computeLineLengthMeters(points) + 1e-6);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('gives each edge a moving time between zero and its elapsed time', () => {
+  it('gives each edge a moving time between zero and its elapsed time', async () => {
     const property = fc.property(trackArbitrary, (points) => {
       const { routePoints } = accumulateTrack('run', points);
       const invalidPoints = routePoints.slice(1).filter((point, index) => {
@@ -111,6 +111,6 @@ describe('accumulateTrack', () => {
       });
       expect(invalidPoints).toEqual([]);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });

@@ -5,7 +5,7 @@ import {
   analyzeTrack,
   createRun,
   createTrimSettings,
-  displaceNorth,
+  createNorthOffset,
   downsamplePoints,
   getEastExtents,
   getPosition,
@@ -61,7 +61,7 @@ describe('buildTraceLines', () => {
 
   it.each([
     { name: 'a manual pause', points: overridePoints(createRun(200), { recordingIntervalIndex: 1 }, 100) },
-    { name: 'a jump', points: overridePoints(createRun(200), displaceNorth(900), 100) },
+    { name: 'a jump', points: overridePoints(createRun(200), createNorthOffset(900), 100) },
     { name: 'a signal gap', points: createRun(200).toSpliced(80, 40) },
   ])('splits at $name', ({ points }) => {
     expect(trimTrack(points, []).traceLines).toHaveLength(2);
@@ -84,12 +84,12 @@ describe('buildTraceLines', () => {
 });
 
 describe('computeVisibleRanges', () => {
-  it('never reveals more when the circles grow', () => {
+  it('never reveals more when the circles grow', async () => {
     const property = fc.property(trackArbitrary, fc.integer({ min: 200, max: 1000 }), (points, radiusMeters) => {
       const narrowRanges = trimTrack(points, createCircles(points, radiusMeters)).ranges;
       expect(intersectRanges(narrowRanges, trimTrack(points, createCircles(points)).ranges)).toEqual(narrowRanges);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });
 
@@ -98,7 +98,7 @@ describe('buildHiddenLines', () => {
     expect(getEastExtents(trimTrack(createRun(1000), [MIDDLE_CIRCLE]).hiddenLines)).toEqual([[1098, 1902]]);
   });
 
-  it('adds up with the trace to the measured distance', () => {
+  it('adds up with the trace to the measured distance', async () => {
     const property = fc.property(trackArbitrary, (points) => {
       const { traceLines, hiddenLines } = trimTrack(points, createCircles(points));
       const lengthMeters = [...traceLines, ...hiddenLines].reduce(
@@ -107,7 +107,7 @@ describe('buildHiddenLines', () => {
       );
       expect(lengthMeters).toBeCloseTo(analyzeTrack(points).statistics.distanceMeters);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });
 
@@ -120,13 +120,13 @@ describe('simplifyTraceLines', () => {
     expect(simplifyTraceLines([line], 50, circles)[0]).toHaveLength(expectedVertexCount);
   });
 
-  it('never enters a circle at any tolerance, also after encoding', () => {
+  it('never enters a circle at any tolerance, also after encoding', async () => {
     const property = fc.property(trackArbitrary, fc.constantFrom(0, 5, 50, 2000), (points, toleranceMeters) => {
       const circles = createCircles(points);
       const lines = simplifyTraceLines(trimTrack(points, circles).traceLines, toleranceMeters, circles);
       const positions = lines.map(encodePolyline).map(decodePolyline).flatMap(sampleEdges);
       expect(positions.filter((position) => isInsideHiddenCircle(position, circles))).toEqual([]);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });

@@ -4,7 +4,7 @@ import {
   createPoint,
   createRun,
   createTrack,
-  displaceNorth,
+  createNorthOffset,
   overridePoints,
   type Leg,
 } from '../test/tracks.ts';
@@ -60,7 +60,7 @@ describe('verification', () => {
   });
 
   it('verifies a run with an outlier 50 km away', () => {
-    expect(analyzeTrack(overridePoints(createRun(600), displaceNorth(50_000), 300, 301)).statistics.verified).toBe(
+    expect(analyzeTrack(overridePoints(createRun(600), createNorthOffset(50_000), 300, 301)).statistics.verified).toBe(
       true,
     );
   });

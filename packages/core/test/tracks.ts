@@ -72,7 +72,7 @@ export function overridePoints(
 }
 
 /** Returns overrides that move a point sideways off an eastward track. */
-export function displaceNorth(meters: number): Partial<TrackPoint> {
+export function createNorthOffset(meters: number): Partial<TrackPoint> {
   return { lat: getPosition(0, meters).lat };
 }
 
