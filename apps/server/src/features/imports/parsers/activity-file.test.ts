@@ -106,6 +106,11 @@ describe('parseActivityFile', () => {
     await expect(parseActivityFile(file)).rejects.toMatchObject({ code: 'too_many_points' });
   });
 
+  it('rejects an element of 5 MB', async () => {
+    const file = createGpxFile('', `<name>${'x'.repeat(5_000_000)}</name>`);
+    await expect(parseActivityFile(file)).rejects.toMatchObject({ code: 'malformed_file' });
+  });
+
   it('rejects elements beyond the depth limit', async () => {
     const file = createGpxFile('<a>'.repeat(100) + '</a>'.repeat(100));
     await expect(parseActivityFile(file)).rejects.toMatchObject({ code: 'malformed_file' });

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@streetglow/core/clock';
 import { computePercentile } from '@streetglow/core/percentile';
 import type { StepSample } from '@streetglow/core/steps';
-import { keepInRange, type TimedSample } from './file-content.ts';
+import { getValueInRange, type TimedSample } from './file-content.ts';
 
 /** 255 is the "invalid" marker of devices that store cadence in a byte. */
 const MAX_CADENCE_PER_MINUTE = 254;
@@ -16,7 +16,7 @@ const MAX_WALKING_STRIDES_PER_MINUTE = 85;
 const MAX_RUNNING_STRIDES_PER_MINUTE = 120;
 
 function getCadence(sample: TimedSample): number | null {
-  return keepInRange(sample.cadencePerMinute, 0, MAX_CADENCE_PER_MINUTE);
+  return getValueInRange(sample.cadencePerMinute, 0, MAX_CADENCE_PER_MINUTE);
 }
 
 /** Returns 2 when the file counts one foot, 1 when it counts both, and null when no cadence is positive. */

@@ -65,6 +65,6 @@ export function appendSample(content: FileContent, segmentIndex: number): FileSa
 }
 
 /** Returns null for a value that is absent, not a number or outside [min, max]. */
-export function keepInRange(value: number | null, min: number, max: number): number | null {
+export function getValueInRange(value: number | null, min: number, max: number): number | null {
   return typeof value === 'number' && value >= min && value <= max ? value : null;
 }

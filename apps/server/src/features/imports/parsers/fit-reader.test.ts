@@ -14,6 +14,15 @@ async function readIntervalIndexes(recordSeconds: number[]) {
   return activity.points.map((point) => point.recordingIntervalIndex);
 }
 
+/** Returns a file of one-byte record messages, whose fields have a size of zero. */
+function createEmptyRecordFile(messageCount: number, fieldCount: number) {
+  const fileHeader = encodeFitFile(RUN).subarray(0, 14);
+  const definition = Buffer.from([0x40, 0, 0, 20, 0, fieldCount]);
+  const file = Buffer.concat([fileHeader, definition, Buffer.alloc(3 * fieldCount + messageCount)]);
+  file.writeUInt32LE(file.length - fileHeader.length, 4);
+  return file;
+}
+
 describe('FIT', () => {
   it('pauses between timer events', async () => {
     expect(await readIntervalIndexes([0, 10, 60, 70])).toEqual([0, 0, 1, 1]);
@@ -39,6 +48,13 @@ describe('FIT', () => {
     const file = encodeFitFile({ type: 'run', points: RUN.points.slice(0, 101), indoorMeters: 310 });
     const { statistics } = analyzeImportedActivity(await parseActivityFile(file));
     expect(statistics).toMatchObject({ distanceMeters: 310, movingSeconds: 100, verified: false });
+  });
+
+  it.each([
+    { messageCount: 2_000_000, fieldCount: 0, code: 'too_many_points' },
+    { messageCount: 1000, fieldCount: 255, code: 'malformed_file' },
+  ])('rejects $messageCount messages of $fieldCount empty fields', async ({ messageCount, fieldCount, code }) => {
+    await expect(parseActivityFile(createEmptyRecordFile(messageCount, fieldCount))).rejects.toMatchObject({ code });
   });
 
   it('rejects a course, whose times are synthetic', async () => {

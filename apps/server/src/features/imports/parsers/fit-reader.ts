@@ -2,7 +2,8 @@ import { MINUTE_MS, SECOND_MS } from '@streetglow/core/clock';
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 import { ActivityFileError, assertByteCount } from './activity-file-error.ts';
 import { appendSample, createFileContent, type FileContent } from './file-content.ts';
-import { MAX_FIT_FILE_BYTES } from './limits.ts';
+import { countFitMessages } from './fit-message-count.ts';
+import { MAX_FIT_FILE_BYTES, MAX_FIT_MESSAGE_COUNT } from './limits.ts';
 
 type Pause = { stoppedAt: number; resumedAt: number };
 
@@ -13,6 +14,18 @@ const RESUME_TOLERANCE_MS = 2 * SECOND_MS;
 
 export function isFitFile(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
+}
+
+function assertWithinLimits(bytes: Uint8Array): void {
+  assertByteCount(bytes.length, MAX_FIT_FILE_BYTES);
+  const { messageCount, fieldCount } = countFitMessages(bytes);
+  if (messageCount > MAX_FIT_MESSAGE_COUNT) {
+    const message = `messageCount must be at most ${MAX_FIT_MESSAGE_COUNT}, received ${messageCount}`;
+    throw new ActivityFileError('too_many_points', message);
+  }
+  if (fieldCount > bytes.length) {
+    throw new ActivityFileError('malformed_file', `${fieldCount} fields cannot fit in ${bytes.length} bytes`);
+  }
 }
 
 async function decodeFit(bytes: Uint8Array): Promise<ParsedFit> {
@@ -74,7 +87,7 @@ function appendRecords(content: FileContent, fit: ParsedFit): void {
 }
 
 export async function readFitFile(bytes: Uint8Array): Promise<FileContent> {
-  assertByteCount(bytes.length, MAX_FIT_FILE_BYTES);
+  assertWithinLimits(bytes);
   const fit = await decodeFit(bytes);
   if (fit.file_ids?.[0]?.type === 'course') throw new ActivityFileError('planned_route', 'FIT file type is course');
 

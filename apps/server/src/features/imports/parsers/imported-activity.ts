@@ -5,7 +5,7 @@ import { SECOND_MS } from '@streetglow/core/clock';
 import { assignStepCounts } from '@streetglow/core/steps';
 import { accumulateTrack } from '@streetglow/core/track-accumulator';
 import { integrateCadence } from './cadence.ts';
-import { keepInRange, type FileContent } from './file-content.ts';
+import { getValueInRange, type FileContent } from './file-content.ts';
 import { buildTrackPoints, normalizeStepCount, orderSamples } from './sample-normalization.ts';
 import { classifySport, inferActivityType } from './sports.ts';
 
@@ -41,7 +41,7 @@ function normalizeTitle(title: string | null): string | null {
 }
 
 function formatUtcOffset(utcOffsetMinutes: number | null): string | null {
-  const offsetMinutes = keepInRange(utcOffsetMinutes, -MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES);
+  const offsetMinutes = getValueInRange(utcOffsetMinutes, -MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES);
   if (offsetMinutes === null) return null;
   const roundedMinutes = Math.round(offsetMinutes / UTC_OFFSET_STEP_MINUTES) * UTC_OFFSET_STEP_MINUTES;
   const hours = String(Math.floor(Math.abs(roundedMinutes) / 60)).padStart(2, '0');
@@ -57,8 +57,8 @@ function measureMeanSpeed(points: readonly TrackPoint[]): number {
 
 function getIndoorTotals(content: FileContent, elapsedSeconds: number): IndoorTotals {
   return {
-    distanceMeters: keepInRange(content.deviceDistanceMeters, 0, MAX_INDOOR_METERS) ?? 0,
-    movingSeconds: Math.round(keepInRange(content.deviceTimerSeconds, 1, elapsedSeconds) ?? elapsedSeconds),
+    distanceMeters: getValueInRange(content.deviceDistanceMeters, 0, MAX_INDOOR_METERS) ?? 0,
+    movingSeconds: Math.round(getValueInRange(content.deviceTimerSeconds, 1, elapsedSeconds) ?? elapsedSeconds),
   };
 }
 

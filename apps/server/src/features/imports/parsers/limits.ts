@@ -6,5 +6,8 @@ export const BYTES_PER_MEGABYTE = 1_000_000;
 export const MAX_ACTIVITY_FILE_BYTES = 150 * BYTES_PER_MEGABYTE;
 /** FIT is decoded in one piece. A 48-hour file at 1 Hz with every sensor has about 15 MB. */
 export const MAX_FIT_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
-export const MAX_STRAVA_CSV_BYTES = 50 * BYTES_PER_MEGABYTE;
+/** Watches write up to five messages a second, which is 864,000 in 48 hours. */
+export const MAX_FIT_MESSAGE_COUNT = 1_500_000;
+export const MAX_STRAVA_CSV_BYTES = 25 * BYTES_PER_MEGABYTE;
+export const MAX_STRAVA_CSV_ROW_COUNT = 50_000;
 export const MAX_SAMPLE_COUNT = MAX_POINT_COUNT;

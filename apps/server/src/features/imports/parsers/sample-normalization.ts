@@ -1,7 +1,7 @@
 import type { TrackPoint } from '@streetglow/core/activity';
 import { DAY_MS } from '@streetglow/core/clock';
 import { ActivityFileError } from './activity-file-error.ts';
-import { keepInRange, type FileSample, type TimedSample } from './file-content.ts';
+import { getValueInRange, type FileSample, type TimedSample } from './file-content.ts';
 
 const MAX_TIMESTAMP_MS = Date.UTC(2200, 0);
 /** A sample this far from the median time comes from a clock that was not yet set. */
@@ -11,11 +11,11 @@ const MAX_SENSOR_VALUE = 1_000_000_000;
 const MAX_STEP_COUNT = 100_000_000;
 
 function hasTimestamp(sample: FileSample): sample is TimedSample {
-  return keepInRange(sample.recordedAt, 0, MAX_TIMESTAMP_MS) !== null;
+  return getValueInRange(sample.recordedAt, 0, MAX_TIMESTAMP_MS) !== null;
 }
 
 export function normalizeStepCount(value: number | null): number | null {
-  return Number.isInteger(value) ? keepInRange(value, 0, MAX_STEP_COUNT) : null;
+  return Number.isInteger(value) ? getValueInRange(value, 0, MAX_STEP_COUNT) : null;
 }
 
 /** Returns the samples that have a plausible time, in time order. The result is never empty. */
@@ -48,8 +48,8 @@ export function buildTrackPoints(samples: readonly TimedSample[], isOwnExport: b
   // Only a segment's first point starts an interval, because segments that overlap in time interleave.
   const seenSegmentIndexes = new Set<number>();
   for (const sample of samples) {
-    const lat = keepInRange(sample.lat, -90, 90);
-    const lon = keepInRange(sample.lon, -180, 180);
+    const lat = getValueInRange(sample.lat, -90, 90);
+    const lon = getValueInRange(sample.lon, -180, 180);
     // Devices write 0,0 until they have a fix.
     const isPlaceholder = lat === 0 && lon === 0 && !isOwnExport;
     if (lat === null || lon === null || isPlaceholder || sample.recordedAt === points.at(-1)?.recordedAt) continue;
@@ -58,9 +58,9 @@ export function buildTrackPoints(samples: readonly TimedSample[], isOwnExport: b
       lat,
       lon,
       recordedAt: sample.recordedAt,
-      accuracyMeters: keepInRange(sample.accuracyMeters, 0, MAX_SENSOR_VALUE),
-      speedMetersPerSecond: keepInRange(sample.speedMetersPerSecond, 0, MAX_SENSOR_VALUE),
-      elevationMeters: keepInRange(sample.elevationMeters, MIN_ELEVATION_METERS, MAX_SENSOR_VALUE),
+      accuracyMeters: getValueInRange(sample.accuracyMeters, 0, MAX_SENSOR_VALUE),
+      speedMetersPerSecond: getValueInRange(sample.speedMetersPerSecond, 0, MAX_SENSOR_VALUE),
+      elevationMeters: getValueInRange(sample.elevationMeters, MIN_ELEVATION_METERS, MAX_SENSOR_VALUE),
       cumulativeStepCount: isOwnExport ? normalizeStepCount(sample.cumulativeStepCount) : null,
       recordingIntervalIndex: seenSegmentIndexes.size - 1,
     });

@@ -24,6 +24,7 @@ describe('parseStravaActivityList', () => {
   });
 
   it.each([
+    { name: 'more rows than the limit', text: '11\n'.repeat(50_001) },
     { name: 'an unclosed quote', text: `${HEADER}\n11,"May 1` },
     { name: 'another delimiter', text: 'ID;Date;Name;Type;Filename\n11;May 1;Easy;Run;activities/12.gpx' },
   ])('rejects a list with $name', ({ text }) => {

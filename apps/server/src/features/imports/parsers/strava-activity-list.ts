@@ -1,7 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { ActivityFileError } from './activity-file-error.ts';
 import type { ActivityLabels } from './imported-activity.ts';
-import { MAX_STRAVA_CSV_BYTES } from './limits.ts';
+import { MAX_STRAVA_CSV_BYTES, MAX_STRAVA_CSV_ROW_COUNT } from './limits.ts';
 
 // Header names are localized and repeated, and the column count changes between exports. The first four columns are
 // always id, date, title and type, and the file column is recognized by its values.
@@ -18,6 +18,7 @@ function parseRows(bytes: Uint8Array): string[][] {
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
+      to: MAX_STRAVA_CSV_ROW_COUNT + 1,
     });
   } catch (cause) {
     if (!(cause instanceof CsvError)) throw cause;
@@ -32,6 +33,9 @@ export function parseStravaActivityList(bytes: Uint8Array): Map<string, Activity
     throw new ActivityFileError('malformed_activity_list', message);
   }
   const rows = parseRows(bytes);
+  if (rows.length > MAX_STRAVA_CSV_ROW_COUNT) {
+    throw new ActivityFileError('malformed_activity_list', `file has more than ${MAX_STRAVA_CSV_ROW_COUNT} rows`);
+  }
   const activityRows = rows.filter((row) => ID_PATTERN.test(row[ID_COLUMN_INDEX] ?? ''));
   if (rows.length > 1 && activityRows.length === 0) {
     throw new ActivityFileError('malformed_activity_list', `none of ${rows.length} rows starts with an activity id`);

@@ -13,6 +13,8 @@ type XmlHandlerFactory = (content: FileContent) => XmlHandler;
 
 const CHUNK_BYTES = 256 * 1024;
 const MAX_ELEMENT_DEPTH = 32;
+/** Bounds the memory of one element's text and attributes. */
+const MAX_BYTES_BETWEEN_ELEMENTS = 16 * CHUNK_BYTES;
 
 function getLocalName(qualifiedName: string): string {
   return qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
@@ -27,6 +29,8 @@ export async function readXmlFile(
   const openElementNames: string[] = [];
   let handler: XmlHandler | undefined;
   let text = '';
+  let chunkOffset = 0;
+  let lastElementOffset = 0;
 
   function handleOpenTag(qualifiedName: string, attributes: Record<string, string>): void {
     const name = getLocalName(qualifiedName);
@@ -37,6 +41,7 @@ export async function readXmlFile(
       throw new ActivityFileError('malformed_file', `element depth exceeds ${MAX_ELEMENT_DEPTH}`);
     }
     text = '';
+    lastElementOffset = chunkOffset;
     handler.openElement(name, attributes);
   }
 
@@ -55,13 +60,14 @@ export async function readXmlFile(
     { xmlMode: true },
   );
   const decoder = new TextDecoder();
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    parser.write(decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTES), { stream: true }));
+  while (chunkOffset < bytes.length && chunkOffset - lastElementOffset <= MAX_BYTES_BETWEEN_ELEMENTS) {
+    parser.write(decoder.decode(bytes.subarray(chunkOffset, chunkOffset + CHUNK_BYTES), { stream: true }));
+    chunkOffset += CHUNK_BYTES;
     await setImmediate();
   }
   if (!handler) throw new ActivityFileError('unsupported_format', 'file has no XML element');
   if (openElementNames.length > 0) {
-    throw new ActivityFileError('malformed_file', `file ends inside ${openElementNames.length} open elements`);
+    throw new ActivityFileError('malformed_file', `parsing ended inside ${openElementNames.length} open elements`);
   }
   return content;
 }
