@@ -17,9 +17,9 @@ export function formatNoGlowHint(filter: GlowFilter, minUserCount: number): { ti
   };
 }
 
-/** Returns the words that follow a street's user count. */
-export function formatUserCountCaption(filter: GlowFilter): string {
-  return `different people ${WORDS_BY_FILTER[filter].pastTense} here\nin the last 90 days`;
+/** Returns the lines that follow a street's user count. */
+export function formatUserCountCaption(filter: GlowFilter): string[] {
+  return [`different people ${WORDS_BY_FILTER[filter].pastTense} here`, 'in the last 90 days'];
 }
 
 function formatFetchTime(fetchedAt: number, context: DateContext): string {

@@ -32,18 +32,20 @@ export function StreetDetails({ area, filter, onClose }: StreetDetailsProps): Re
     );
   }
   if (segment) {
+    const countText = segment.distinctUsers90d.toLocaleString(locale.getLanguageTag());
+    const captionLines = formatUserCountCaption(filter);
     return (
       <>
         <PanelTitle title={segment.name ?? 'Unnamed path'} onClose={onClose} />
-        <View accessible style={styles.row}>
-          <Numeral value={segment.distinctUsers90d.toLocaleString(locale.getLanguageTag())} size={COUNT_FONT_SIZE} />
+        <View accessible aria-label={[countText, ...captionLines].join(' ')} style={styles.row}>
+          <Numeral value={countText} color="glow" size={COUNT_FONT_SIZE} />
           <Text
             variant="callout"
             color="textSecondary"
             maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
             style={styles.text}
           >
-            {formatUserCountCaption(filter)}
+            {captionLines.join('\n')}
           </Text>
         </View>
       </>

@@ -1,0 +1,93 @@
+import { expect } from '@playwright/test';
+import { computeDistanceMeters, type Coordinate } from '@streetglow/core/geometry';
+import { buildStraightRoute } from '@streetglow/dev/simulation/routes.ts';
+import { findNearestPolylinePoint } from '@streetglow/mobile/features/map/polyline-hit-test.ts';
+import { test } from './support/fixtures.ts';
+import type { Phone } from './support/phone.ts';
+import { buildStreetRoute, splitRoute, uploadActivity } from './support/routes.ts';
+import type { TestServer } from './support/test-server.ts';
+
+const TROMSO = { lat: 69.65, lon: 18.94 };
+const PARIS = { lat: 48.853, lon: 2.349 };
+
+/** A running job stays in the table, so no glow can appear after this returns. */
+async function waitForGlowJobs({ context }: TestServer) {
+  const statement = "select from graphile_worker.jobs where task_identifier ilike '%glow%'";
+  await expect.poll(async () => (await context.pool.query(statement)).rowCount).toBe(0);
+}
+
+async function isGlowDrawnAt(phone: Phone, point: Coordinate) {
+  const glowLines = (await phone.getMap()).polylines.filter(({ id }) => id.startsWith('glow:'));
+  return findNearestPolylinePoint(glowLines, point, 25) !== null;
+}
+
+async function getCameraDistanceMeters(phone: Phone, point: Coordinate) {
+  return computeDistanceMeters((await phone.getMap()).region, point);
+}
+
+const GLOW_CASES = [
+  { location: 'on an imported street', buildRoute: () => buildStreetRoute() },
+  { location: 'without street data', buildRoute: () => buildStraightRoute({ start: TROMSO, lengthMeters: 3000 }) },
+];
+
+for (const { location, buildRoute } of GLOW_CASES) {
+  test(`acceptance 6: three users make a route glow and two do not, ${location}`, async ({
+    user,
+    createUser,
+    openPhone,
+    server,
+  }) => {
+    const route = buildRoute();
+    const midpoint = splitRoute(route, 1500)[1][0]!;
+    await uploadActivity(await createUser(), { route, seed: 1 });
+    await uploadActivity(await createUser(), { route, seed: 2 });
+    await waitForGlowJobs(server);
+
+    const phone = await openPhone(user, { position: midpoint });
+
+    await expect(phone.page.getByText('No glow here yet')).toBeVisible();
+    expect((await phone.getMap()).polylines).toEqual([]);
+
+    await uploadActivity(await createUser(), { route, seed: 3 });
+    await waitForGlowJobs(server);
+    await phone.page.getByRole('tab', { name: 'Account' }).click();
+    await phone.page.getByRole('tab', { name: 'Map' }).click();
+
+    await expect.poll(() => isGlowDrawnAt(phone, midpoint)).toBe(true);
+    await phone.pressMap(midpoint);
+    await expect(phone.page.getByLabel('3 different people moved here in the last 90 days')).toBeVisible();
+  });
+}
+
+test('place search moves the map to a misspelled local place', async ({ user, openPhone }) => {
+  const phone = await openPhone(user);
+
+  await phone.page.getByRole('searchbox', { name: 'Search places' }).fill('estadio centenaro');
+  await phone.page.getByRole('button', { name: 'Estadio Centenario Montevideo, Uruguay', exact: true }).click();
+
+  await expect(phone.page.getByRole('heading', { name: 'Estadio Centenario' })).toBeVisible();
+  await expect.poll(() => getCameraDistanceMeters(phone, { lat: -34.8945, lon: -56.1527 })).toBeLessThan(200);
+});
+
+test('place search moves the map to a city outside the imported region', async ({ user, openPhone }) => {
+  const phone = await openPhone(user);
+
+  await phone.page.getByRole('searchbox', { name: 'Search places' }).fill('Paris');
+  await phone.page.getByLabel('Search results').getByRole('button').first().click();
+
+  await expect.poll(() => getCameraDistanceMeters(phone, PARIS)).toBeLessThan(200);
+});
+
+test('the last glow is drawn after a restart without a network', async ({ user, createUser, openPhone, server }) => {
+  const midpoint = splitRoute(buildStreetRoute(), 1500)[1][0]!;
+  for (const seed of [1, 2, 3]) await uploadActivity(await createUser(), { seed });
+  await waitForGlowJobs(server);
+  const phone = await openPhone(user, { path: `/?lat=${midpoint.lat}&lon=${midpoint.lon}` });
+  await expect.poll(() => isGlowDrawnAt(phone, midpoint)).toBe(true);
+
+  await phone.setOnline(false);
+  await phone.launchApp();
+
+  await expect(phone.page.getByText(/You’re offline\. Showing glow from .*\d:\d\d/)).toBeVisible();
+  expect(await isGlowDrawnAt(phone, midpoint)).toBe(true);
+});
