@@ -15,7 +15,7 @@ export function MapActions({ hasGlow }: { hasGlow: boolean }): ReactNode {
           Explore
         </Text>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-          {hasGlow ? 'Tap a glowing street' : 'Go where you like'}
+          {hasGlow ? 'Tap a glowing street' : 'Light up your streets'}
         </Text>
       </View>
       <Button label="Record" icon={CircleDot} size="medium" onPress={() => router.navigate('/record')} />

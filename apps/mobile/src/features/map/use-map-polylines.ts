@@ -40,6 +40,6 @@ export function useMapPolylines(
   const glow = useGlowLayer(region, settings);
   const glowOverlays = glow?.overlays;
   const traceOverlays = useOwnTraceOverlays(region, settings);
-  const polylines = useMemo(() => [...(glowOverlays ?? []), ...traceOverlays], [glowOverlays, traceOverlays]);
+  const polylines = useMemo(() => [...traceOverlays, ...(glowOverlays ?? [])], [glowOverlays, traceOverlays]);
   return { polylines, glow };
 }

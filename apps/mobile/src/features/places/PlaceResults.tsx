@@ -1,8 +1,10 @@
+import type { Coordinate } from '@streetglow/core/geometry';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useUnitSystem } from '../../data/account.ts';
 import type { Place } from '../../data/place-search.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -11,12 +13,18 @@ import { RowGroup } from '../../ui/RowGroup.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { formatPlaceArea } from './place-description.ts';
+import { formatPlaceArea, formatPlaceDistance } from './place-description.ts';
 import type { PlaceSearchState } from './use-place-search.ts';
 
-type PlaceResultsProps = { search: PlaceSearchState; unavailableHint: string; onSelect: (place: Place) => void };
+type PlaceResultsProps = {
+  search: PlaceSearchState;
+  center: Coordinate | null;
+  unavailableHint: string;
+  onSelect: (place: Place) => void;
+};
 
-export function PlaceResults({ search, unavailableHint, onSelect }: PlaceResultsProps): ReactNode {
+export function PlaceResults({ search, center, unavailableHint, onSelect }: PlaceResultsProps): ReactNode {
+  const unitSystem = useUnitSystem();
   if (search.isError) {
     const retryButton = <Button label="Retry" variant="secondary" size="small" onPress={search.retry} />;
     return (
@@ -34,6 +42,7 @@ export function PlaceResults({ search, unavailableHint, onSelect }: PlaceResults
             icon={MapPin}
             title={place.name}
             subtitle={formatPlaceArea(place)}
+            value={formatPlaceDistance(place, center, unitSystem)}
             numberOfLines={2}
             hasChevron={false}
             onPress={() => onSelect(place)}

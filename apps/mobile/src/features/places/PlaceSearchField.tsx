@@ -12,7 +12,7 @@ export type PlaceSearchHandle = { closeSearch(): void };
 
 type PlaceSearchFieldProps = {
   ref?: Ref<PlaceSearchHandle>;
-  /** Results near this position rank higher. */
+  /** Results near this position rank higher and show their distance from it. */
   center: Coordinate | null;
   onSelect: (place: Place) => void;
   label?: string;
@@ -74,7 +74,7 @@ export function PlaceSearchField({
         children
       ) : (
         <ScrollView aria-label="Search results" keyboardShouldPersistTaps="handled" style={styles.results}>
-          <PlaceResults search={search} unavailableHint={unavailableHint} onSelect={selectPlace} />
+          <PlaceResults search={search} center={center} unavailableHint={unavailableHint} onSelect={selectPlace} />
         </ScrollView>
       )}
     </View>

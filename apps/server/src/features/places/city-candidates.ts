@@ -1,10 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Place } from '@streetglow/api/contracts/places';
+import { CITY_ALIASES } from './city-aliases.ts';
 import type { PlaceCandidate } from './place-ranking.ts';
 import type { SearchTerm } from './search-terms.ts';
 import { isNumberWord, splitSearchWords } from './search-words.ts';
 import { loadWorldCities, type WorldCity } from './world-cities.ts';
 
-/** An inverted index over the words of each city's name. */
-type CityIndex = { sortedWords: string[]; candidatesByWord: Map<string, PlaceCandidate[]> };
+/** An inverted index over the words of each city's name. `areaWords` are those of all countries and states. */
+type CityIndex = { sortedWords: string[]; candidatesByWord: Map<string, PlaceCandidate[]>; areaWords: string[] };
 
 const CAPITAL_IMPORTANCE = 1.5;
 const MIN_POPULATION = 1000;
@@ -16,17 +19,19 @@ const COUNTRY_ALIASES: Record<string, string> = { US: 'USA', GB: 'UK England Sco
 
 let cityIndexPromise: Promise<CityIndex> | undefined;
 
-function createCityCandidate(city: WorldCity, areaWords: string[]): PlaceCandidate {
+function createCityCandidates(city: WorldCity, areaWords: string[]): PlaceCandidate[] {
   const { stateCode, country, lat, lon } = city;
   const name = stateCode ? `${city.name}, ${stateCode}` : city.name;
   const sizeImportance = Math.log10(Math.max(MIN_POPULATION, city.population) / REFERENCE_POPULATION);
-  return {
+  const place = { name, city: name, country, lat, lon };
+  const aliases = CITY_ALIASES[`${city.countryCode}:${city.name}`] ?? [];
+  return [city.name, ...aliases].map((searchName) => ({
     kind: 'city',
-    place: { name, city: name, country, lat, lon },
-    nameWords: splitSearchWords(city.name),
+    place,
+    nameWords: splitSearchWords(searchName),
     areaWords,
     importance: sizeImportance + (city.isCapital ? CAPITAL_IMPORTANCE : 0),
-  };
+  }));
 }
 
 function formatAreaText({ stateCode, country, countryCode }: WorldCity): string {
@@ -36,10 +41,12 @@ function formatAreaText({ stateCode, country, countryCode }: WorldCity): string 
 async function buildCityIndex(): Promise<CityIndex> {
   const { cities } = await loadWorldCities();
   const candidatesByWord = new Map<string, PlaceCandidate[]>();
-  for (const [areaText, areaCities] of Map.groupBy(cities, formatAreaText)) {
+  const citiesByAreaText = Map.groupBy(cities, formatAreaText);
+  for (const [areaText, areaCities] of citiesByAreaText) {
+    // Yields to the event loop, so that other requests proceed while the index is built.
+    await setImmediate();
     const areaWords = splitSearchWords(areaText);
-    for (const city of areaCities) {
-      const candidate = createCityCandidate(city, areaWords);
+    for (const candidate of areaCities.flatMap((city) => createCityCandidates(city, areaWords))) {
       for (const word of candidate.nameWords) {
         const wordCandidates = candidatesByWord.get(word);
         if (wordCandidates) wordCandidates.push(candidate);
@@ -47,7 +54,13 @@ async function buildCityIndex(): Promise<CityIndex> {
       }
     }
   }
-  return { sortedWords: [...candidatesByWord.keys()].sort(), candidatesByWord };
+  const allAreaWords = new Set(citiesByAreaText.keys().flatMap(splitSearchWords));
+  return { sortedWords: [...candidatesByWord.keys()].sort(), candidatesByWord, areaWords: [...allAreaWords] };
+}
+
+function loadCityIndex(): Promise<CityIndex> {
+  cityIndexPromise ??= buildCityIndex();
+  return cityIndexPromise;
 }
 
 function findLowerBound(sortedWords: readonly string[], text: string): number {
@@ -71,11 +84,29 @@ function listMatchingWords({ sortedWords }: CityIndex, term: SearchTerm): string
     .filter((word) => term.getMatchQuality(word) > 0);
 }
 
-/** Returns the world's cities whose name matches at least one term. */
+function listTermCandidates(cityIndex: CityIndex, term: SearchTerm): PlaceCandidate[] {
+  return [...new Set(listMatchingWords(cityIndex, term))].flatMap((word) => cityIndex.candidatesByWord.get(word) ?? []);
+}
+
+/** Returns a superset of the world's cities that match all `terms`. */
 export async function findCityCandidates(terms: readonly SearchTerm[]): Promise<PlaceCandidate[]> {
-  cityIndexPromise ??= buildCityIndex();
-  const cityIndex = await cityIndexPromise;
+  const cityIndex = await loadCityIndex();
   const textTerms = terms.filter(({ text }) => !isNumberWord(text));
-  const words = new Set(textTerms.flatMap((term) => listMatchingWords(cityIndex, term)));
-  return [...new Set([...words].flatMap((word) => cityIndex.candidatesByWord.get(word) ?? []))];
+  // A term that matches no country or state must match the name, so its cities alone are sufficient.
+  const [fewestCandidates] = textTerms
+    .filter((term) => cityIndex.areaWords.every((word) => term.getMatchQuality(word) === 0))
+    .map((term) => listTermCandidates(cityIndex, term))
+    .sort((first, second) => first.length - second.length);
+  return fewestCandidates ?? textTerms.flatMap((term) => listTermCandidates(cityIndex, term));
+}
+
+/** Returns the most important city that the query names beside other terms, as in "Hauptstraße Leipzig". */
+export async function findNamedCity(terms: readonly SearchTerm[]): Promise<Place | null> {
+  const { candidatesByWord } = await loadCityIndex();
+  const termTexts = terms.map(({ text }) => text);
+  const [namedCity] = termTexts
+    .flatMap((text) => candidatesByWord.get(text) ?? [])
+    .filter(({ nameWords }) => nameWords.length < terms.length && nameWords.every((word) => termTexts.includes(word)))
+    .sort((first, second) => second.importance - first.importance);
+  return namedCity?.place ?? null;
 }

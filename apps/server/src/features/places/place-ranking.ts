@@ -46,7 +46,8 @@ function computeTextScore({ nameWords, areaWords }: PlaceCandidate, terms: reado
   }
   const matchedWordCount = nameWords.filter((word) => terms.some((term) => term.getMatchQuality(word) > 0)).length;
   if (matchedWordCount === 0) return null;
-  return (TERM_MATCH_WEIGHT * qualitySum) / terms.length + (NAME_COVERAGE_WEIGHT * matchedWordCount) / nameWords.length;
+  const nameCoverage = Math.min(matchedWordCount, terms.length) / nameWords.length;
+  return (TERM_MATCH_WEIGHT * qualitySum) / terms.length + NAME_COVERAGE_WEIGHT * nameCoverage;
 }
 
 function computeDistancePenalty(place: Place, center: Coordinate | null): number {
@@ -54,6 +55,7 @@ function computeDistancePenalty(place: Place, center: Coordinate | null): number
 }
 
 function areDuplicates(first: PlaceCandidate, second: PlaceCandidate): boolean {
+  if (first.place === second.place) return true;
   if (first.nameWords.join(' ') !== second.nameWords.join(' ')) return false;
   const maxDistanceMeters = Math.max(DUPLICATE_DISTANCE_METERS[first.kind], DUPLICATE_DISTANCE_METERS[second.kind]);
   return computeDistanceMeters(first.place, second.place) < maxDistanceMeters;

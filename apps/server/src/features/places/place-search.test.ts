@@ -43,6 +43,9 @@ describe('world cities', () => {
     ['Amsterdma', 'Amsterdam'],
     ['montevi', 'Montevideo'],
     ['new york', 'New York City, NY'],
+    ['München', 'Munich'],
+    ['Москва', 'Moscow'],
+    ['東京', 'Tokyo'],
     ['Paris TX', 'Paris, TX'],
   ])('finds "%s" as %s', async (text, expectedName) => {
     expect((await searchNames(text))[0]).toBe(expectedName);

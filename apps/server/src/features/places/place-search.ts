@@ -1,22 +1,13 @@
 import type { Place, PlaceQuery } from '@streetglow/api/contracts/places';
 import type { Coordinate } from '@streetglow/core/geometry';
 import type { Database } from '../../infrastructure/database.ts';
-import { findCityCandidates } from './city-candidates.ts';
+import { findCityCandidates, findNamedCity } from './city-candidates.ts';
 import { findImportedCandidates } from './imported-candidates.ts';
-import { rankPlaces, type PlaceCandidate } from './place-ranking.ts';
-import { parseSearchTerms, type SearchTerm } from './search-terms.ts';
+import { rankPlaces } from './place-ranking.ts';
+import { parseSearchTerms } from './search-terms.ts';
 
 /** Imported places are read in order of distance, so a query without any position needs an arbitrary origin. */
 const DEFAULT_CENTER: Coordinate = { lat: 0, lon: 0 };
-
-/** Returns the most important city that the query names beside other terms, as in "Hauptstraße Leipzig". */
-function findNamedCity(cityCandidates: readonly PlaceCandidate[], terms: readonly SearchTerm[]): Place | null {
-  const termTexts = new Set(terms.map(({ text }) => text));
-  const [namedCity] = cityCandidates
-    .filter(({ nameWords }) => nameWords.length < terms.length && nameWords.every((word) => termTexts.has(word)))
-    .sort((first, second) => second.importance - first.importance);
-  return namedCity?.place ?? null;
-}
 
 async function findPlaces(
   database: Database,
@@ -26,7 +17,7 @@ async function findPlaces(
 ): Promise<Place[]> {
   const terms = parseSearchTerms(text);
   const cityCandidates = await findCityCandidates(terms);
-  const centers = [center ?? DEFAULT_CENTER, findNamedCity(cityCandidates, terms)].filter((item) => item !== null);
+  const centers = [center ?? DEFAULT_CENTER, await findNamedCity(terms)].filter((item) => item !== null);
   const importedCandidates = await findImportedCandidates(database, terms, centers);
   return rankPlaces([...cityCandidates, ...importedCandidates], { terms, center, limit });
 }
