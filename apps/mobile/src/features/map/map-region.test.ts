@@ -5,7 +5,7 @@ import {
   fitRegionToCircle,
   fitRegionToLines,
   getRegionBounds,
-  includeVerticalPadding,
+  addVerticalPadding,
   isInsideRegion,
 } from './map-region.ts';
 
@@ -59,7 +59,7 @@ it.each([
 it('extends a region under unequal padding', () => {
   const padding = { top: 200, right: 0, bottom: 100, left: 0 };
 
-  const region = includeVerticalPadding({ lat: 50, lon: 10, latDelta: 4, lonDelta: 5 }, padding, 700);
+  const region = addVerticalPadding({ lat: 50, lon: 10, latDelta: 4, lonDelta: 5 }, padding, 700);
 
   expect(region).toEqual({ lat: 50.5, lon: 10, latDelta: 7, lonDelta: 5 });
 });

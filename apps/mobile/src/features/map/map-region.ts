@@ -61,7 +61,7 @@ export function areRegionsOverlapping(first: MapRegion, second: MapRegion): bool
 }
 
 /** Extends `region` under the top and bottom padding of a map that is `mapHeight` points high. */
-export function includeVerticalPadding(region: MapRegion, { top, bottom }: MapPadding, mapHeight: number): MapRegion {
+export function addVerticalPadding(region: MapRegion, { top, bottom }: MapPadding, mapHeight: number): MapRegion {
   const degreesPerPoint = region.latDelta / Math.max(1, mapHeight - top - bottom);
   const maxLat = Math.min(90, region.lat + region.latDelta / 2 + top * degreesPerPoint);
   const minLat = Math.max(-90, region.lat - region.latDelta / 2 - bottom * degreesPerPoint);

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPadding, MapRegion } from '../../platform/map.ts';
-import { computeRegionWidthMeters, includeVerticalPadding } from './map-region.ts';
+import { computeRegionWidthMeters, addVerticalPadding } from './map-region.ts';
 import { MAP_HEADER_HEIGHT } from './MapHeader.tsx';
 import { MAP_PANEL_HEIGHT } from './MapPanel.tsx';
 
@@ -22,7 +22,7 @@ export function useMapFrame(region: MapRegion): MapFrame {
     () => ({ top: topInset + MAP_HEADER_HEIGHT, right: 0, bottom: MAP_PANEL_HEIGHT, left: 0 }),
     [topInset],
   );
-  const visibleRegion = useMemo(() => includeVerticalPadding(region, padding, height), [region, padding, height]);
+  const visibleRegion = useMemo(() => addVerticalPadding(region, padding, height), [region, padding, height]);
   return {
     padding,
     visibleRegion,

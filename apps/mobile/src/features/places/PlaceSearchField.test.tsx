@@ -2,14 +2,14 @@ import { expect, it } from '@jest/globals';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createMapTestApp, pressMap, renderGlowingMap } from '../../../test/test-map.ts';
 
-function typeSearchText(text: string) {
+function enterSearchText(text: string) {
   return userEvent.type(screen.getByRole('searchbox', { name: 'Search places' }), text);
 }
 
 it('moves the map to the chosen place', async () => {
   const app = await createMapTestApp();
   await renderGlowingMap(app);
-  await typeSearchText('hyde');
+  await enterSearchText('hyde');
 
   await userEvent.press(await screen.findByRole('button', { name: /Hyde Park/ }));
 
@@ -19,7 +19,7 @@ it('moves the map to the chosen place', async () => {
 
 it('chooses the first result on the search key', async () => {
   await renderGlowingMap(await createMapTestApp());
-  await typeSearchText('park');
+  await enterSearchText('park');
   await screen.findByRole('button', { name: /Central Park/ });
 
   await fireEvent(screen.getByRole('searchbox', { name: 'Search places' }), 'submitEditing');
@@ -31,7 +31,7 @@ it('sends one search for quickly typed text', async () => {
   const app = await createMapTestApp();
   await renderGlowingMap(app);
 
-  await typeSearchText('alex');
+  await enterSearchText('alex');
 
   await screen.findByRole('button', { name: /Alexanderplatz/ });
   expect(app.placeSearch.searchedTexts).toEqual(['alex']);
@@ -40,7 +40,7 @@ it('sends one search for quickly typed text', async () => {
 it('says that nothing was found', async () => {
   await renderGlowingMap(await createMapTestApp());
 
-  await typeSearchText('xyz');
+  await enterSearchText('xyz');
 
   expect(await screen.findByText('No places found')).toBeVisible();
 });
@@ -49,7 +49,7 @@ it('searches again on Retry after "Search unavailable"', async () => {
   const app = await createMapTestApp();
   await renderGlowingMap(app);
   app.placeSearch.setAvailable(false);
-  await typeSearchText('alex');
+  await enterSearchText('alex');
   await screen.findByText('Search unavailable');
   app.placeSearch.setAvailable(true);
 
@@ -61,7 +61,7 @@ it('searches again on Retry after "Search unavailable"', async () => {
 it('closes the results on a map press', async () => {
   const app = await createMapTestApp();
   await renderGlowingMap(app);
-  await typeSearchText('alex');
+  await enterSearchText('alex');
   await screen.findByRole('button', { name: /Alexanderplatz/ });
 
   await pressMap(app, { lat: 52.53, lon: 13.4 });

@@ -4,7 +4,7 @@ import { CITY_ALIASES } from './city-aliases.ts';
 import type { PlaceCandidate } from './place-ranking.ts';
 import type { SearchTerm } from './search-terms.ts';
 import { isNumberWord, splitSearchWords } from './search-words.ts';
-import { loadWorldCities, type WorldCity } from './world-cities.ts';
+import { loadGazetteer, type City } from './gazetteer.ts';
 
 /** An inverted index over the words of each city's name. `areaWords` are those of all countries and states. */
 type CityIndex = { sortedWords: string[]; candidatesByWord: Map<string, PlaceCandidate[]>; areaWords: string[] };
@@ -19,7 +19,7 @@ const COUNTRY_ALIASES: Record<string, string> = { US: 'USA', GB: 'UK England Sco
 
 let cityIndexPromise: Promise<CityIndex> | undefined;
 
-function createCityCandidates(city: WorldCity, areaWords: string[]): PlaceCandidate[] {
+function createCityCandidates(city: City, areaWords: string[]): PlaceCandidate[] {
   const { stateCode, country, lat, lon } = city;
   const name = stateCode ? `${city.name}, ${stateCode}` : city.name;
   const sizeImportance = Math.log10(Math.max(MIN_POPULATION, city.population) / REFERENCE_POPULATION);
@@ -34,12 +34,12 @@ function createCityCandidates(city: WorldCity, areaWords: string[]): PlaceCandid
   }));
 }
 
-function formatAreaText({ stateCode, country, countryCode }: WorldCity): string {
+function formatAreaText({ stateCode, country, countryCode }: City): string {
   return [stateCode, country, countryCode, COUNTRY_ALIASES[countryCode]].join(' ');
 }
 
 async function buildCityIndex(): Promise<CityIndex> {
-  const { cities } = await loadWorldCities();
+  const { cities } = await loadGazetteer();
   const candidatesByWord = new Map<string, PlaceCandidate[]>();
   const citiesByAreaText = Map.groupBy(cities, formatAreaText);
   for (const [areaText, areaCities] of citiesByAreaText) {

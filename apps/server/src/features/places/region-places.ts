@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database.ts';
 import { computeCellId, formatAddressKey } from './place-keys.ts';
 import { splitSearchWords } from './search-words.ts';
-import { findCityAndCountry, loadWorldCities } from './world-cities.ts';
+import { findCityAndCountry, loadGazetteer } from './gazetteer.ts';
 
 type KeyedPlace = PlaceRecord & { searchKey: string };
 
@@ -28,10 +28,10 @@ function createKeyedPlaces(place: PlaceRecord): KeyedPlace[] {
 }
 
 async function createPlaceRows(places: readonly PlaceRecord[]): Promise<PlaceRow[]> {
-  const worldCities = await loadWorldCities();
+  const gazetteer = await loadGazetteer();
   const rows: PlaceRow[] = [];
   for (const [cellId, cellPlaces] of Map.groupBy(places.flatMap(createKeyedPlaces), computeCellId)) {
-    const { city: nearestCity, country } = findCityAndCountry(worldCities, cellPlaces[0]!);
+    const { city: nearestCity, country } = findCityAndCountry(gazetteer, cellPlaces[0]!);
     for (const place of cellPlaces) {
       const city = place.city ?? nearestCity;
       const searchTexts = place.kind === 'address' ? [] : [place.name, city, country];
