@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { Text } from './Text.tsx';
-import { fontFamilies, MAX_FONT_SCALE, numeralSizes, type ColorName, type NumeralSize } from './tokens.ts';
+import { colors, fontFamilies, MAX_FONT_SCALE, numeralSizes, type ColorName, type NumeralSize } from './tokens.ts';
 
 type NumeralProps = {
   value: string;
@@ -11,7 +11,8 @@ type NumeralProps = {
   color?: ColorName;
 };
 
-const LINE_HEIGHT_RATIO = 1.1;
+/** Margins tighten the line. With a fixed `lineHeight`, iOS shrinks text that overflows by a rounding error to 4 pt. */
+const VERTICAL_MARGIN_RATIO = -0.05;
 /** An italic glyph extends past its advance width, and native text views clip to their bounds. */
 const ITALIC_OVERHANG_RATIO = 0.06;
 
@@ -20,20 +21,19 @@ export function Numeral({ value, unit, size = 'md', color = 'text' }: NumeralPro
   const isLarge = fontSize > numeralSizes.lg;
   const sizeStyle = {
     fontSize,
-    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+    marginVertical: Math.round(fontSize * VERTICAL_MARGIN_RATIO),
     paddingRight: fontSize * ITALIC_OVERHANG_RATIO,
   };
   return (
     <View style={styles.row}>
-      <Text
-        color={color}
+      <NativeText
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={isLarge ? 1 : MAX_FONT_SCALE.compact}
-        style={[styles.value, sizeStyle]}
+        style={[styles.value, sizeStyle, { color: colors[color] }]}
       >
         {value}
-      </Text>
+      </NativeText>
       {unit ? (
         <Text
           variant={isLarge ? 'bodyMedium' : 'caption'}
@@ -50,6 +50,6 @@ export function Numeral({ value, unit, size = 'md', color = 'text' }: NumeralPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: 2, maxWidth: '100%' },
-  value: { flexShrink: 1, fontFamily: fontFamilies.numeral, fontVariant: ['tabular-nums'] },
+  value: { flexShrink: 1, fontFamily: fontFamilies.numeral, fontVariant: ['tabular-nums'], includeFontPadding: false },
   unit: { flexShrink: 0 },
 });

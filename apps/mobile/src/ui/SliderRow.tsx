@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: opacities.disabled },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
   label: { flex: 1 },
-  slider: { height: sizes.touchTarget },
+  slider: { height: sizes.touchTarget, marginVertical: -spacing.xs },
 });

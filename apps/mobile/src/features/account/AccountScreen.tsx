@@ -17,7 +17,6 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Statistic } from '../../ui/Statistic.tsx';
-import { StatisticRow } from '../../ui/StatisticRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
@@ -90,12 +89,10 @@ function TotalsCard(): ReactNode {
   const unitSystem = useUnitSystem();
   const size = useIsSmallScreen() ? 'sm' : 'md';
   return (
-    <Card>
-      <StatisticRow>
-        <Statistic label="This week" size={size} {...formatDistance(thisWeek.distanceMeters, unitSystem, 1)} />
-        <Statistic label="All time" size={size} {...formatDistance(allTime.distanceMeters, unitSystem, 0)} />
-        <Statistic label="Activities" size={size} value={String(allTime.activityCount)} />
-      </StatisticRow>
+    <Card style={styles.totals}>
+      <Statistic label="This week" size={size} {...formatDistance(thisWeek.distanceMeters, unitSystem, 1)} />
+      <Statistic label="All time" size={size} {...formatDistance(allTime.distanceMeters, unitSystem, 0)} />
+      <Statistic label="Activities" size={size} value={String(allTime.activityCount)} />
     </Card>
   );
 }
@@ -103,15 +100,24 @@ function TotalsCard(): ReactNode {
 function AccountFootnote(): ReactNode {
   const { email } = useAccount();
   return (
-    <Text variant="footnote" color="textSecondary" align="center">
-      {email ? `Signed in as ${email}\n` : ''}
-      Streets and places © OpenStreetMap contributors and GeoNames
-    </Text>
+    <View style={styles.footnote}>
+      {email ? (
+        <Text variant="footnote" color="textSecondary" align="center">
+          Signed in as {email}
+        </Text>
+      ) : null}
+      <Text variant="footnote" color="textSecondary" align="center">
+        {'Streets © OpenStreetMap contributors\nCities from GeoNames'}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.lg, paddingBottom: spacing.lg },
   profile: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  // Columns take the width of their content, because the all-time distance can have five digits.
+  totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingRight: spacing.xl },
+  footnote: { gap: spacing.md },
   names: { flex: 1 },
 });

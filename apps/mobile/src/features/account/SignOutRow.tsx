@@ -7,6 +7,7 @@ import { useLocalData } from '../../data/local-data.ts';
 import { useUserServices } from '../../data/services.ts';
 import { endSession } from '../../data/session.ts';
 import { countUploads } from '../../data/uploads.ts';
+import { LOCAL_WRITE_ERROR_MESSAGE } from '../../data/use-local-write.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -39,7 +40,7 @@ export function SignOutRow(): ReactNode {
         message="Your activities and settings will be here when you sign back in."
         confirmLabel={isRecording || unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out'}
         isPending={signOut.isPending}
-        error={signOut.isError ? 'Couldn’t sign out. Check that your phone has free space.' : null}
+        error={signOut.isError ? LOCAL_WRITE_ERROR_MESSAGE : null}
         onConfirm={signOut.mutate}
         onCancel={cancelSignOut}
       >

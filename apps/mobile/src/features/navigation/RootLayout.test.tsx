@@ -62,7 +62,7 @@ describe('the tab bar during a recording', () => {
 });
 
 describe('a render error', () => {
-  afterEach(() => void jest.mocked(console.error).mockRestore());
+  afterEach(() => jest.mocked(console.error).mockRestore());
 
   async function renderWithFailingMap() {
     // React logs each error that a boundary catches.

@@ -5,7 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../ui/tokens.ts';
+import { colors, spacing } from '../../ui/tokens.ts';
 import { useIsRecording } from '../recording/recording-state.ts';
 import { RecordingBar } from '../recording/RecordingBar.tsx';
 import { TabButton } from './TabButton.tsx';
@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <>
       {isRecording && <RecordingBar />}
-      <View role="tablist" style={[styles.tabList, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[styles.tabList, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
         {TABS.map(({ routeName, label, icon }) => (
           <TabButton
             key={routeName}

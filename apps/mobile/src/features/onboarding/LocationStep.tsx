@@ -3,14 +3,13 @@ import { Platform } from 'react-native';
 import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
 import { useServices, type Services } from '../../data/services.ts';
 import type { PermissionStatus } from '../../platform/permissions.ts';
-import { Artwork } from '../../ui/Artwork.tsx';
 import { PermissionStep, type PermissionWarning } from './PermissionStep.tsx';
 import type { StepProps } from './StepLayout.tsx';
 
 // Both stores require this disclosure before the system prompt.
 const DISCLOSURE =
-  'Streetglow uses your location to record your route, even with the screen off or the app closed. ' +
-  'Trimmed routes light up the map anonymously, and your friends can see them.';
+  'We use your location while you record, even with the screen off or the app closed. ' +
+  'Trimmed routes add anonymous glow, and friends can see them.';
 
 // Android records through a foreground service, which needs no background permission.
 const PROMPT_ADVICE = Platform.select({
@@ -50,7 +49,8 @@ export function LocationStep({ onComplete }: StepProps): ReactNode {
   const backgroundStatus = usePermissionStatus('backgroundLocation');
   return (
     <PermissionStep
-      artwork={<Artwork source={require('../../../assets/onboarding-location.webp')} />}
+      artworkSource={require('../../../assets/onboarding-location.webp')}
+      topic="Location"
       title={'Press Start,\npocket your phone'}
       description={`${DISCLOSURE} ${PROMPT_ADVICE}`}
       warning={getLocationWarning(status, backgroundStatus)}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
 import { useServices } from '../../data/services.ts';
-import { Artwork } from '../../ui/Artwork.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { colors, radii, spacing } from '../../ui/tokens.ts';
 import { PermissionStep } from './PermissionStep.tsx';
@@ -17,14 +16,11 @@ const WARNING = {
 export function NotificationsStep({ onComplete }: StepProps): ReactNode {
   const services = useServices();
   const status = usePermissionStatus('notifications');
-  const artwork = (
-    <Artwork source={require('../../../assets/onboarding-notifications.webp')}>
-      {status !== 'denied' && <ExampleNotification />}
-    </Artwork>
-  );
   return (
     <PermissionStep
-      artwork={artwork}
+      artworkSource={require('../../../assets/onboarding-notifications.webp')}
+      artworkOverlay={<ExampleNotification />}
+      topic="Notifications"
       title={'Know when\nfriends head out'}
       description="Get a notification for a message, a friend request or a friend going live. Nothing else."
       warning={status === 'granted' ? null : WARNING}

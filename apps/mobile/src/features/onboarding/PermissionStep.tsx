@@ -6,27 +6,26 @@ import { useServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { StepLayout, type StepProps } from './StepLayout.tsx';
+import { StepLayout, type StepContentProps, type StepProps } from './StepLayout.tsx';
 
 export type PermissionWarning = { title: string; message: string };
 
-type PermissionStepProps = StepProps & {
-  artwork: ReactNode;
-  title: string;
-  description: string;
-  /** What the current permission status prevents, or null when nothing is missing. It is shown after the request. */
-  warning: PermissionWarning | null;
-  /** Shows the system prompts, and resolves to true when the user grants all of them. */
-  requestAccess: () => Promise<boolean>;
-};
+type PermissionStepProps = StepProps &
+  StepContentProps & {
+    description: string;
+    /** What the current permission status prevents, or null when nothing is missing. It is shown after the request. */
+    warning: PermissionWarning | null;
+    /** Shows the system prompts, and resolves to true when the user grants all of them. */
+    requestAccess: () => Promise<boolean>;
+  };
 
 export function PermissionStep({
-  artwork,
-  title,
   description,
   warning,
   requestAccess,
   onComplete,
+  artworkOverlay,
+  ...contentProps
 }: PermissionStepProps): ReactNode {
   const { permissions } = useServices().platform;
   const request = useMutation({ mutationFn: requestAccess });
@@ -51,7 +50,7 @@ export function PermissionStep({
     <Button label="Continue" isPending={request.isPending} onPress={hasRequested ? onComplete : startRequest} />
   );
   return (
-    <StepLayout artwork={artwork} title={title} footer={footer}>
+    <StepLayout {...contentProps} artworkOverlay={!visibleWarning && artworkOverlay} footer={footer}>
       {visibleWarning ? (
         <Notice icon={TriangleAlert} tone="warning" {...visibleWarning} />
       ) : (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Artwork } from '../../ui/Artwork.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
@@ -8,15 +9,34 @@ import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 
 export type StepProps = { onComplete: () => void };
 
-type StepLayoutProps = { artwork: ReactNode; title: string; footer: ReactNode; children: ReactNode };
+export type StepContentProps = {
+  artworkSource: number;
+  artworkOverlay?: ReactNode;
+  topic: string;
+  title: string;
+};
 
-export function StepLayout({ artwork, title, footer, children }: StepLayoutProps): ReactNode {
+type StepLayoutProps = StepContentProps & { footer: ReactNode; children: ReactNode };
+
+export function StepLayout({
+  artworkSource,
+  artworkOverlay,
+  topic,
+  title,
+  footer,
+  children,
+}: StepLayoutProps): ReactNode {
   const isSmallScreen = useIsSmallScreen();
-  useAnnouncement(title);
+  useAnnouncement(`${topic}. ${title}`);
   return (
     <ScrollScreen isFullBleed footer={footer}>
-      {artwork}
+      <Artwork source={artworkSource} isUnderHeader>
+        {artworkOverlay}
+      </Artwork>
       <View style={styles.content}>
+        <Text variant="control" color="accent" style={styles.topic}>
+          {topic}
+        </Text>
         <Text role="heading" variant={isSmallScreen ? 'heading' : 'title'}>
           {title}
         </Text>
@@ -26,4 +46,7 @@ export function StepLayout({ artwork, title, footer, children }: StepLayoutProps
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, paddingHorizontal: spacing.screenMargin } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.screenMargin },
+  topic: { marginBottom: -spacing.sm },
+});

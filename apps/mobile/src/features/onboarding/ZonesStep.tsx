@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data/account.ts';
-import { Artwork } from '../../ui/Artwork.tsx';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -18,11 +17,11 @@ export function ZonesStep({ onComplete }: StepProps): ReactNode {
   const hasHomeZone = zones.some((zone) => zone.kind === 'home');
   const hasWorkZone = zones.some((zone) => zone.kind === 'work');
 
-  const artwork = (
-    <Artwork source={require('../../../assets/onboarding-zones.webp')}>
+  const zoneBadges = (
+    <>
       {hasHomeZone && <Badge icon={ShieldCheck} tone="success" label="Home is hidden" />}
       {hasWorkZone && <Badge icon={ShieldCheck} tone="success" label="Work is hidden" />}
-    </Artwork>
+    </>
   );
   const footer = (
     <>
@@ -36,10 +35,14 @@ export function ZonesStep({ onComplete }: StepProps): ReactNode {
     </>
   );
   return (
-    <StepLayout artwork={artwork} title={'Keep home\noff the map'} footer={footer}>
-      <Text color="textSecondary">
-        Whatever you record near home or work is cut from the route before anyone else can see it.
-      </Text>
+    <StepLayout
+      artworkSource={require('../../../assets/onboarding-zones.webp')}
+      artworkOverlay={zoneBadges}
+      topic="Privacy"
+      title={'Keep home\noff the map'}
+      footer={footer}
+    >
+      <Text color="textSecondary">Whatever you record near home or work is cut before anyone else can see it.</Text>
     </StepLayout>
   );
 }

@@ -9,16 +9,16 @@ import type { LocateResult } from './locate-device.ts';
 /** Renders nothing unless the last attempt to locate the device failed. */
 export function LocateErrorBanner({ status }: { status: LocateResult['status'] | undefined }): ReactNode {
   const { permissions } = useServices().platform;
-  const isPermitted = usePermissionStatus('location') === 'granted';
+  const permissionStatus = usePermissionStatus('location');
 
   if (status === 'unavailable') {
     return <Banner icon={LocateOff} message="Couldn’t find you. Search, or press and hold the map." />;
   }
-  if (status !== 'notPermitted' || isPermitted) return null;
+  if (status !== 'notPermitted' || permissionStatus === 'granted') return null;
   return (
     <Banner
       icon={LocateOff}
-      message="Precise location is off"
+      message={permissionStatus === 'approximate' ? 'Precise location is off' : 'Location is off'}
       action={{ label: 'Open Settings', onPress: () => permissions.openSettings().catch(logBackgroundError) }}
     />
   );

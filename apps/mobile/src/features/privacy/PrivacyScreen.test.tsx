@@ -1,4 +1,4 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { getAccount } from '../../data/account.ts';
@@ -47,7 +47,7 @@ it('says that an offline change does not yet cover earlier routes', async () => 
 
   await userEvent.press(getHideEndsSwitch());
 
-  expect(screen.getByText(/to earlier ones once you’re online/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Earlier routes update when you’re connected/)).toBeOnTheScreen();
 });
 
 it('sends a refused change again on Retry', async () => {
@@ -62,10 +62,11 @@ it('sends a refused change again on Retry', async () => {
 
 it('reports a change that a full disk prevents', async () => {
   const { platform } = await renderPrivacyScreen();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   platform.database.setReadOnly(true);
 
   await userEvent.press(getHideEndsSwitch());
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save that/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t store this change/);
   expect(getHideEndsSwitch()).toBeChecked();
 });

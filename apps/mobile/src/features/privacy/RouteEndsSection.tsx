@@ -24,7 +24,7 @@ export function RouteEndsSection(): ReactNode {
         <SwitchRow
           icon={EyeOff}
           title="Hide start and finish"
-          subtitle={hideEnds ? undefined : 'Friends will see where new routes begin and end'}
+          subtitle={hideEnds ? undefined : 'Friends can now see both'}
           value={hideEnds}
           onChange={(isEnabled) => updateSetting('hideEnds', isEnabled)}
         />

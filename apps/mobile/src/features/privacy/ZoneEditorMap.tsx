@@ -1,12 +1,13 @@
 import type { Coordinate } from '@streetglow/core/geometry';
 import type { PrivacyZone } from '@streetglow/core/privacy';
-import Crosshair from 'lucide-react-native/icons/crosshair';
+import Scan from 'lucide-react-native/icons/scan';
 import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services.ts';
 import type { MapHandle, MapRegion } from '../../platform/map.ts';
 import { Button } from '../../ui/Button.tsx';
-import { radii, spacing } from '../../ui/tokens.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { spacing } from '../../ui/tokens.ts';
 import { createRegionAround, fitRegionToCircle } from '../map/map-region.ts';
 import { useCurrentPosition } from '../map/use-current-position.ts';
 import { createPositionMarker } from '../map/map-markers.tsx';
@@ -61,14 +62,19 @@ export function ZoneEditorMap({ mapRef, zone, locateButton, onSelectCenter }: Zo
         onRegionChange={setMapCenter}
       />
       {!zone && (
-        <Button
-          label="Use map centre"
-          icon={Crosshair}
-          variant="secondary"
-          size="small"
-          onPress={() => onSelectCenter(mapCenter)}
-          style={styles.centerButton}
-        />
+        <>
+          <View style={[StyleSheet.absoluteFill, styles.reticleLayer]}>
+            <Icon icon={Scan} size={36} />
+          </View>
+          <Button
+            label="Use map centre"
+            icon={Scan}
+            variant="secondary"
+            size="small"
+            onPress={() => onSelectCenter(mapCenter)}
+            style={styles.centerButton}
+          />
+        </>
       )}
       <View style={[StyleSheet.absoluteFill, styles.searchLayer]}>
         <PlaceSearchField
@@ -84,7 +90,8 @@ export function ZoneEditorMap({ mapRef, zone, locateButton, onSelectCenter }: Zo
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, borderRadius: radii.sheet, overflow: 'hidden' },
+  container: { flex: 1 },
   centerButton: { position: 'absolute', bottom: spacing.xxl, alignSelf: 'center' },
-  searchLayer: { padding: spacing.md, pointerEvents: 'box-none' },
+  reticleLayer: { alignItems: 'center', justifyContent: 'center', paddingTop: MAP_PADDING.top, pointerEvents: 'none' },
+  searchLayer: { paddingVertical: spacing.md, paddingHorizontal: spacing.screenMargin, pointerEvents: 'box-none' },
 });

@@ -1,4 +1,4 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import type { PrivacyZone } from '@streetglow/core/privacy';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press-button.ts';
@@ -88,10 +88,11 @@ it.each([
 
 it('stays open when a full disk prevents saving', async () => {
   const { platform } = await renderSavedZone();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   platform.database.setReadOnly(true);
 
   await pressButton('Save zone');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save that/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t store this change/);
   expect(screen.getByRole('heading', { name: 'Home zone' })).toBeOnTheScreen();
 });

@@ -5,15 +5,16 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useRef, useState, type ReactNode } from 'react';
 import { deletePrivacyZone, savePrivacyZone } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
+import { useLocalWrite } from '../../data/use-local-write.ts';
 import type { MapHandle } from '../../platform/map.ts';
 import { Button } from '../../ui/Button.tsx';
+import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useShowToast } from '../../ui/toast.ts';
-import { LOCAL_WRITE_ERROR_MESSAGE } from '../account/use-update-setting.ts';
 import { fitRegionToCircle } from '../map/map-region.ts';
 import { HiddenRadiusSlider } from './HiddenRadiusSlider.tsx';
 import { locateDevice } from './locate-device.ts';
@@ -27,6 +28,7 @@ const TITLES = { home: 'Home zone', work: 'Work zone', other: 'Hidden zone' };
 export function ZoneEditorScreen(): ReactNode {
   const services = useUserServices();
   const showToast = useShowToast();
+  const { runWrite, errorMessage } = useLocalWrite();
   const mapRef = useRef<MapHandle>(null);
   const { id, kind, savedZone } = useInitialZone();
   const [center, setCenter] = useState<Coordinate | null>(savedZone);
@@ -50,12 +52,7 @@ export function ZoneEditorScreen(): ReactNode {
   }
 
   function commitEdit(writeEdit: () => void, successMessage: string): void {
-    try {
-      writeEdit();
-    } catch {
-      showToast({ message: LOCAL_WRITE_ERROR_MESSAGE, tone: 'danger' });
-      return;
-    }
+    if (!runWrite(writeEdit)) return;
     showToast({ message: successMessage });
     navigateBack();
   }
@@ -72,6 +69,7 @@ export function ZoneEditorScreen(): ReactNode {
   const footer = (
     <>
       <LocateErrorBanner status={locate.isError ? 'unavailable' : locate.data?.status} />
+      <ErrorText message={errorMessage} />
       {zone ? (
         <>
           <HiddenRadiusSlider
@@ -85,7 +83,7 @@ export function ZoneEditorScreen(): ReactNode {
       ) : (
         <>
           <Text variant="callout" color="textSecondary" align="center">
-            Search for the address, or press and hold the map. Only you ever see this spot.
+            {'Search, or press and hold the map.\nOnly you ever see this spot.'}
           </Text>
           <Button {...locateProps} />
         </>

@@ -15,12 +15,16 @@ import { fitRegionToCircle } from '../map/map-region.ts';
 import { createZoneCircle, createZoneMarker, ZONE_ICONS } from '../map/zone-overlays.tsx';
 import { formatHiddenRadius, ZONE_LABELS } from './privacy-labels.ts';
 
+/** Home and work are offered once each, and other places after both. */
+function listAddableKinds(zones: readonly PrivacyZone[]): PrivacyZoneKind[] {
+  if (zones.length >= MAX_PRIVACY_ZONE_COUNT) return [];
+  const missingKinds = (['home', 'work'] as const).filter((kind) => !zones.some((zone) => zone.kind === kind));
+  return missingKinds.length > 0 ? missingKinds : ['other'];
+}
+
 export function ZonesSection(): ReactNode {
   const account = useAccount();
   const zones = PRIVACY_ZONE_KINDS.flatMap((kind) => account.zones.filter((zone) => zone.kind === kind));
-  const addableKinds = PRIVACY_ZONE_KINDS.filter(
-    (kind) => kind === 'other' || !zones.some((zone) => zone.kind === kind),
-  );
   const [firstZone] = zones;
   return (
     <Section
@@ -33,7 +37,9 @@ export function ZonesSection(): ReactNode {
           {zones.map((zone) => (
             <ZoneRow key={zone.id} zone={zone} />
           ))}
-          {zones.length < MAX_PRIVACY_ZONE_COUNT && addableKinds.map((kind) => <AddZoneRow key={kind} kind={kind} />)}
+          {listAddableKinds(zones).map((kind) => (
+            <AddZoneRow key={kind} kind={kind} />
+          ))}
         </RowGroup>
       </Card>
     </Section>
