@@ -71,7 +71,7 @@ function backtrackPath(finalState: State, sampleCount: number): MatchedPath {
       state = state.previousState;
     } else {
       segmentIndexes.push(...listRouteSegmentIndexes(state.route));
-      state = state.route.origin.state;
+      state = state.route.origin;
     }
   }
   return { segmentIndexes, offNetworkSampleIndexes: offNetworkSampleIndexes.reverse() };

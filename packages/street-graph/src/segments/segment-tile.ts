@@ -5,7 +5,7 @@ import type { StreetEdge } from '../edges/street-edges.ts';
 import { createTileProjection, encodeTileLine, listNeighborhoodTileIds } from '../tile-grid.ts';
 import { splitEdge } from './edge-splitting.ts';
 import { mergeParallelSegments } from './parallel-segments.ts';
-import { createSegmentGraph, NO_KEY, type GraphSegment } from './segment-graph.ts';
+import { createSegmentGraph, NO_KEY, type GraphSegment, type SegmentGraph } from './segment-graph.ts';
 
 /** What is published of a segment. `key` is unique in its tile, and negative for a segment derived from traces. */
 export type SegmentShape = { key: number; name: string | null; geometry: string };
