@@ -1,5 +1,6 @@
-import { computeDistanceMeters, type Coordinate } from '@streetglow/core/geometry';
+import { computeDistanceMeters, createLocalProjection, type Coordinate } from '@streetglow/core/geometry';
 import type { OsmTags, WayRecord } from '@streetglow/street-graph/map-records';
+import KDBush from 'kdbush';
 import TinyQueue from 'tinyqueue';
 import { buildWayNetwork, type NetworkNode } from './way-network.ts';
 
@@ -25,6 +26,7 @@ type PathStep = { node: NetworkNode; previousStep: PathStep | null; cost: number
 
 /** Above 1, A* is several times faster and its paths are slightly longer than the shortest, as people's are. */
 const HEURISTIC_WEIGHT = 1.4;
+const NEARBY_RADIUS_METERS = 250;
 const DESTINATION_CANDIDATE_COUNT = 10;
 
 function findPath(start: NetworkNode, end: NetworkNode, getCostFactor: GetCostFactor = () => 1): NetworkNode[] {
@@ -49,18 +51,32 @@ function findPath(start: NetworkNode, end: NetworkNode, getCostFactor: GetCostFa
   return nodesAfterStart.reverse();
 }
 
+function findNodeAtDistance(candidates: NetworkNode[], origin: Coordinate, distanceMeters: number): NetworkNode {
+  const errors = candidates.map((node) => Math.abs(computeDistanceMeters(origin, node.position) - distanceMeters));
+  return candidates[errors.indexOf(errors.reduce((first, second) => Math.min(first, second)))]!;
+}
+
+function createNearestNodeFinder(nodes: NetworkNode[]): (position: Coordinate) => NetworkNode {
+  const { project } = createLocalProjection(nodes[0]!.position);
+  const nodeTree = new KDBush(nodes.length);
+  for (const { x, y } of nodes.map((node) => project(node.position))) nodeTree.add(x, y);
+  nodeTree.finish();
+  return (position) => {
+    const { x, y } = project(position);
+    const nearbyNodes = nodeTree.within(x, y, NEARBY_RADIUS_METERS).map((index) => nodes[index]!);
+    return findNodeAtDistance(nearbyNodes.length > 0 ? nearbyNodes : nodes, position, 0);
+  };
+}
+
 export function createRouteGenerator(ways: readonly WayRecord[]): RouteGenerator {
   const nodes = buildWayNetwork(ways);
   if (nodes.length < 2) throw new RangeError('ways must include one that people may walk or ride');
 
-  function findNodeAtDistance(candidates: NetworkNode[], origin: Coordinate, distanceMeters: number): NetworkNode {
-    const errors = candidates.map((node) => Math.abs(computeDistanceMeters(origin, node.position) - distanceMeters));
-    return candidates[errors.indexOf(errors.reduce((first, second) => Math.min(first, second)))]!;
-  }
+  const findNearestNode = createNearestNodeFinder(nodes);
 
   return {
     findRoute(waypoints, getCostFactor) {
-      const stops = waypoints.map((waypoint) => findNodeAtDistance(nodes, waypoint, 0));
+      const stops = waypoints.map((waypoint) => findNearestNode(waypoint));
       return stops
         .flatMap((stop, index) => (index === 0 ? stop : findPath(stops[index - 1]!, stop, getCostFactor)))
         .map((node) => node.position);
@@ -68,7 +84,7 @@ export function createRouteGenerator(ways: readonly WayRecord[]): RouteGenerator
 
     generateRoute({ random, lengthMeters, start, getCostFactor }) {
       const pickNode = (): NetworkNode => nodes[Math.floor(random() * nodes.length)]!;
-      let currentNode = start ? findNodeAtDistance(nodes, start, 0) : pickNode();
+      let currentNode = start ? findNearestNode(start) : pickNode();
       const route = [currentNode.position];
       let routeMeters = 0;
       while (routeMeters < lengthMeters) {
