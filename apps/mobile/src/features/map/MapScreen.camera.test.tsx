@@ -79,7 +79,7 @@ describe('links', () => {
 
     await renderApp(app, '/?lat=51.5&lon=-0.12');
 
-    await screen.findByRole('img', { name: 'Your location' });
+    await screen.findByRole('button', { name: 'Your location' });
     expect(app.platform.map.animatedRegions).toMatchObject([LONDON]);
   });
 

@@ -1,9 +1,9 @@
 import type { Coordinate } from '@streetglow/core/geometry';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Place } from '../../data/place-search.ts';
 import { useServices } from '../../data/services.ts';
-import type { MapCircle, MapHandle } from '../../platform/map.ts';
+import type { MapCircle, MapHandle, MapMarker } from '../../platform/map.ts';
 import { mapColors } from '../../ui/tokens.ts';
 import type { PlaceSearchHandle } from '../places/PlaceSearchField.tsx';
 import { LocationNotice } from './LocationNotice.tsx';
@@ -38,13 +38,10 @@ export function MapScreen(): ReactNode {
   const { polylines, glow } = useMapPolylines(frame.visibleRegion, settings);
   const hasGlow = Boolean(glow?.overlays.length);
 
-  const markers = useMemo(
-    () => [
-      ...(position ? [createPositionMarker(position)] : []),
-      ...(selection ? [createSelectionMarker(selection.target, getSelectionLabel(selection))] : []),
-    ],
-    [position, selection],
-  );
+  const markers: MapMarker[] = [];
+  // A marker intercepts presses, so the position dot forwards them to the street under it.
+  if (position) markers.push({ ...createPositionMarker(position), onPress: () => handleMapPress(position) });
+  if (selection) markers.push(createSelectionMarker(selection.target, getSelectionLabel(selection)));
 
   function clearSelection(): void {
     setSelection(null);

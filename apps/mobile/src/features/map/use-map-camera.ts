@@ -1,5 +1,5 @@
 import type { Coordinate } from '@streetglow/core/geometry';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { subscribeToLocalChanges } from '../../data/local-data.ts';
 import { useUserServices } from '../../data/services.ts';
@@ -24,13 +24,14 @@ export type MapCamera = {
 
 export function useMapCamera(mapRef: RefObject<MapHandle | null>, position: Coordinate | null): MapCamera {
   const services = useUserServices();
+  const navigation = useNavigation<{ setParams(parameters: MapLinkParameters): void }>();
   const { lat, lon } = useLocalSearchParams<MapLinkParameters>();
   const linkedPoint = useMemo(() => parseLinkedPoint({ lat, lon }), [lat, lon]);
   const [initialRegion] = useState(() =>
     linkedPoint ? createRegionAround(linkedPoint, STREET_SPAN_METERS) : (findInitialRegion(services) ?? WORLD_REGION),
   );
   const [region, setRegion] = useState(initialRegion);
-  const isAutoCenteringRef = useRef(true);
+  const isAutoCenteringRef = useRef(linkedPoint === null);
 
   const centerOn = useCallback(
     (center: Coordinate, spanMeters: number) => {
@@ -40,12 +41,15 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>, position: Coor
     [mapRef],
   );
 
-  useEffect(() => {
-    if (!linkedPoint) return;
-    centerOn(linkedPoint, STREET_SPAN_METERS);
-    // Clearing the parameters lets the same link move the camera again.
-    router.setParams({ lat: undefined, lon: undefined });
-  }, [linkedPoint, centerOn]);
+  // On a cold start, a plain effect runs before the navigator accepts actions.
+  useFocusEffect(
+    useCallback(() => {
+      if (!linkedPoint) return;
+      centerOn(linkedPoint, STREET_SPAN_METERS);
+      // Clearing the parameters lets the same link move the camera again.
+      navigation.setParams({ lat: undefined, lon: undefined });
+    }, [linkedPoint, centerOn, navigation]),
+  );
 
   useEffect(() => {
     if (position && isAutoCenteringRef.current) centerOn(position, NEIGHBORHOOD_SPAN_METERS);
