@@ -14,7 +14,6 @@ type RouteMapProps = { activity: Activity; isInteractive: boolean; legendBottom:
 
 /** Translucent, because the preview does not tell visible parts from hidden ones. */
 const PREVIEW_STYLE = { color: `${colors.ownTrace}80`, width: traceStyles.own.width };
-const LEGEND_HEIGHT = 28;
 const NO_OVERLAYS = [] as const;
 
 /** The owner's view of a route. It fills its parent. */
@@ -38,12 +37,7 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
     <>
       <MapView
         initialRegion={region}
-        padding={{
-          top: insets.top,
-          right: spacing.screenMargin,
-          bottom: legendBottom + LEGEND_HEIGHT,
-          left: spacing.screenMargin,
-        }}
+        padding={{ top: insets.top, right: 0, bottom: legendBottom, left: 0 }}
         isInteractive={isInteractive}
         polylines={polylines}
         circles={NO_OVERLAYS}
@@ -62,13 +56,14 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
 }
 
 const styles = StyleSheet.create({
+  // The map's attribution occupies the bottom left corner.
   legend: {
     position: 'absolute',
-    left: spacing.screenMargin,
+    right: spacing.screenMargin,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    height: LEGEND_HEIGHT,
+    height: 28,
     paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     borderWidth: 1,
