@@ -1,7 +1,7 @@
 import { formatBoundingBox } from '@streetglow/api/contracts/glow';
 import type { ActivityType } from '@streetglow/core/activity';
 import { offsetCoordinate, type Coordinate } from '@streetglow/core/geometry';
-import { buildOffsetLine, createWay, type Offset } from '@streetglow/dev/streets/street-grid.ts';
+import { buildOffsetLine, createWay } from '@streetglow/dev/streets/street-grid.ts';
 import { recomputeGlowJob } from '../src/features/glow/glow-jobs.ts';
 import { importRegion } from '../src/features/streets/import-region.ts';
 import { enqueueJob } from '../src/infrastructure/jobs.ts';
@@ -10,10 +10,7 @@ import type { TestServer } from './test-server.ts';
 import { createTestUser, type TestUser } from './test-users.ts';
 
 /** 3 km from west to east, so that at least the middle 1.4 km survive the trimming of both ends. */
-const STREET_OFFSETS: Offset[] = [
-  [-1500, 0],
-  [1500, 0],
-];
+const STREET_OFFSETS = '-1500,0 1500,0';
 
 let locationCount = 0;
 

@@ -20,14 +20,7 @@ const viewer = await createTestUser(server);
 
 /** Creates a short street near the centre of the tile that contains `location`. */
 function createNamedWay(location: Coordinate, name: string, northMeters = 0) {
-  return createWay(
-    getTileCenter(getTileId(location)),
-    [
-      [0, northMeters],
-      [100, northMeters],
-    ],
-    { name },
-  );
+  return createWay(getTileCenter(getTileId(location)), `0,${northMeters} 100,${northMeters}`, { name });
 }
 
 async function listEdgeNames(location: Coordinate) {
