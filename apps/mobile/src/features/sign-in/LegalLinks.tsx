@@ -3,16 +3,23 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services.ts';
 import { Text } from '../../ui/Text.tsx';
 import { useShowToast } from '../../ui/toast.ts';
-import { sizes, spacing } from '../../ui/tokens.ts';
+import { sizes } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 export function LegalLinks(): ReactNode {
   const { apiUrl } = useServices();
   return (
     <View style={styles.row}>
-      <WebLink label="Terms" url={`${apiUrl}/terms`} />
-      <WebLink label="Privacy Policy" url={`${apiUrl}/privacy`} />
-      <WebLink label="© OpenStreetMap" url="https://www.openstreetmap.org/copyright" />
+      <Text variant="footnote" color="textSecondary" align="center">
+        By continuing you accept the
+      </Text>
+      <View style={styles.row}>
+        <WebLink label="Terms" url={`${apiUrl}/terms`} />
+        <Text variant="footnote" color="textSecondary">
+          {'and '}
+        </Text>
+        <WebLink label="Privacy Policy" url={`${apiUrl}/privacy`} />
+      </View>
     </View>
   );
 }
@@ -26,7 +33,7 @@ function WebLink({ label, url }: { label: string; url: string }): ReactNode {
 
   return (
     <Touchable role="link" onPress={openUrl} style={styles.link}>
-      <Text variant="caption" color="textSecondary" style={styles.label}>
+      <Text variant="footnote" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -34,7 +41,7 @@ function WebLink({ label, url }: { label: string; url: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
   link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   label: { textDecorationLine: 'underline' },
 });

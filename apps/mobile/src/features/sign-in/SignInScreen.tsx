@@ -21,17 +21,16 @@ export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <ScrollScreen isFullBleed caretClearance={CARET_CLEARANCE} contentStyle={{ paddingBottom: insets.bottom }}>
-      <Artwork source={require('../../../assets/sign-in.webp')} />
+      <Artwork source={require('../../../assets/sign-in.webp')}>
+        <Text variant="footnote" color="textSecondary" allowFontScaling={false} style={styles.credit}>
+          © OpenStreetMap
+        </Text>
+      </Artwork>
       <View style={styles.content}>
         <Slogan />
         {isSessionExpired && <Banner icon={LogIn} message="Please sign in again. Nothing was lost." />}
         <EmailForm />
-        <View>
-          <Text variant="footnote" color="textSecondary" align="center" style={styles.consent}>
-            By continuing you accept the Terms and Privacy Policy.
-          </Text>
-          <LegalLinks />
-        </View>
+        <LegalLinks />
       </View>
     </ScrollScreen>
   );
@@ -57,5 +56,5 @@ const styles = StyleSheet.create({
   slogan: { gap: spacing.sm, paddingBottom: spacing.sm },
   headline: { fontFamily: fontFamilies.numeral, fontSize: 52, lineHeight: 52, textTransform: 'uppercase' },
   smallHeadline: { fontSize: 40, lineHeight: 40 },
-  consent: { marginTop: spacing.xs, marginBottom: -spacing.sm, fontSize: 12 },
+  credit: { fontSize: 10 },
 });
