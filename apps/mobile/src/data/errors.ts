@@ -1,4 +1,4 @@
-import { ORPCError } from '@orpc/client';
+import { MalformedResponseError, ORPCError } from '@orpc/client';
 
 /** A request got no response: the device is offline, the server is unreachable or the timeout passed. */
 export class NetworkError extends Error {}
@@ -15,6 +15,13 @@ const PERMANENT_ERROR_CODES = new Set([
   'UNPROCESSABLE_CONTENT',
 ]);
 
+/** For the responses of a proxy. Its 404 or 410 says nothing about an item, so those count as an outage. */
+const ERROR_CODE_BY_STATUS: Record<number, string> = {
+  403: 'FORBIDDEN',
+  413: 'PAYLOAD_TOO_LARGE',
+  429: 'TOO_MANY_REQUESTS',
+};
+
 const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
   NETWORK_ERROR: 'Can’t reach Streetglow. Check your connection and try again.',
   UNAUTHORIZED: 'Sign in again to continue.',
@@ -29,6 +36,8 @@ const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
 /** Returns the server's error code, `NETWORK_ERROR` or `UNKNOWN`. */
 export function getErrorCode(error: unknown): string {
   if (error instanceof ORPCError) return error.code;
+  if (error instanceof MalformedResponseError)
+    return ERROR_CODE_BY_STATUS[error.response.status] ?? 'SERVICE_UNAVAILABLE';
   return error instanceof NetworkError ? 'NETWORK_ERROR' : 'UNKNOWN';
 }
 
