@@ -46,7 +46,7 @@ export function SummaryStatistics({ activity, isSaved }: { activity: Activity; i
       </View>
       <View style={styles.grid}>
         {statistics.map((statistic) => (
-          <View key={statistic.label} style={styles.cell}>
+          <View key={statistic.label} style={statistics.length === 4 ? styles.halfCell : styles.thirdCell}>
             <Statistic size={isSmallScreen ? 'sm' : 'md'} {...statistic} />
           </View>
         ))}
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingBottom: spacing.xs },
   distanceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '33.3%' },
+  halfCell: { width: '50%' },
+  thirdCell: { width: '33.3%' },
 });
