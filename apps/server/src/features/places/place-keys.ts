@@ -9,7 +9,6 @@ export function computeCellId({ lat, lon }: Coordinate): number {
   return Math.floor((lat + 90) * CELLS_PER_DEGREE) * CELLS_PER_ROW + Math.floor((lon + 180) * CELLS_PER_DEGREE);
 }
 
-/** Only the leading digits of `houseNumber` count, so that 12 also finds 12a and 12-14. */
 export function formatAddressKey(streetKey: string, houseNumber: string): string {
-  return `${streetKey} ${Number.parseInt(houseNumber, 10)}`;
+  return `${streetKey} ${houseNumber.toLowerCase()}`;
 }

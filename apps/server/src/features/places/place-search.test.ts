@@ -70,6 +70,7 @@ describe('imported places', async () => {
   await importPlaces([
     buildPlace('Alexanderplatz', BERLIN, 'locality'),
     buildPlace('Karl-Liebknecht-Straße', BERLIN),
+    buildPlace('Karl-Liebknecht-Straße 12B', BERLIN, 'address'),
     buildPlace('Karl-Liebknecht-Straße 12', BERLIN, 'address'),
     buildPlace('Karl-Liebknecht-Straße 31-33', BERLIN, 'address'),
     buildPlace('Straße des 17. Juni 135', BERLIN, 'address'),
@@ -100,6 +101,7 @@ describe('imported places', async () => {
     ['Arabic', 'التحرير', 'شارع التحرير'],
     ['Greek without accents', 'συνταγματος', 'Πλατεία Συντάγματος'],
     ['a house number', 'Karl-Liebknecht-Str. 12', 'Karl-Liebknecht-Straße 12'],
+    ['a house number with a letter', 'liebknecht 12b', 'Karl-Liebknecht-Straße 12B'],
     ['a leading house number', '12 Karl-Liebknecht-Straße', 'Karl-Liebknecht-Straße 12'],
     ['a postcode', 'Karl-Liebknecht-Str. 12, 10178 Berlin', 'Karl-Liebknecht-Straße 12'],
     ['the first number of a range', 'liebknecht 31', 'Karl-Liebknecht-Straße 31-33'],

@@ -9,8 +9,8 @@ type KeyedPlace = PlaceRecord & { searchKey: string };
 
 type PlaceRow = KeyedPlace & { country: string; searchWords: string; cellId: number };
 
-/** Captures the street and the first house number of "18 de Julio 12, 14". */
-const ADDRESS_PATTERN = /^(.*[^-,;&/ ]) (\d+)/;
+/** Captures the street and the first house number of "18 de Julio 12a, 14". */
+const ADDRESS_PATTERN = /^(.*[^-,;&/ ]) (\d+[a-z]?)/i;
 
 /** An address is found through its street, so it also yields a street entry. */
 function createKeyedPlaces(place: PlaceRecord): KeyedPlace[] {
