@@ -36,6 +36,26 @@ export function canSeeTrace(viewerId: UserIdOperand): Condition {
       or (activities.trace_visibility in ('everyone', 'friends') and ${isFriend(viewerId, sql.ref('activities.userId'))})))`;
 }
 
+/** For a query on `posts`. */
+export function canSeePost(viewerId: UserIdOperand): Condition {
+  const authorId = sql.ref('posts.authorId');
+  return sql`(posts.author_id = ${viewerId}
+    or (posts.location_state <> 'hidden' and case posts.visibility
+      when 'everyone' then ${canSeeUser(viewerId, authorId)}
+      when 'friends' then ${isFriend(viewerId, authorId)}
+      when 'selected' then exists (select from post_audiences where post_id = posts.id and friend_id = ${viewerId})
+        and ${isFriend(viewerId, authorId)}
+      else false
+    end))`;
+}
+
+/** For a query on `media`. An unattached upload is for its uploader only. */
+export function canSeeMedia(viewerId: UserIdOperand): Condition {
+  return sql`(media.uploader_id = ${viewerId}
+    or exists (select from posts where posts.photo_key = media.key and ${canSeePost(viewerId)})
+    or exists (select from users where users.avatar_key = media.key and ${canSeeUser(viewerId, sql.ref('users.id'))}))`;
+}
+
 /** For a query on `threads`. The recipient of a declined request no longer sees it. */
 export function canSeeThread(viewerId: UserIdOperand): Condition {
   return sql`((threads.creator_id = ${viewerId} or (threads.recipient_id = ${viewerId} and threads.state <> 'declined'))

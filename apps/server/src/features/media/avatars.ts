@@ -1,0 +1,15 @@
+import type { Account } from '@streetglow/api/contracts/account';
+import type { Database } from '../../infrastructure/database.ts';
+import { getAccount, lockUser } from '../account/users.ts';
+import { replaceAttachment } from './media.ts';
+
+/** Deletes the previous avatar. A null `avatarKey` leaves the user without one. */
+export function setAvatar(database: Database, userId: string, avatarKey: string | null): Promise<Account> {
+  return database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const account = await getAccount(transaction, userId);
+    await replaceAttachment(transaction, userId, { previousKey: account.avatarKey, nextKey: avatarKey });
+    await transaction.updateTable('users').set({ avatarKey }).where('id', '=', userId).execute();
+    return { ...account, avatarKey };
+  });
+}

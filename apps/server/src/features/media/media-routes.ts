@@ -1,0 +1,39 @@
+import { ORPCError } from '@orpc/server';
+import { MAX_PHOTO_BYTES, MEDIA_PATH, mediaDownloadSchema } from '@streetglow/api/contracts/media';
+import { type } from '@streetglow/api/schema';
+import type { FastifyInstance } from 'fastify';
+import { authenticateRequest } from '../../infrastructure/authentication.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
+import { readPhoto, storePhoto } from './media.ts';
+
+type DownloadRoute = { Params: { key: string }; Querystring: { size?: string } };
+
+/** Serves the two routes whose bodies are bytes. */
+export async function registerMediaRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
+  app.get<DownloadRoute>(`${MEDIA_PATH}/:key`, async (request, reply) => {
+    const { userId } = await authenticateRequest(context, request);
+    const download = mediaDownloadSchema({ ...request.query, key: request.params.key });
+    if (download instanceof type.errors) throw new ORPCError('BAD_REQUEST', { message: download.summary });
+
+    const jpeg = await readPhoto(context, userId, download);
+    return reply.type('image/jpeg').send(jpeg);
+  });
+
+  // The plugin confines its body parser to the upload route.
+  await app.register(async (uploadApp) => registerUploadRoute(uploadApp, context));
+}
+
+function registerUploadRoute(app: FastifyInstance, context: ServerContext): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  // The hook runs before the body is read, so a signed-out client cannot make the server buffer one.
+  app.decorateRequest('uploaderId', '');
+  app.addHook('onRequest', async (request) => {
+    request.setDecorator('uploaderId', (await authenticateRequest(context, request)).userId);
+  });
+
+  app.post<{ Body: Buffer | undefined }>(MEDIA_PATH, { bodyLimit: MAX_PHOTO_BYTES }, async (request) => ({
+    key: await storePhoto(context, request.getDecorator('uploaderId'), request.body ?? Buffer.alloc(0)),
+  }));
+}
