@@ -9,8 +9,8 @@ type GridLinesProps = { camera: GridCamera; origin: ScreenOffset; size: Size };
 
 /** The grid is fixed to the ground. A cell splits into four when zooming doubles its size. */
 export function GridLines({ camera, origin, size }: GridLinesProps): ReactElement {
-  const worldWidth = 360 * camera.scale;
-  const cellSize = worldWidth / 2 ** Math.floor(Math.log2(worldWidth / MIN_CELL_SIZE));
+  const equatorLength = 360 * camera.scale;
+  const cellSize = equatorLength / 2 ** Math.floor(Math.log2(equatorLength / MIN_CELL_SIZE));
   const anchor = projectCoordinate(camera, { lat: 0, lon: 0 });
 
   const commands: string[] = [];

@@ -15,7 +15,7 @@ async function renderGridMap(overrides: Partial<MapProps> = {}) {
   return { getLastRegion: () => onRegionChange.mock.lastCall?.[0] };
 }
 
-async function performGesture(testId: string, ...activeEvents: object[]) {
+async function fireGesture(testId: string, ...activeEvents: object[]) {
   const events = activeEvents.map((event) => ({ state: State.ACTIVE, ...event }));
   await act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
@@ -36,7 +36,7 @@ it('draws a polyline at its projected position', async () => {
 it('moves the camera west for a drag to the right', async () => {
   const { getLastRegion } = await renderGridMap();
 
-  await performGesture('grid-pan', { translationX: 0 }, { translationX: 40 });
+  await fireGesture('grid-pan', { translationX: 0 }, { translationX: 40 });
 
   expect(getLastRegion()).toMatchObject({ lon: expect.closeTo(9.999, 6) });
 });
@@ -45,7 +45,7 @@ it('reports the start of a drag', async () => {
   const onDragStart = jest.fn();
   await renderGridMap({ onDragStart });
 
-  await performGesture('grid-pan', { translationX: 0 }, { translationX: 40 });
+  await fireGesture('grid-pan', { translationX: 0 }, { translationX: 40 });
 
   expect(onDragStart).toHaveBeenCalledTimes(1);
 });
@@ -53,7 +53,7 @@ it('reports the start of a drag', async () => {
 it('zooms by the scale of a pinch', async () => {
   const { getLastRegion } = await renderGridMap();
 
-  await performGesture('grid-pinch', { scale: 1 }, { scale: 4 });
+  await fireGesture('grid-pinch', { scale: 1 }, { scale: 4 });
 
   expect(getLastRegion()).toMatchObject({ lonDelta: 0.0025 });
 });
@@ -61,7 +61,7 @@ it('zooms by the scale of a pinch', async () => {
 it('zooms in for a double tap', async () => {
   const { getLastRegion } = await renderGridMap();
 
-  await performGesture('grid-double-tap', { x: 200, y: 400 });
+  await fireGesture('grid-double-tap', { x: 200, y: 400 });
 
   expect(getLastRegion()).toMatchObject({ lonDelta: 0.005 });
 });
@@ -73,7 +73,7 @@ it.each([
   const listener = jest.fn();
   await renderGridMap({ [propName]: listener });
 
-  await performGesture(testId, { x: 240, y: 320 });
+  await fireGesture(testId, { x: 240, y: 320 });
 
   expect(listener).toHaveBeenCalledWith({ lat: expect.closeTo(0.002, 6), lon: expect.closeTo(10.001, 6) });
 });

@@ -1,11 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useImperativeHandle, useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type MapView from 'react-native-maps';
 import type { Region } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { durationsMs } from '../../../ui/tokens.ts';
 import type { MapHandle, MapProps, MapRegion } from '../../map.ts';
 import { appLifecycle } from '../app-lifecycle.ts';
 import { DarkMapView } from './DarkMapView.tsx';
@@ -13,39 +11,29 @@ import { GridMap } from './GridMap.tsx';
 import { convertFromLatLng, convertFromNativeRegion, convertToNativeRegion } from './map-conversions.ts';
 import { NO_PADDING } from './map-defaults.ts';
 import { TileMapOverlays } from './TileMapOverlays.tsx';
+import { useTileCamera } from './use-tile-camera.ts';
 
 /** Apple Maps on iOS and Google Maps on Android. It must be rendered inside a route. */
 export function TileMap({ ref, ...props }: MapProps): ReactElement {
-  const { initialRegion, padding = NO_PADDING, isInteractive, circles, polylines, markers } = props;
+  const { padding = NO_PADDING, isInteractive, circles, polylines, markers } = props;
   const mapViewRef = useRef<MapView>(null);
   const gridMapRef = useRef<MapHandle>(null);
-  const pendingRegionRef = useRef<MapRegion | null>(null);
   const isDraggingRef = useRef(false);
+  const [initialRegion] = useState(() => convertToNativeRegion(props.initialRegion));
   const [readyEventCount, setReadyEventCount] = useState(0);
-  const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
   const isInForeground = useSyncExternalStore(appLifecycle.subscribeToChanges, appLifecycle.isInForeground);
   const isVisible = isFocused && isInForeground;
   const isReady = readyEventCount > 0;
   // The providers drop camera commands until they are ready and attached.
-  const canMoveCamera = isReady && isVisible;
+  const camera = useTileCamera(mapViewRef, isReady && isVisible);
 
   useImperativeHandle(ref, () => ({
     animateToRegion(region) {
-      if (canMoveCamera) {
-        mapViewRef.current?.animateToRegion(convertToNativeRegion(region), isMotionReduced ? 0 : durationsMs.long);
-        return;
-      }
-      pendingRegionRef.current = region;
+      camera.requestRegion(region);
       gridMapRef.current?.animateToRegion(region);
     },
   }));
-
-  useEffect(() => {
-    if (!canMoveCamera || !pendingRegionRef.current) return;
-    mapViewRef.current?.animateToRegion(convertToNativeRegion(pendingRegionRef.current), 0);
-    pendingRegionRef.current = null;
-  }, [canMoveCamera]);
 
   function handlePanDrag(): void {
     if (isDraggingRef.current) return;
@@ -53,13 +41,15 @@ export function TileMap({ ref, ...props }: MapProps): ReactElement {
     props.onDragStart?.();
   }
 
-  function handleRegionChangeComplete(region: Region): void {
+  function handleRegionChangeComplete(nativeRegion: Region): void {
+    const region = convertFromNativeRegion(nativeRegion);
     isDraggingRef.current = false;
-    props.onRegionChange?.(convertFromNativeRegion(region));
+    camera.setVisibleRegion(region);
+    props.onRegionChange?.(region);
   }
 
   function handleGridRegionChange(region: MapRegion): void {
-    pendingRegionRef.current = region;
+    camera.requestRegion(region);
     props.onRegionChange?.(region);
   }
 
@@ -69,7 +59,7 @@ export function TileMap({ ref, ...props }: MapProps): ReactElement {
         <DarkMapView
           ref={mapViewRef}
           testID="tile-map"
-          initialRegion={convertToNativeRegion(initialRegion)}
+          initialRegion={initialRegion}
           padding={padding}
           onMapReady={() => setReadyEventCount((count) => count + 1)}
           onPress={({ nativeEvent }) => props.onPress?.(convertFromLatLng(nativeEvent.coordinate))}
