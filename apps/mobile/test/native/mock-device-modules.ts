@@ -21,20 +21,17 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: async () => {},
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => process.getBuiltinModule('node:crypto').randomUUID() }));
-jest.mock('expo-location');
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-IE', measurementSystem: 'metric' }],
+  getCalendars: () => [{ timeZone: 'Europe/Dublin' }],
+}));
+jest.mock('expo-location', () => jest.requireActual('./expo-location-mock.ts'));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: async () => ({ isConnected: false }),
 }));
 jest.mock('expo-notifications', () => jest.requireActual('./expo-notifications-mock.ts'));
-jest.mock('expo-secure-store', () => {
-  const items = new Map<string, string>();
-  return {
-    getItemAsync: async (key: string) => items.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => items.set(key, value),
-    deleteItemAsync: async (key: string) => items.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => jest.requireActual('./expo-secure-store-mock.ts'));
 jest.mock('expo-sensors', () => jest.requireActual('./expo-sensors-mock.ts'));
 jest.mock('expo-splash-screen');
 jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite-mock.ts'));

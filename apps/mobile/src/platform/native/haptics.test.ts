@@ -10,16 +10,16 @@ jest.mock('expo-haptics');
 beforeEach(() => setAppState('active'));
 
 it.each([
-  ['selection', 'selectionAsync', []],
-  ['impact', 'impactAsync', ['medium']],
-  ['success', 'notificationAsync', ['success']],
-  ['warning', 'notificationAsync', ['warning']],
-] as const)('triggers the %s pattern through %s', (pattern, functionName, expectedArguments) => {
-  jest.mocked(ExpoHaptics[functionName]).mockResolvedValue();
+  ['selection', ExpoHaptics.selectionAsync, []],
+  ['impact', ExpoHaptics.impactAsync, ['medium']],
+  ['success', ExpoHaptics.notificationAsync, ['success']],
+  ['warning', ExpoHaptics.notificationAsync, ['warning']],
+] as const)('triggers the %s pattern', (pattern, triggerFeedback, expectedArguments) => {
+  jest.mocked(triggerFeedback).mockResolvedValue();
 
   haptics.triggerHaptic(pattern);
 
-  expect(ExpoHaptics[functionName]).toHaveBeenLastCalledWith(...expectedArguments);
+  expect(triggerFeedback).toHaveBeenLastCalledWith(...expectedArguments);
 });
 
 it('vibrates for a warning behind the lock screen', () => {

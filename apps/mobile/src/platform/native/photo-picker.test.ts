@@ -17,7 +17,7 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-function arrangePickedImage(overrides: Partial<ExpoImagePicker.ImagePickerAsset> = {}) {
+function mockPickedImage(overrides: Partial<ExpoImagePicker.ImagePickerAsset> = {}) {
   const pickedFile = createCachedFile('picked.heic');
   const asset = { uri: pickedFile.uri, type: 'image' as const, width: 800, height: 600, ...overrides };
   ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets: [asset] });
@@ -30,7 +30,7 @@ function arrangePickedImage(overrides: Partial<ExpoImagePicker.ImagePickerAsset>
 it.each(['takePhoto', 'choosePhoto', 'recoverPendingPhoto'] as const)(
   '%s returns the re-encoded file',
   async (methodName) => {
-    arrangePickedImage();
+    mockPickedImage();
 
     expect(await photoPicker[methodName]()).toEqual({
       uri: 'file:///mock/cache/temporary/encoded.jpg',
@@ -41,7 +41,7 @@ it.each(['takePhoto', 'choosePhoto', 'recoverPendingPhoto'] as const)(
 );
 
 it('encodes a HEIC photo as JPEG', async () => {
-  arrangePickedImage();
+  mockPickedImage();
 
   await photoPicker.choosePhoto();
 
@@ -53,7 +53,7 @@ it.each([
   [3024, 4032, [{ height: 2048 }]],
   [2048, 1000, []],
 ])('applies to a photo of %i by %i pixels the resizes %j', async (width, height, expectedSizes) => {
-  arrangePickedImage({ width, height });
+  mockPickedImage({ width, height });
 
   await photoPicker.choosePhoto();
 
@@ -61,7 +61,7 @@ it.each([
 });
 
 it('deletes the picked copy with its metadata', async () => {
-  const pickedFile = arrangePickedImage();
+  const pickedFile = mockPickedImage();
 
   await photoPicker.choosePhoto();
 
@@ -69,7 +69,7 @@ it('deletes the picked copy with its metadata', async () => {
 });
 
 it('does not delete an asset of an unknown type, which is the original', async () => {
-  const pickedFile = arrangePickedImage({ type: null });
+  const pickedFile = mockPickedImage({ type: null });
 
   await photoPicker.choosePhoto();
 
@@ -77,7 +77,7 @@ it('does not delete an asset of an unknown type, which is the original', async (
 });
 
 it('rejects a file that cannot be decoded', async () => {
-  arrangePickedImage();
+  mockPickedImage();
   mockContext.renderAsync.mockRejectedValue(new Error('Could not load the image'));
 
   await expect(photoPicker.choosePhoto()).rejects.toThrow('Could not load the image');
