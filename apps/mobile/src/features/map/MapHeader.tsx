@@ -2,8 +2,8 @@ import { ACTIVITY_TYPES } from '@streetglow/core/activity';
 import type { Coordinate } from '@streetglow/core/geometry';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../data/place-search.ts';
 import { ChipGroup } from '../../ui/ChipGroup.tsx';
@@ -42,6 +42,8 @@ export function MapHeader({
   children,
 }: MapHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState().height;
   const [isLayersSheetVisible, setIsLayersSheetVisible] = useState(false);
 
   function openLayersSheet(): void {
@@ -50,10 +52,7 @@ export function MapHeader({
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.container, { paddingTop: insets.top }]}
-    >
+    <View style={[styles.container, { paddingTop: insets.top, maxHeight: windowHeight - keyboardHeight }]}>
       <PlaceSearchField
         ref={searchRef}
         center={searchCenter}
@@ -75,12 +74,12 @@ export function MapHeader({
         onChange={onSettingsChange}
         onClose={() => setIsLayersSheetVisible(false)}
       />
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The search results cover the bottom panel on a small screen.
-  container: { zIndex: 1, pointerEvents: 'box-none' },
+  container: { position: 'absolute', top: 0, width: '100%', height: '100%', zIndex: 1, pointerEvents: 'box-none' },
   search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });
