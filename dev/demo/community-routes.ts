@@ -7,18 +7,24 @@ import { getCityRouteGenerator } from './city/street-routes.ts';
 
 const RAMBLA_POINTS = Object.values(RAMBLA);
 const PUNTA_CARRETAS_INDEX = RAMBLA_POINTS.indexOf(RAMBLA.puntaCarretas);
-const RAMBLA_ROUTE_PROBABILITY = 0.5;
 const LANDMARK_SCATTER_METERS = 220;
+const NEIGHBORHOOD_CENTER = { lat: -34.906, lon: -56.16 };
+const NEIGHBORHOOD_SCATTER_METERS = 1100;
+const NEIGHBORHOOD_WAYPOINT_COUNT = 4;
 
 /** `ramblaPointCount` is how many Rambla points a route passes. `landmarkCount` is how many of the nearest it may visit. */
 const RANGE_BY_TYPE: Record<ActivityType, { ramblaPointCount: number; landmarkCount: number }> = {
-  walk: { ramblaPointCount: 3, landmarkCount: 3 },
-  run: { ramblaPointCount: 5, landmarkCount: 6 },
+  walk: { ramblaPointCount: 4, landmarkCount: 3 },
+  run: { ramblaPointCount: 6, landmarkCount: 6 },
   ride: { ramblaPointCount: 7, landmarkCount: 10 },
 };
 
-export function scatterPosition(random: RandomGenerator, center: Coordinate, deviationMeters: number): Coordinate {
+function scatterPosition(random: RandomGenerator, center: Coordinate, deviationMeters: number): Coordinate {
   return offsetCoordinate(center, deviationMeters * random.nextGaussian(), deviationMeters * random.nextGaussian());
+}
+
+export function pickNeighborhoodPosition(random: RandomGenerator): Coordinate {
+  return scatterPosition(random, NEIGHBORHOOD_CENTER, NEIGHBORHOOD_SCATTER_METERS);
 }
 
 function sortByDistance(points: Coordinate[], origin: Coordinate): Coordinate[] {
@@ -44,8 +50,22 @@ function pickLandmarkWaypoints(random: RandomGenerator, home: Coordinate, type: 
   return [first, first, second].map((landmark) => scatterPosition(random, landmark, LANDMARK_SCATTER_METERS));
 }
 
-/** Returns a loop from `home` that follows the Rambla or visits two landmarks. */
+function pickNeighborhoodWaypoints(random: RandomGenerator): Coordinate[] {
+  return Array.from({ length: NEIGHBORHOOD_WAYPOINT_COUNT }, () => pickNeighborhoodPosition(random));
+}
+
+/** A repeated entry is picked more often. */
+const WAYPOINT_PICKERS = [
+  pickRamblaWaypoints,
+  pickRamblaWaypoints,
+  pickRamblaWaypoints,
+  pickLandmarkWaypoints,
+  pickNeighborhoodWaypoints,
+  pickNeighborhoodWaypoints,
+];
+
+/** Returns a loop from `home` that follows the Rambla, visits two landmarks or crosses the neighbourhood. */
 export function generateCommunityRoute(random: RandomGenerator, home: Coordinate, type: ActivityType): Coordinate[] {
-  const pickWaypoints = random.nextFloat() < RAMBLA_ROUTE_PROBABILITY ? pickRamblaWaypoints : pickLandmarkWaypoints;
+  const pickWaypoints = random.pickItem(WAYPOINT_PICKERS);
   return getCityRouteGenerator().findRoute([home, ...pickWaypoints(random, home, type), home], getStreetCostFactor);
 }

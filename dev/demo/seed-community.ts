@@ -2,15 +2,13 @@ import type { ActivityType } from '@streetglow/core/activity';
 import { DAY_MS } from '@streetglow/core/clock';
 import type { Server } from '@streetglow/server/create-server';
 import { createRandomGenerator } from '../simulation/random.ts';
-import { generateCommunityRoute, scatterPosition } from './community-routes.ts';
+import { generateCommunityRoute, pickNeighborhoodPosition } from './community-routes.ts';
 import { createDemoActivity } from './demo-activities.ts';
 import { createDemoUser } from './demo-users.ts';
 
 const ATHLETE_COUNT = 160;
-const HOME_CENTER = { lat: -34.903, lon: -56.16 };
-const HOME_SCATTER_METERS = 1300;
-/** A quarter of a phone's fix rate is enough for matching, and shortens seeding. */
-const FIX_INTERVAL_SECONDS = 4;
+/** A fix about every 15 m is enough for matching, and shortens seeding. */
+const FIX_INTERVAL_SECONDS_BY_TYPE: Record<ActivityType, number> = { walk: 9, run: 5, ride: 3 };
 const MAX_ACTIVITY_AGE_DAYS = 14;
 
 const FIRST_NAMES = [
@@ -65,14 +63,14 @@ export async function seedCommunity({ context }: Server, reportProgress: (ratio:
   const random = createRandomGenerator(1);
   for (let athleteIndex = 0; athleteIndex < ATHLETE_COUNT; athleteIndex += 1) {
     const userId = await createDemoUser(context, createProfile(athleteIndex));
-    const home = scatterPosition(random, HOME_CENTER, HOME_SCATTER_METERS);
+    const home = pickNeighborhoodPosition(random);
     for (const type of random.pickItem(ACTIVITY_SETS)) {
       await createDemoActivity(context, userId, {
         route: generateCommunityRoute(random, home, type),
         type,
         startedAt: context.clock.getTimeMs() - random.nextInteger(DAY_MS, MAX_ACTIVITY_AGE_DAYS * DAY_MS),
         seed: random.nextInteger(1, 2 ** 31),
-        fixIntervalSeconds: FIX_INTERVAL_SECONDS,
+        fixIntervalSeconds: FIX_INTERVAL_SECONDS_BY_TYPE[type],
       });
     }
     reportProgress((athleteIndex + 1) / ATHLETE_COUNT);

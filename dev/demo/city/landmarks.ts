@@ -2,18 +2,18 @@ import type { Coordinate } from '@streetglow/core/geometry';
 
 /** Points on the Rambla, the coastal avenue, from west to east. */
 export const RAMBLA = {
-  ciudadVieja: { lat: -34.9103, lon: -56.204 },
-  barrioSur: { lat: -34.9128, lon: -56.192 },
-  palermo: { lat: -34.9143, lon: -56.181 },
-  playaRamirez: { lat: -34.9155, lon: -56.1695 },
-  golfCourse: { lat: -34.9245, lon: -56.168 },
-  puntaCarretas: { lat: -34.929, lon: -56.1605 },
-  trouville: { lat: -34.9205, lon: -56.149 },
-  pocitos: { lat: -34.9135, lon: -56.1468 },
-  kibon: { lat: -34.9095, lon: -56.1375 },
-  buceo: { lat: -34.9045, lon: -56.128 },
-  malvin: { lat: -34.897, lon: -56.105 },
-  carrasco: { lat: -34.8915, lon: -56.0555 },
+  ciudadVieja: { lat: -34.91026, lon: -56.20383 },
+  barrioSur: { lat: -34.91309, lon: -56.19186 },
+  palermo: { lat: -34.91471, lon: -56.18052 },
+  playaRamirez: { lat: -34.91552, lon: -56.16941 },
+  golfCourse: { lat: -34.92444, lon: -56.17082 },
+  puntaCarretas: { lat: -34.92901, lon: -56.1611 },
+  trouville: { lat: -34.92052, lon: -56.14912 },
+  pocitos: { lat: -34.91351, lon: -56.14737 },
+  kibon: { lat: -34.9101, lon: -56.13686 },
+  buceo: { lat: -34.90492, lon: -56.12857 },
+  malvin: { lat: -34.89617, lon: -56.10444 },
+  carrasco: { lat: -34.89124, lon: -56.05546 },
 } satisfies Record<string, Coordinate>;
 
 export const LANDMARKS = {
