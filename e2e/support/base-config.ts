@@ -21,6 +21,10 @@ export const baseConfig: PlaywrightTestConfig = {
     timezoneId: DEMO_TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium') },
+    launchOptions: {
+      executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
+      // Hinting rounds glyph advances to whole pixels, which a phone does not.
+      args: ['--font-render-hinting=none'],
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import type { Page, Route } from '@playwright/test';
 
 /** A path prefix such as `/glow`, or a pattern that is tested against the method and path, as in `POST /media`. */
@@ -16,6 +17,12 @@ function matchesPattern(route: Route, pattern: RequestPattern): boolean {
   return pattern.test(`${route.request().method()} ${pathname}`);
 }
 
+/** Returns the body of the server's error responses, whose code is the status text in upper snake case. */
+function createErrorBody(status: number): object {
+  const message = STATUS_CODES[status] ?? 'Unknown';
+  return { defined: false, code: message.toUpperCase().replaceAll(' ', '_'), message };
+}
+
 export function createRequestFaults(page: Page, apiUrl: string): RequestFaults {
   return {
     async holdRequests(pattern) {
@@ -29,7 +36,9 @@ export function createRequestFaults(page: Page, apiUrl: string): RequestFaults {
     async failRequests(pattern, status = 500) {
       let isFailing = true;
       await page.route(`${apiUrl}/**`, (route) =>
-        isFailing && matchesPattern(route, pattern) ? route.fulfill({ status, json: {} }) : route.fallback(),
+        isFailing && matchesPattern(route, pattern)
+          ? route.fulfill({ status, json: createErrorBody(status) })
+          : route.fallback(),
       );
       return () => {
         isFailing = false;
