@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { registerGlowRoutes } from './features/glow/glow-router.ts';
+import { registerMediaRoutes } from './features/media/media-routes.ts';
 import { registerRealtimeRoutes } from './features/realtime/realtime-routes.ts';
 import type { ServerContext, ServerDependencies } from './infrastructure/context.ts';
 import { createHttpApp, registerRouter } from './infrastructure/http.ts';
@@ -22,6 +23,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const context = await openContext(dependencies);
   const app = createHttpApp(context);
   registerGlowRoutes(app, context);
+  await registerMediaRoutes(app, context);
   await registerRealtimeRoutes(app, context);
   registerRouter(app, context, router);
 

@@ -2,6 +2,7 @@ import { retrimActivitiesJob } from './features/activities/retrim-job.ts';
 import { deleteExpiredCredentialsJob } from './features/auth/auth-jobs.ts';
 import { glowJobs } from './features/glow/glow-jobs.ts';
 import { expireLiveLocationsJob } from './features/live/live-jobs.ts';
+import { deleteMediaFilesJob, expireMediaJob } from './features/media/media-jobs.ts';
 import { expireConnectionsJob } from './features/presence/presence.ts';
 import { sendPushJob } from './features/push/push-jobs.ts';
 import type { Job } from './infrastructure/jobs.ts';
@@ -13,6 +14,8 @@ export const jobs: Job[] = [
   retrimActivitiesJob,
   ...glowJobs,
   expireLiveLocationsJob,
+  deleteMediaFilesJob,
+  expireMediaJob,
   expireConnectionsJob,
   sendPushJob,
 ];

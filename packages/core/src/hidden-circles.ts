@@ -54,13 +54,17 @@ function takeLinesUntilConfirmed(lines: readonly RoutePoint[][]): RoutePoint[][]
   return leadingLines;
 }
 
+function findLineStartPoints(lines: readonly RoutePoint[][]): RoutePoint[] {
+  return takeLinesUntilConfirmed(lines).map((line) => line[0]!);
+}
+
 /** Returns each point that can be the real start or finish: two, unless the route is fragmented near an end. */
 function findEndPoints({ routePoints, lastPosition }: Route): Coordinate[] {
   const first = routePoints[0];
   const last = routePoints.at(-1);
   if (!first || !last) return [];
   const lines = selectContinuousLines(routePoints);
-  const startPoints = takeLinesUntilConfirmed(lines).map((line) => line[0]!);
+  const startPoints = findLineStartPoints(lines);
   const finishPoints = takeLinesUntilConfirmed(lines.toReversed()).map((line) => line.at(-1)!);
   const innerPoints = [...startPoints, ...finishPoints].filter((point) => point !== first && point !== last);
   return [first, ...innerPoints, lastPosition ?? last];
@@ -75,6 +79,16 @@ export function computeHiddenCircles(route: Route, settings: TrimSettings): Hidd
   const endPoints = settings.hideEnds ? findEndPoints(route) : [];
   const endCircles = endPoints.map((point) => createHiddenCircle(point, settings.endTrimMeters, settings.offsetSecret));
   return [...computeZoneCircles(settings), ...endCircles];
+}
+
+/** Returns the circles that are known during a recording: those of `computeHiddenCircles` without the finish. */
+export function computeRecordingCircles({ routePoints }: Route, settings: TrimSettings): HiddenCircle[] {
+  if (!settings.hideEnds) return computeZoneCircles(settings);
+  const startPoints = new Set([...routePoints.slice(0, 1), ...findLineStartPoints(selectContinuousLines(routePoints))]);
+  const startCircles = Array.from(startPoints, (point) =>
+    createHiddenCircle(point, settings.endTrimMeters, settings.offsetSecret),
+  );
+  return [...computeZoneCircles(settings), ...startCircles];
 }
 
 export function isInsideHiddenCircle(coordinate: Coordinate, circles: readonly HiddenCircle[]): boolean {

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ToastHost } from '../../ui/ToastHost.tsx';
 import { colors } from '../../ui/tokens.ts';
+import { useMediaCacheCleanup } from '../media/use-media-cache-cleanup.ts';
 import { useSessionStage } from './use-session-stage.ts';
 
 const NAVIGATION_THEME: Theme = {
@@ -13,6 +14,7 @@ const NAVIGATION_THEME: Theme = {
 /** When the stage changes, the stack drops the routes of the old stage and opens the first route of the new one. */
 export function RootLayout(): ReactNode {
   const stage = useSessionStage();
+  useMediaCacheCleanup();
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />

@@ -3,6 +3,7 @@ import { MAX_PRIVACY_ZONE_COUNT, type Settings } from '@streetglow/api/contracts
 import type { PrivacyZone } from '@streetglow/core/privacy';
 import type { Database } from '../../infrastructure/database.ts';
 import { scheduleRetrim } from '../activities/retrim-job.ts';
+import { hidePostsInZones } from '../posts/hidden-posts.ts';
 import { listPrivacyZones, lockUser } from './users.ts';
 
 export async function updateSettings(
@@ -44,6 +45,7 @@ export async function savePrivacyZone(
       .values({ ...zone, userId })
       .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(zone))
       .execute();
+    await hidePostsInZones(transaction, userId);
     await scheduleRetrim(transaction, userId);
   });
 }

@@ -9,6 +9,7 @@ import type { Database } from '../../infrastructure/database.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { getTrimSettings } from '../account/users.ts';
 import { updateGlowContributionJob } from '../glow/glow-jobs.ts';
+import { hidePostsInCircles } from '../posts/hidden-posts.ts';
 import { incrementChangeNumber, type ActivityRow } from './activity-queries.ts';
 
 /** Below GPS accuracy, so simplification is invisible on a street map. */
@@ -36,7 +37,10 @@ export async function processActivity(
     .executeTakeFirstOrThrow();
 }
 
-/** Trims with the owner's current settings, and returns the part of `activity.visibleRanges` that stays visible. */
+/**
+ * Trims with the owner's current settings, which also hides the activity's posts inside its hidden circles.
+ * Returns the part of `activity.visibleRanges` that stays visible.
+ */
 export async function savePublicTrace(
   transaction: Database,
   activity: ActivityRow,
@@ -58,6 +62,7 @@ export async function savePublicTrace(
     .values({ activityId: activity.id, ...trace })
     .onConflict((conflict) => conflict.column('activityId').doUpdateSet(trace))
     .execute();
+  await hidePostsInCircles(transaction, { authorId: activity.userId, activityId: activity.id }, hiddenCircles);
   return visibleRanges;
 }
 
