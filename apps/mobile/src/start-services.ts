@@ -37,6 +37,7 @@ function startUserServices(services: UserServices): Unsubscribe[] {
   return [
     watchSessionExpiry(services),
     startUploadRetries(services),
+    services.realtime.startConnection(),
     runOnSyncTriggers(services, () => downloadAccount(services)),
     runOnSyncTriggers(services, () => downloadActivityChanges(services)),
     runOnSyncTriggers(services, () => downloadRemoteConfig(services)),
