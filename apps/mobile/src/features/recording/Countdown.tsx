@@ -41,7 +41,7 @@ export function Countdown({ recording, nowMs }: { recording: Recording; nowMs: n
     <View style={[StyleSheet.absoluteFill, styles.screen, { paddingBottom }]}>
       <View style={styles.center}>
         <View accessible role="timer" aria-label={`Starting in ${remainingSeconds}`} style={styles.ring}>
-          <ProgressRing diameter={RING_DIAMETER} strokeWidth={10} fraction={fraction} />
+          <ProgressRing diameter={RING_DIAMETER} strokeWidth={10} fraction={fraction} hasTrack />
           <Numeral value={String(remainingSeconds)} size="hero" />
         </View>
         <Text role="heading" variant="heading" align="center">

@@ -1,5 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { durationsMs } from '../../ui/tokens.ts';
 import { ProgressRing } from './ProgressRing.tsx';
@@ -16,6 +17,8 @@ type HoldToFinishButtonProps = {
 const HOLD_DURATION_MS = 1200;
 /** A longer press is a hold, and releasing it early does nothing. */
 const MAX_TAP_DURATION_MS = 300;
+/** The ring surrounds the button, so that a thumb does not cover it. */
+const RING_OUTSET = 7;
 // The ring shows the remaining hold time, so it also animates with Reduce Motion.
 const FILL_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
@@ -54,7 +57,13 @@ export function HoldToFinishButton({ isPending, onHoldComplete, onTap }: HoldToF
       onPressOut={resetHold}
       onPress={() => onTap()}
     >
-      <ProgressRing diameter={diameter} strokeWidth={4} fraction={fraction} />
+      <View style={styles.ring}>
+        <ProgressRing diameter={diameter + 2 * RING_OUTSET} strokeWidth={5} fraction={fraction} />
+      </View>
     </RoundControl>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: { position: 'absolute', top: -RING_OUTSET, right: -RING_OUTSET, bottom: -RING_OUTSET, left: -RING_OUTSET },
+});

@@ -4,19 +4,19 @@ import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reani
 import Svg, { Circle } from 'react-native-svg';
 import { colors } from '../../ui/tokens.ts';
 
-type ProgressRingProps = { diameter: number; strokeWidth: number; fraction: SharedValue<number> };
+type ProgressRingProps = { diameter: number; strokeWidth: number; fraction: SharedValue<number>; hasTrack?: boolean };
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** A ring that covers its parent and fills clockwise from the top. */
-export function ProgressRing({ diameter, strokeWidth, fraction }: ProgressRingProps): ReactNode {
+export function ProgressRing({ diameter, strokeWidth, fraction, hasTrack }: ProgressRingProps): ReactNode {
   const circle = { cx: diameter / 2, cy: diameter / 2, r: (diameter - strokeWidth) / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - fraction.get()) }));
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.ring]}>
       <Svg width={diameter} height={diameter}>
-        <Circle {...circle} stroke={colors.surfaceRaised} />
+        {hasTrack && <Circle {...circle} stroke={colors.surfaceRaised} />}
         <AnimatedCircle
           {...circle}
           stroke={colors.accent}
