@@ -45,3 +45,13 @@ export function buildDimmedGlowOverlays(polylines: readonly GlowPolyline[]): Map
     return { id: `glow:${segmentId}`, coordinates, color: `${color}${DIMMED_ALPHA_HEX}`, width };
   });
 }
+
+/** Orders `overlays` above the dim glow and below the levels that have a halo, so popular streets stay visible. */
+export function insertBelowBrightGlow(
+  glowOverlays: readonly MapPolyline[],
+  overlays: readonly MapPolyline[],
+): MapPolyline[] {
+  const isBright = ({ color }: MapPolyline): boolean =>
+    glowStyles.some(({ line, halo }) => halo && line.color === color);
+  return [...glowOverlays.filter((overlay) => !isBright(overlay)), ...overlays, ...glowOverlays.filter(isBright)];
+}

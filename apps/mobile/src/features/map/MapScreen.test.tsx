@@ -147,7 +147,7 @@ describe('layers', () => {
 
     await userEvent.press(screen.getByRole('radio', { name: 'Ride' }));
 
-    expect(listPolylineIds(app)).toEqual([`own-trace:${ride.id}:0`, 'glow:street']);
+    expect(listPolylineIds(app)).toEqual(['glow:street', `own-trace:${ride.id}:0`]);
   });
 
   it.each([

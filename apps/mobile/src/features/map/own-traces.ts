@@ -18,8 +18,8 @@ const MAX_OVERLAY_COUNT = 30;
 /** The first coordinate of an encoded polyline is never longer. */
 const ENCODED_COORDINATE_LENGTH = 12;
 
-/** Drawn under the glow at 50% opacity. It is wider than any glow line, so it stays visible on both sides. */
-const LINE_STYLE: LineStyle = { color: `${colors.ownTrace}80`, width: 5 };
+/** Thinner than a single activity's trace, so that several routes do not dominate the glow. */
+const LINE_STYLE: LineStyle = { color: colors.ownTrace, width: 2 };
 
 /** Returns the extents of the newest `limit` saved activities that have a route. */
 export function listTraceExtents({ platform, userId }: UserServices, limit = MAX_EXTENT_COUNT): TraceExtent[] {
