@@ -22,7 +22,7 @@ type ZoneEditorMapProps = {
   onSelectCenter: (center: Coordinate) => void;
 };
 
-const WORLD_REGION: MapRegion = { lat: 20, lon: 0, latDelta: 100, lonDelta: 100 };
+const DEFAULT_REGION: MapRegion = { lat: 20, lon: 0, latDelta: 100, lonDelta: 100 };
 const NEIGHBORHOOD_SPAN_METERS = 1200;
 /** The search field covers the top of the map. */
 const MAP_PADDING = { top: 60, right: 0, bottom: 0, left: 0 };
@@ -30,7 +30,7 @@ const MAP_PADDING = { top: 60, right: 0, bottom: 0, left: 0 };
 export function ZoneEditorMap({ mapRef, zone, locateButton, onSelectCenter }: ZoneEditorMapProps): ReactNode {
   const { MapView } = useServices().platform;
   const searchRef = useRef<PlaceSearchHandle>(null);
-  const [initialRegion] = useState(zone ? fitRegionToCircle(zone, zone.radiusMeters) : WORLD_REGION);
+  const [initialRegion] = useState(zone ? fitRegionToCircle(zone, zone.radiusMeters) : DEFAULT_REGION);
   const [mapCenter, setMapCenter] = useState<Coordinate>(initialRegion);
   const { position } = useCurrentPosition({ isEnabled: !zone });
   const shouldCenterOnPositionRef = useRef(true);
