@@ -50,13 +50,13 @@ export function computeLateralDistance(point: PlanarPoint, chord: Chord): number
   return overshootMeters <= distanceMeters * MAX_OVERSHOOT_PER_METER ? distanceMeters : Infinity;
 }
 
-/** Whether the chords differ by at most 35°, whichever way each points. */
-export function areParallel(first: Chord, second: Chord): boolean {
+/** Whether the chords differ by at most an angle that defaults to 35°, whichever way each points. */
+export function areParallel(first: Chord, second: Chord, minCosine = MIN_PARALLEL_COSINE): boolean {
   const dotProduct =
     (first.end.x - first.start.x) * (second.end.x - second.start.x) +
     (first.end.y - first.start.y) * (second.end.y - second.start.y);
   const lengthProduct = computePlanarDistance(first.start, first.end) * computePlanarDistance(second.start, second.end);
-  return Math.abs(dotProduct) > lengthProduct * MIN_PARALLEL_COSINE;
+  return Math.abs(dotProduct) > lengthProduct * minCosine;
 }
 
 export function getChordBounds({ start, end }: Chord, marginMeters = 0): PlanarBounds {

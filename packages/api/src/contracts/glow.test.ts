@@ -15,7 +15,7 @@ const viewportArbitrary = fc
     maxLat: minLat + spanDegrees,
   }));
 
-it('snaps any viewport to a box from which the server derives the same area', () => {
+it('snaps any viewport to a box from which the server derives the same area', async () => {
   const property = fc.property(viewportArbitrary, (viewport) => {
     const area = snapToGlowArea(viewport);
 
@@ -24,7 +24,7 @@ it('snaps any viewport to a box from which the server derives the same area', ()
     expect(formatBoundingBox(snapToGlowArea(bbox).bounds)).toBe(formatBoundingBox(area.bounds));
     expect(snapToGlowArea(bbox).zoom).toBe(area.zoom);
   });
-  fc.assert(property, { seed: 1, numRuns: 2000 });
+  await fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
 it('hides where in a tile the viewport is', () => {

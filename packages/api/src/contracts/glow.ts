@@ -26,8 +26,8 @@ export function getGlowLevel(intensity: number): GlowLevel {
 export function snapToGlowArea(viewport: BoundingBox): GlowArea {
   const unwrappedMaxLon = viewport.minLon > viewport.maxLon ? viewport.maxLon + 360 : viewport.maxLon;
   for (let zoom = MAX_AREA_ZOOM; zoom > 2; zoom--) {
-    const worldColumnCount = 2 ** zoom;
-    const tileDegrees = 360 / worldColumnCount;
+    const totalColumnCount = 2 ** zoom;
+    const tileDegrees = 360 / totalColumnCount;
     const firstColumn = Math.floor((viewport.minLon + 180) / tileDegrees);
     const columnCount = Math.max(1, Math.ceil((unwrappedMaxLon + 180) / tileDegrees) - firstColumn);
     const minLat = Math.min(Math.max(-90, Math.floor(viewport.minLat / tileDegrees) * tileDegrees), 90 - tileDegrees);
@@ -35,7 +35,7 @@ export function snapToGlowArea(viewport: BoundingBox): GlowArea {
     if (columnCount > MAX_AREA_TILES_PER_SIDE || rowCount > MAX_AREA_TILES_PER_SIDE) continue;
 
     const getColumnLon = (column: number): number =>
-      (column - worldColumnCount * Math.floor(column / worldColumnCount)) * tileDegrees - 180;
+      (column - totalColumnCount * Math.floor(column / totalColumnCount)) * tileDegrees - 180;
     const minLon = getColumnLon(firstColumn);
     const maxLon = getColumnLon(firstColumn + columnCount - 1) + tileDegrees;
     return { zoom, bounds: { minLon, minLat, maxLon, maxLat: minLat + rowCount * tileDegrees } };

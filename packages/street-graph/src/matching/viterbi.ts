@@ -9,17 +9,20 @@ import { SAMPLE_SPACING_METERS } from './trace-sampling.ts';
 // probabilities, scaled so that a metre of route costs 1. A transition cost that is linear in the route's length lets
 // one Dijkstra search per sample serve every pair of states.
 
-/** A sample this far from its node costs as much as the route to the next sample. */
-const EMISSION_SCALE_METERS = 14;
+/**
+ * A sample this far from its node costs as much as the route to the next sample. It is well above the GPS error,
+ * because that error persists over several samples, which are therefore not independent evidence of a detour.
+ */
+const EMISSION_SCALE_METERS = 32;
 const MAX_JOINING_METERS = 40;
 const MAX_TRANSITION_METERS = 80;
 
-/** Per sample: a trace that stays farther than 30 m from every way is better explained by an unmapped trail. */
-const OFF_NETWORK_SAMPLE_COST = SAMPLE_SPACING_METERS + computeEmissionCost(30);
+/** Per sample: a trace that stays farther than 35 m from every way is better explained by an unmapped trail. */
+const OFF_NETWORK_SAMPLE_COST = SAMPLE_SPACING_METERS + computeEmissionCost(35);
 /** The cost of leaving or joining the network, which keeps a short GPS excursion on its street. */
-const NETWORK_SWITCH_COST = 150;
-/** States that cost this much more than the best one are dropped. */
-const BEAM_WIDTH = 250;
+const NETWORK_SWITCH_COST = 55;
+/** States that cost this much more than the previous best are dropped. It must leave room for joining the network. */
+const BEAM_WIDTH = NETWORK_SWITCH_COST + 35;
 
 type OffNetworkState = { nodeIndex: null; cost: number; previousState: State | null };
 type NodeState = { nodeIndex: number; cost: number; route: RouteStep<State> };

@@ -22,7 +22,7 @@ type IndexedChord = BBox & { chord: Chord; isStreet: boolean };
 
 const STREET_GLOW_CLEARANCE_METERS = 25;
 /** This near to a derived segment, a piece at any angle is GPS noise or a crossing that rendering bridges. */
-const DERIVED_GLOW_CLEARANCE_METERS = 10;
+const DERIVED_GLOW_CLEARANCE_METERS = 20;
 
 function toIndexedChord(chord: Chord, isStreet: boolean): IndexedChord {
   return { ...getChordBounds(chord), chord, isStreet };

@@ -19,6 +19,8 @@ export const TRAIL_RADIUS_METERS = 35;
 const MAX_USER_DISTANCE_METERS = 28;
 /** A trace that ends or turns off farther ahead or behind does not pass the position. */
 const MAX_LONGITUDINAL_METERS = 12;
+/** 45°, which is more than between mapped ways because both headings are noisy. */
+const MIN_HEADING_COSINE = Math.SQRT1_2;
 /** The second shift reaches the traces on the far side of the trail from a noisy start. */
 const SHIFT_COUNT = 2;
 
@@ -44,7 +46,7 @@ export function createMeanPositionFinder(
     const pointByUserId = new Map<string, PlanarPoint>();
     for (const index of searchChords(center, TRAIL_RADIUS_METERS)) {
       const chord = chords[index]!;
-      if (!areParallel(chord, direction)) continue;
+      if (!areParallel(chord, direction, MIN_HEADING_COSINE)) continue;
       const point = findNearestChordPoint(center, chord);
       const longitudinalMeters = Math.abs(projectOntoChord(point, direction) - centerFraction) * directionMeters;
       if (longitudinalMeters > MAX_LONGITUDINAL_METERS) continue;
