@@ -9,7 +9,8 @@ export const messageSchema = type({
   /** Counts up from 1 within the thread. */
   sequenceNumber: countSchema,
   senderId: idSchema,
-  body: 'string',
+  /** Null once a moderator has removed the message. */
+  body: 'string | null',
   sentAt: timestampSchema,
   readAt: timestampSchema.or('null'),
 });
@@ -25,6 +26,12 @@ const threadSchema = type({
 });
 export type Thread = typeof threadSchema.infer;
 
+const threadCategorySchema = type("'accepted' | 'requests'");
+export type ThreadCategory = typeof threadCategorySchema.infer;
+
+const threadPageSchema = type({ threads: threadSchema.array(), nextCursor: idSchema.or('null') });
+export type ThreadPage = typeof threadPageSchema.infer;
+
 const threadIdSchema = type({ threadId: idSchema });
 
 const newMessageSchema = type({
@@ -38,8 +45,8 @@ export type NewMessage = typeof newMessageSchema.infer;
 
 export const messagesContract = {
   listThreads: defineRoute('GET', '/threads', 'List accepted threads or requests, by their latest message')
-    .input(type({ category: "'accepted' | 'requests'", 'cursor?': idSchema }))
-    .output(type({ threads: threadSchema.array(), nextCursor: idSchema.or('null') })),
+    .input(type({ category: threadCategorySchema, 'cursor?': idSchema }))
+    .output(threadPageSchema),
 
   getUnreadCounts: defineRoute(
     'GET',

@@ -1,0 +1,71 @@
+import type { FriendLists } from '@streetglow/api/contracts/friends';
+import type { Presence, Profile, UserSummary } from '@streetglow/api/contracts/profiles';
+import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useIsOnline } from '../../data/device-hooks.ts';
+import { useUserServices, type UserServices } from '../../data/services.ts';
+import { patchQueries, refreshQueries } from './query-cache.ts';
+
+const FRIEND_LISTS_KEY = ['friends', 'lists'];
+const BLOCKED_USERS_KEY = ['friends', 'blocked'];
+const HANDLE_SEARCH_KEY = ['friends', 'search'];
+
+export function getFriendListsQuery({ api }: UserServices): UseQueryOptions<FriendLists> {
+  return { queryKey: FRIEND_LISTS_KEY, queryFn: () => api.friends.list() };
+}
+
+export function useFriendLists(): UseQueryResult<FriendLists> {
+  return useQuery(getFriendListsQuery(useUserServices()));
+}
+
+export function useFriendRequestCount(): number {
+  return useFriendLists().data?.incoming.length ?? 0;
+}
+
+/** The friend list is the only source of presence. Null for other users, and while the list cannot be refreshed. */
+export function usePresence(userId: string): Presence | null {
+  const isOnline = useIsOnline();
+  const { data, isError } = useQuery({
+    ...getFriendListsQuery(useUserServices()),
+    refetchOnMount: false,
+    retryOnMount: false,
+  });
+  if (!isOnline || isError) return null;
+  return data?.friends.find(({ id }) => id === userId)?.presence ?? null;
+}
+
+export function useBlockedUsers(): UseQueryResult<UserSummary[]> {
+  const { api } = useUserServices();
+  return useQuery({ queryKey: BLOCKED_USERS_KEY, queryFn: () => api.friends.listBlocked() });
+}
+
+export function useHandleSearch(handle: string): UseQueryResult<Profile[]> {
+  const { api } = useUserServices();
+  return useQuery({
+    queryKey: [...HANDLE_SEARCH_KEY, handle],
+    queryFn: () => api.profiles.search({ handle }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function refreshFriendLists({ queryClient }: UserServices): Promise<void> {
+  return refreshQueries(queryClient, FRIEND_LISTS_KEY);
+}
+
+export function storePresence({ queryClient }: UserServices, userId: string, presence: Presence): void {
+  patchQueries<FriendLists>(queryClient, FRIEND_LISTS_KEY, (lists) => ({
+    ...lists,
+    friends: lists.friends.map((friend) => (friend.id === userId ? { ...friend, presence } : friend)),
+  }));
+}
+
+/** Removes the user from the friend lists at once, and fetches every list of users again. */
+export function evictFromFriendLists({ queryClient }: UserServices, userId: string): Promise<void> {
+  const isOtherUser = ({ id }: Profile): boolean => id !== userId;
+  patchQueries<FriendLists>(queryClient, FRIEND_LISTS_KEY, ({ friends, incoming, outgoing }) => ({
+    friends: friends.filter(isOtherUser),
+    incoming: incoming.filter(isOtherUser),
+    outgoing: outgoing.filter(isOtherUser),
+  }));
+  return refreshQueries(queryClient, ['friends']);
+}
