@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
@@ -24,6 +25,13 @@ export function LayersSheet({ isVisible, settings, onChange, onClose }: LayersSh
           subtitle="Where many people moved in the last 90 days"
           value={settings.isGlowVisible}
           onChange={(isGlowVisible) => onChange({ isGlowVisible })}
+        />
+        <SwitchRow
+          leading={<Icon icon={MapPin} color="text" />}
+          title="Pins"
+          subtitle="Photos and notes left along the way"
+          value={settings.arePinsVisible}
+          onChange={(arePinsVisible) => onChange({ arePinsVisible })}
         />
         <SwitchRow
           leading={<Icon icon={Route} color="ownTrace" />}

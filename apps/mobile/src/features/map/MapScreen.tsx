@@ -6,6 +6,8 @@ import { useServices } from '../../data/services.ts';
 import type { MapCircle, MapHandle, MapMarker } from '../../platform/map.ts';
 import { mapColors } from '../../ui/tokens.ts';
 import type { PlaceSearchHandle } from '../places/PlaceSearchField.tsx';
+import { PinListSheet } from '../posts/PinListSheet.tsx';
+import { useMapPins } from '../posts/use-map-pins.ts';
 import { LocationNotice } from './LocationNotice.tsx';
 import { createPositionMarker, createSelectionMarker } from './map-markers.tsx';
 import { findStreetSelection, getSelectionLabel, type MapSelection } from './map-selection.ts';
@@ -36,11 +38,13 @@ export function MapScreen(): ReactNode {
   const camera = useMapCamera(mapRef, position);
   const frame = useMapFrame(camera.region);
   const { polylines, glow } = useMapPolylines(frame.visibleRegion, settings);
+  const pins = useMapPins(frame, camera, settings);
   const hasGlow = Boolean(glow?.overlays.length);
 
   const markers: MapMarker[] = [];
   // A marker intercepts presses, so the position dot forwards them to the street under it.
   if (position) markers.push({ ...createPositionMarker(position), onPress: () => handleMapPress(position) });
+  markers.push(...pins.markers);
   if (selection) markers.push(createSelectionMarker(selection.target, getSelectionLabel(selection)));
 
   function clearSelection(): void {
@@ -110,8 +114,9 @@ export function MapScreen(): ReactNode {
           <StreetDetails area={selection.target} filter={settings.filter} onClose={clearSelection} />
         )}
         {selection?.kind === 'place' && <PlaceDetails place={selection.target} onClose={clearSelection} />}
-        {!selection && <MapActions hasGlow={hasGlow} />}
+        {!selection && <MapActions center={position ?? camera.region} />}
       </MapPanel>
+      <PinListSheet pins={pins.listedPins} onClose={pins.closeList} />
     </View>
   );
 }

@@ -4,9 +4,19 @@ import { readStoredValue, type StorageKey } from '../../data/stored-values.ts';
 import type { GlowFilter } from '../glow/glow-queries.ts';
 import { storeMapValue } from './map-storage.ts';
 
-export type MapSettings = { filter: GlowFilter; isGlowVisible: boolean; areOwnTracesVisible: boolean };
+export type MapSettings = {
+  filter: GlowFilter;
+  isGlowVisible: boolean;
+  arePinsVisible: boolean;
+  areOwnTracesVisible: boolean;
+};
 
-const DEFAULT_SETTINGS: MapSettings = { filter: 'all', isGlowVisible: true, areOwnTracesVisible: true };
+const DEFAULT_SETTINGS: MapSettings = {
+  filter: 'all',
+  isGlowVisible: true,
+  arePinsVisible: true,
+  areOwnTracesVisible: true,
+};
 
 const SETTINGS_KEY: StorageKey<Partial<MapSettings>> = { name: 'mapSettings' };
 

@@ -18,3 +18,7 @@ export async function deleteLocalPhotos(services: UserServices, keptFileNames: r
   const remainingFileNames = listFileNames(services).filter((fileName) => !deletedFileNames.includes(fileName));
   writeStoredValue(services, FILE_NAMES_KEY, remainingFileNames.length > 0 ? remainingFileNames : null);
 }
+
+function listFileNames(services: UserServices): string[] {
+  return readStoredValue(services, FILE_NAMES_KEY) ?? [];
+}

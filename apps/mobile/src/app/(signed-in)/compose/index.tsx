@@ -1,0 +1,1 @@
+export { ComposerScreen as default } from '../../../features/posts/composer/ComposerScreen.tsx';

@@ -1,0 +1,49 @@
+import { Image, type ImageSource } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useServices } from '../../data/services.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { colors } from '../../ui/tokens.ts';
+
+type PhotoProps = {
+  /** Null shows the placeholder. */
+  source: ImageSource | null;
+  contentFit?: 'cover' | 'contain';
+  style?: StyleProp<ViewStyle>;
+  /** Called after the image has loaded or failed. */
+  onSettled?: () => void;
+};
+
+/** A failed image is loaded again when its source or the connectivity changes. */
+export function Photo({ source, contentFit = 'cover', style, onSettled }: PhotoProps): ReactNode {
+  const { connectivity } = useServices().platform;
+  const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
+  const hasFailed = source !== null && source === failedSource;
+  useEffect(() => connectivity.subscribeToChanges(() => setFailedSource(null)), [connectivity]);
+
+  function handleError(): void {
+    setFailedSource(source);
+    onSettled?.();
+  }
+
+  return (
+    <View accessible role="img" aria-label={hasFailed ? 'Photo unavailable' : 'Photo'} style={[styles.frame, style]}>
+      {hasFailed && <Icon icon={ImageOff} color="textSecondary" />}
+      {source && !hasFailed && (
+        <Image
+          source={source}
+          contentFit={contentFit}
+          cachePolicy="memory-disk"
+          onLoad={onSettled}
+          onError={handleError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.surfaceRaised },
+});

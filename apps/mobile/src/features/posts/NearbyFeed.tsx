@@ -1,0 +1,130 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { NEARBY_RADIUS_METERS } from '@streetglow/api/contracts/posts';
+import type { Coordinate } from '@streetglow/core/geometry';
+import { formatDistance, joinMeasurement } from '@streetglow/core/units';
+import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUnitSystem } from '../../data/account.ts';
+import { useIsOnline } from '../../data/device-hooks.ts';
+import { getErrorMessage } from '../../data/errors.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
+import { NearbySkeleton } from './NearbySkeleton.tsx';
+import { PinCard } from './PinCard.tsx';
+import { useNearbyPins, type NearbyQuery } from './use-nearby-pins.ts';
+
+type NearbyFeedProps = {
+  center: Coordinate;
+  position: Coordinate | null;
+  /** Shown above the first pin. */
+  children: ReactNode;
+};
+
+const ESTIMATED_CARD_HEIGHT = 320;
+
+export function NearbyFeed({ center, position, children }: NearbyFeedProps): ReactNode {
+  const paddingBottom = useBottomPadding();
+  const radiusText = joinMeasurement(formatDistance(NEARBY_RADIUS_METERS, useUnitSystem(), 0));
+  const { pins, query } = useNearbyPins(center);
+  const { fetchNextPage } = query;
+  const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isError;
+  const isEmpty = pins.length === 0;
+
+  // The request's radius is wider than the feed's, so a whole page can lie outside the feed.
+  useEffect(() => {
+    if (isEmpty && canLoadNextPage) void fetchNextPage();
+  }, [isEmpty, canLoadNextPage, fetchNextPage]);
+
+  const header = (
+    <View style={styles.header}>
+      {children}
+      {!isEmpty && <FeedStatus query={query} />}
+      <Text variant="caption" color="textSecondary">{`Within ${radiusText} · newest first`}</Text>
+    </View>
+  );
+  const nextPageButton = query.hasNextPage ? (
+    <Button
+      label={query.isFetchNextPageError ? 'Couldn’t load more. Retry' : 'Show older pins'}
+      variant="link"
+      isPending={query.isFetchingNextPage}
+      onPress={fetchNextPage}
+    />
+  ) : null;
+  if (isEmpty) {
+    return (
+      <>
+        {header}
+        <EmptyFeed query={query} />
+      </>
+    );
+  }
+  return (
+    <LegendList
+      aria-label="Nearby pins"
+      data={pins}
+      extraData={position}
+      recycleItems={false}
+      keyExtractor={({ id }) => id}
+      estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+      renderItem={({ item }) => <PinCard pin={item} position={position} />}
+      onEndReached={() => canLoadNextPage && fetchNextPage()}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={header}
+      ListFooterComponent={nextPageButton}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      indicatorStyle="white"
+      style={styles.list}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+function FeedStatus({ query }: { query: NearbyQuery }): ReactNode {
+  const isOnline = useIsOnline();
+  if (!isOnline) return <Banner icon={CloudOff} message="You’re offline. Newer pins may be missing." />;
+  if (!query.isError || query.isFetchNextPageError) return null;
+  const retryAction = { label: 'Retry', isPending: query.isFetching, onPress: query.refetch };
+  return <Banner icon={CloudAlert} message="Couldn’t refresh" action={retryAction} />;
+}
+
+function EmptyFeed({ query }: { query: NearbyQuery }): ReactNode {
+  if (query.isError) {
+    return (
+      <ErrorState
+        title="Couldn’t load pins"
+        message={getErrorMessage(query.error)}
+        isRetrying={query.isFetching}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  if (query.isPending || query.isPlaceholderData || query.hasNextPage) return <NearbySkeleton />;
+  return (
+    <EmptyState
+      icon={MapPin}
+      title="No pins nearby yet"
+      message="Be the first. Tap Post Here while you record to leave a photo or a note."
+      action={{ label: 'Record', onPress: () => router.dismissTo('/record') }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.screenMargin,
+  },
+});

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useState, type ReactNode } from 'react';
+import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
+import { logBackgroundError } from '../../data/errors.ts';
+import { useUserServices } from '../../data/services.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Header } from '../../ui/Header.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { findInitialRegion } from '../map/initial-region.ts';
+import { parseLinkedPoint, type MapLinkParameters } from '../map/map-link.ts';
+import { useCurrentPosition } from '../map/use-current-position.ts';
+import { NearbyFeed } from './NearbyFeed.tsx';
+import { NearbySkeleton } from './NearbySkeleton.tsx';
+
+export function NearbyScreen(): ReactNode {
+  return (
+    <Screen header={<Header title="Nearby" />}>
+      <NearbyContent />
+    </Screen>
+  );
+}
+
+/** Without a position, the feed is centred where the Map was. */
+function NearbyContent(): ReactNode {
+  const services = useUserServices();
+  const parameters = useLocalSearchParams<MapLinkParameters>();
+  const [mapCenter] = useState(() => parseLinkedPoint(parameters) ?? findInitialRegion(services));
+  const { position, hasError } = useCurrentPosition();
+  const permissionStatus = usePermissionStatus('location');
+  const isLocationOff = permissionStatus === 'undetermined' || permissionStatus === 'denied' || (hasError && !position);
+  const center = position ?? mapCenter;
+
+  async function enableLocation(): Promise<void> {
+    if (permissionStatus === 'undetermined') await requestPermission(services, 'location');
+    else await services.platform.permissions.openSettings();
+  }
+
+  const locationAction = {
+    label: permissionStatus === 'undetermined' ? 'Allow location' : 'Open Settings',
+    onPress: () => enableLocation().catch(logBackgroundError),
+  };
+  if (center) {
+    return (
+      <NearbyFeed center={center} position={position}>
+        {isLocationOff && (
+          <Banner tone="neutral" message="Location is off. Using the map’s centre." action={locationAction} />
+        )}
+      </NearbyFeed>
+    );
+  }
+  if (!isLocationOff) return <NearbySkeleton />;
+  return (
+    <EmptyState
+      icon={LocateOff}
+      title="Location is off"
+      message="Turn it on to see what people pinned around you. Streetglow only learns your rough area."
+      action={locationAction}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { Photo } from '../media/Photo.tsx';
+import { PhotoViewer } from '../media/PhotoViewer.tsx';
+import { PinMap } from './PinMap.tsx';
+import { hasPhoto, type Pin } from './pins.ts';
+import { usePhotoSource } from './use-photo-source.ts';
+
+const HERO_TO_WINDOW_HEIGHT_RATIO = 0.5;
+const MAP_SPAN_METERS = 1400;
+
+export function useHeroHeight(): number {
+  return Math.round(useWindowDimensions().height * HERO_TO_WINDOW_HEIGHT_RATIO);
+}
+
+/** The full-bleed top of Pin Detail: the photo, or the map of a pin without one. */
+export function PinHero({ pin }: { pin: Pin }): ReactNode {
+  const height = useHeroHeight();
+  const source = usePhotoSource(pin, 'full');
+  const [isViewerVisible, setIsViewerVisible] = useState(false);
+  if (!hasPhoto(pin)) return <PinMap position={pin} spanMeters={MAP_SPAN_METERS} style={{ height }} />;
+  return (
+    <>
+      <Touchable aria-label="View photo" onPress={() => setIsViewerVisible(true)}>
+        <Photo source={source} style={{ height }} />
+      </Touchable>
+      <PhotoViewer isVisible={isViewerVisible} source={source} onClose={() => setIsViewerVisible(false)} />
+    </>
+  );
+}

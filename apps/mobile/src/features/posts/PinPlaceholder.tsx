@@ -1,0 +1,53 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../data/errors.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ErrorState } from '../../ui/ErrorState.tsx';
+import { Header } from '../../ui/Header.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { navigateBack } from '../../ui/navigate-back.ts';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Skeleton } from '../../ui/Skeleton.tsx';
+import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useHeroHeight } from './PinHero.tsx';
+
+/** Pin Detail without a pin: loading, failed or unavailable. */
+export function PinPlaceholder({ query }: { query: UseQueryResult }): ReactNode {
+  if (query.isFetching) return <PinSkeleton />;
+  return (
+    <ScrollScreen header={<Header />}>
+      {query.isError ? (
+        <ErrorState title="Couldn’t load this pin" message={getErrorMessage(query.error)} onRetry={query.refetch} />
+      ) : (
+        <EmptyState
+          icon={MapPinOff}
+          title="Pin not available"
+          message="It was deleted, or it isn’t shared with you."
+          action={{ label: 'Go back', onPress: navigateBack }}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function PinSkeleton(): ReactNode {
+  const heroHeight = useHeroHeight();
+  return (
+    <Screen isFullBleed header={<Header isFloating />}>
+      <LoadingState label="Loading the pin">
+        <Skeleton height={heroHeight} radius={0} />
+        <View style={styles.content}>
+          <SkeletonRows leading="avatar" rowCount={1} />
+          <Skeleton />
+          <Skeleton width="60%" />
+        </View>
+      </LoadingState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingHorizontal: spacing.screenMargin } });

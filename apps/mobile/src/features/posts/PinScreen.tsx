@@ -1,0 +1,85 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUserServices } from '../../data/services.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Header } from '../../ui/Header.tsx';
+import { navigateBack } from '../../ui/navigate-back.ts';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { radii, spacing } from '../../ui/tokens.ts';
+import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
+import { openComposer } from './composer/open-composer.ts';
+import { OwnPinMenu } from './OwnPinMenu.tsx';
+import { PinAuthorRow } from './PinAuthorRow.tsx';
+import { PinHero } from './PinHero.tsx';
+import { PinMap } from './PinMap.tsx';
+import { PinNotice } from './PinNotice.tsx';
+import { PinPlaceholder } from './PinPlaceholder.tsx';
+import { hasPhoto, type Pin } from './pins.ts';
+import { usePin } from './post-queries.ts';
+
+const MAP_SPAN_METERS = 600;
+
+export function PinScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { pin, query } = usePin(id);
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  function leaveScreen(): void {
+    setIsLeaving(true);
+    navigateBack();
+  }
+
+  if (!pin) return isLeaving ? <Screen /> : <PinPlaceholder query={query} />;
+
+  const text = pin.text.trim();
+  const menu = pin.draft && <OwnPinMenu draft={pin.draft} onDeleted={leaveScreen} />;
+  return (
+    <View style={styles.screen}>
+      <Header isFloating trailing={menu} />
+      <ScrollScreen isFullBleed>
+        <PinHero pin={pin} />
+        <View style={styles.content}>
+          <PinAuthorRow pin={pin} />
+          <PinNotice pin={pin} />
+          {text ? (
+            <Text selectable style={styles.text}>
+              {text}
+            </Text>
+          ) : null}
+          {hasPhoto(pin) && <PinMap position={pin} spanMeters={MAP_SPAN_METERS} style={styles.map} />}
+          <PinAction pin={pin} />
+        </View>
+      </ScrollScreen>
+      <StatusBarScrim />
+    </View>
+  );
+}
+
+function PinAction({ pin: { author, draft, syncState } }: { pin: Pin }): ReactNode {
+  const services = useUserServices();
+  // The failure notice has its own actions.
+  if (syncState === 'failed') return null;
+
+  const [firstName] = author.displayName.split(' ');
+  const action = draft
+    ? { label: 'Edit pin', icon: Pencil, onPress: () => openComposer(services, draft) }
+    : {
+        label: `Message ${firstName}`,
+        icon: MessageCircle,
+        onPress: () => router.navigate(`/conversation/${author.id}`),
+      };
+  return <Button variant="secondary" {...action} style={styles.action} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xl, paddingHorizontal: spacing.screenMargin },
+  text: { fontSize: 18, lineHeight: 26 },
+  map: { height: 140, borderRadius: radii.card },
+  action: { marginTop: 'auto' },
+});
