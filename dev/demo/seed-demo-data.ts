@@ -5,6 +5,7 @@ import { importDemoCity } from './import-demo-city.ts';
 import { publishDemoGlow } from './publish-demo-glow.ts';
 import { seedCommunity } from './seed-community.ts';
 import { seedDemoAccount } from './seed-demo-account.ts';
+import { seedFriends } from './seed-friends.ts';
 import { runWithServer, type SeedTarget } from './seed-target.ts';
 
 type SeedStep = { label: string; run(server: Server, reportProgress: (ratio: number) => void): Promise<void> };
@@ -13,6 +14,7 @@ const SEED_STEPS: SeedStep[] = [
   { label: 'Importing the streets of Montevideo', run: importDemoCity },
   { label: 'Simulating runners, walkers and riders', run: seedCommunity },
   { label: 'Creating the demo account', run: seedDemoAccount },
+  { label: 'Adding friends and conversations', run: seedFriends },
   { label: 'Matching activities to streets', run: publishDemoGlow },
 ];
 

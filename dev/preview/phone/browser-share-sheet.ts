@@ -4,6 +4,9 @@ import { showSystemSheet } from '../system-ui/system-sheet.tsx';
 
 export function createBrowserShareSheet(fileStore: FakeFileStore): ShareSheet {
   return {
+    async shareText(text) {
+      await showSystemSheet({ name: 'Share sheet', title: 'Share', message: text, confirmLabel: 'Done' });
+    },
     async shareFile(uri, fileType) {
       const { fileName, bytes } = fileStore.getFile(uri);
       const isConfirmed = await showSystemSheet({

@@ -49,4 +49,5 @@ export type DocumentPicker = {
 export type ShareSheet = {
   /** Resolves when the sheet closes. Android rejects a call while another is pending. */
   shareFile(uri: string, fileType: 'zip' | 'gpx'): Promise<void>;
+  shareText(text: string): Promise<void>;
 };

@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { ShareSheet } from '../files.ts';
 
 const OPTIONS_BY_FILE_TYPE = {
@@ -8,4 +9,7 @@ const OPTIONS_BY_FILE_TYPE = {
 
 export const shareSheet: ShareSheet = {
   shareFile: (uri, fileType) => shareAsync(uri, OPTIONS_BY_FILE_TYPE[fileType]),
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
 };
