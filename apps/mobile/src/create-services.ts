@@ -11,11 +11,12 @@ import { createUploadQueue } from './data/upload-queue.ts';
 import type { UploadHandler } from './data/uploads.ts';
 import { activityUploadHandler } from './features/activities/activity-sync.ts';
 import { createServerPlaceSearch } from './features/places/server-place-search.ts';
+import { postUploadHandler } from './features/posts/post-uploads.ts';
 import type { Platform } from './platform/platform.ts';
 
 type ServicesOptions = { platform: Platform; apiUrl: string; placeSearch?: PlaceSearch };
 
-const UPLOAD_HANDLERS: UploadHandler[] = [accountEditHandler, activityUploadHandler];
+const UPLOAD_HANDLERS: UploadHandler[] = [accountEditHandler, activityUploadHandler, postUploadHandler];
 
 /** Opens the local data and restores the session. It is synchronous and uses no network. */
 export function createServices({ platform, apiUrl, placeSearch }: ServicesOptions): Services {

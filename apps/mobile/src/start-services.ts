@@ -5,6 +5,7 @@ import { userServicesAtom, type Services, type UserServices } from './data/servi
 import { revokeLeftoverTokens } from './data/session.ts';
 import { runOnSyncTriggers, startUploadRetries } from './data/sync-triggers.ts';
 import { downloadActivityChanges } from './features/activities/activity-sync.ts';
+import { startPostSync } from './features/posts/start-post-sync.ts';
 import { startRecorder } from './features/recording/start-recorder.ts';
 import { watchSessionExpiry } from './features/sign-in/session-expiry.ts';
 import type { Unsubscribe } from './platform/device-state.ts';
@@ -37,6 +38,7 @@ function startUserServices(services: UserServices): Unsubscribe[] {
   return [
     watchSessionExpiry(services),
     startUploadRetries(services),
+    startPostSync(services),
     services.realtime.startConnection(),
     runOnSyncTriggers(services, () => downloadAccount(services)),
     runOnSyncTriggers(services, () => downloadActivityChanges(services)),

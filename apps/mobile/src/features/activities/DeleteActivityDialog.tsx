@@ -1,8 +1,10 @@
 import type { Activity } from '@streetglow/api/contracts/activities';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useUserServices } from '../../data/services.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { useShowToast } from '../../ui/toast.ts';
+import { deleteActivityPosts } from '../posts/activity-posts.ts';
+import { PostDeletionChoice } from '../posts/PostDeletionChoice.tsx';
 import { deleteActivity } from './activity-actions.ts';
 import { ACTIVITY_TYPE_LABELS, getActivityTitle } from './activity-labels.ts';
 import { useLocalWrite } from '../../data/use-local-write.ts';
@@ -26,6 +28,7 @@ export function DeleteActivityDialog({
   const services = useUserServices();
   const showToast = useShowToast();
   const { runWrite, errorMessage, clearError } = useLocalWrite();
+  const [shouldDeletePosts, setShouldDeletePosts] = useState(false);
   const verb = isSaved ? 'Delete' : 'Discard';
   const message = isSaved
     ? `“${getActivityTitle(activity)}” will be gone for good, on all your phones. Any glow it added fades within a day.`
@@ -33,13 +36,15 @@ export function DeleteActivityDialog({
 
   function closeDialog(): void {
     clearError();
+    setShouldDeletePosts(false);
     onClose();
   }
 
   function confirmDeletion(): void {
+    if (shouldDeletePosts && !runWrite(() => deleteActivityPosts(services, activity.id))) return;
     if (!runWrite(() => deleteActivity(services, activity.id))) return;
     showToast({ message: `${ACTIVITY_TYPE_LABELS[activity.type]} ${isSaved ? 'deleted' : 'discarded'}` });
-    onClose();
+    closeDialog();
     onDeleted?.();
   }
 
@@ -52,6 +57,12 @@ export function DeleteActivityDialog({
       error={errorMessage}
       onConfirm={confirmDeletion}
       onCancel={closeDialog}
-    />
+    >
+      <PostDeletionChoice
+        activityId={activity.id}
+        shouldDeletePosts={shouldDeletePosts}
+        onChange={setShouldDeletePosts}
+      />
+    </ConfirmDialog>
   );
 }

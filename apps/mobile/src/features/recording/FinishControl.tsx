@@ -2,7 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { ActionSheet } from '../../ui/ActionSheet.tsx';
+import { ActionSheet, type SheetAction } from '../../ui/ActionSheet.tsx';
+import { useActivityPins } from '../posts/post-queries.ts';
 import { HoldToFinishButton } from './HoldToFinishButton.tsx';
 import type { Recording } from './recording.ts';
 import { useDiscardRecording, useFinishRecording } from './use-recording-mutations.ts';
@@ -14,11 +15,22 @@ const MIN_DISTANCE_METERS = 10;
 
 export function FinishControl({ recording: { activityId, type }, distanceMeters }: FinishControlProps): ReactNode {
   const finishMutation = useFinishRecording(activityId);
-  const discardMutation = useDiscardRecording();
+  const discardMutation = useDiscardRecording(activityId);
+  const hasPosts = useActivityPins(activityId).length > 0;
   const [visibleSheet, setVisibleSheet] = useState<'confirmation' | 'noDistance' | null>(null);
   const hasDistance = distanceMeters >= MIN_DISTANCE_METERS;
   const closeSheet = (): void => setVisibleSheet(null);
   const cancelAction = { label: 'Keep going', icon: Play, onPress: closeSheet };
+  const discardActions = hasPosts
+    ? [
+        createDiscardAction(`Discard ${type}, keep its pins`, { shouldDeletePosts: false }),
+        createDiscardAction(`Discard ${type} and its pins`, { shouldDeletePosts: true }),
+      ]
+    : [createDiscardAction(`Discard ${type}`, { shouldDeletePosts: false })];
+
+  function createDiscardAction(label: string, options: { shouldDeletePosts: boolean }): SheetAction {
+    return { label, icon: Trash, isDestructive: true, onPress: () => discardMutation.mutate(options) };
+  }
 
   return (
     <>
@@ -39,7 +51,7 @@ export function FinishControl({ recording: { activityId, type }, distanceMeters 
         title="No distance yet"
         message={`You haven’t moved far enough for this ${type} to have a route.`}
         actions={[
-          { label: `Discard ${type}`, icon: Trash, isDestructive: true, onPress: () => discardMutation.mutate() },
+          ...discardActions,
           { label: 'Finish anyway', icon: Flag, onPress: () => finishMutation.mutate() },
           cancelAction,
         ]}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
+import { PostHereControl } from '../posts/PostHereControl.tsx';
 import { ControlRow } from './ControlRow.tsx';
 import { FinishControl } from './FinishControl.tsx';
 import { PauseButton } from './PauseButton.tsx';
@@ -25,6 +26,7 @@ export function RecordingPanel({ recording, metrics }: RecordingPanelProps): Rea
       </ScrollView>
       <ControlRow
         alignItems="flex-end"
+        leading={<PostHereControl recording={recording} />}
         trailing={<FinishControl recording={recording} distanceMeters={metrics.distanceMeters} />}
       >
         <PauseButton recording={recording} />

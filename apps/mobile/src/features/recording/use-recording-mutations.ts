@@ -6,6 +6,7 @@ import { requestPermission } from '../../data/device-hooks.ts';
 import { logBackgroundError } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
 import { useShowToast } from '../../ui/toast.ts';
+import { deleteActivityPosts } from '../posts/activity-posts.ts';
 import { finishRecording } from './finish-recording.ts';
 import { discardRecording, startRecording } from './recording-actions.ts';
 
@@ -45,10 +46,15 @@ export function useFinishRecording(activityId: string): UseMutationResult<void, 
   });
 }
 
-export function useDiscardRecording(): UseMutationResult<void, unknown, void> {
+export function useDiscardRecording(
+  activityId: string,
+): UseMutationResult<void, unknown, { shouldDeletePosts: boolean }> {
   const services = useUserServices();
   return useMutation({
-    mutationFn: () => discardRecording(services),
+    async mutationFn({ shouldDeletePosts }) {
+      if (shouldDeletePosts) deleteActivityPosts(services, activityId);
+      await discardRecording(services);
+    },
     onError: useErrorToast('Couldn’t discard. Free up some storage and try again.'),
   });
 }

@@ -8,13 +8,14 @@ import { Text } from '../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, radii, spacing, traceStyles } from '../../ui/tokens.ts';
 import { fitRegionToLines } from '../map/map-region.ts';
 import { buildLineOverlays, buildTraceOverlays } from '../map/trace-overlays.ts';
+import { useActivityPinMarkers } from '../posts/use-pin-markers.tsx';
 import { useRouteDetails } from './use-route-details.ts';
 
 type RouteMapProps = { activity: Activity; isInteractive: boolean; legendBottom: number };
 
 /** Translucent, because the preview does not tell visible parts from hidden ones. */
 const PREVIEW_STYLE = { color: `${colors.ownTrace}80`, width: traceStyles.own.width };
-const NO_OVERLAYS = [] as const;
+const NO_CIRCLES = [] as const;
 
 /** The owner's view of a route. It fills its parent. */
 export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProps): ReactNode {
@@ -29,6 +30,7 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
         : buildLineOverlays('preview', previewLines, PREVIEW_STYLE),
     [routeDetails, previewLines],
   );
+  const markers = useActivityPinMarkers(activity.id);
   const region = fitRegionToLines(previewLines);
   if (!region) return null;
 
@@ -40,8 +42,8 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
         padding={{ top: insets.top, right: 0, bottom: legendBottom, left: 0 }}
         isInteractive={isInteractive}
         polylines={polylines}
-        circles={NO_OVERLAYS}
-        markers={NO_OVERLAYS}
+        circles={NO_CIRCLES}
+        markers={markers}
       />
       {hasHiddenParts && (
         <View style={[styles.legend, { bottom: legendBottom }]}>

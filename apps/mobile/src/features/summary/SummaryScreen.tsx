@@ -5,6 +5,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { DeleteActivityDialog } from '../activities/DeleteActivityDialog.tsx';
 import { useActivity } from '../activities/use-activity.ts';
 import { hasRoute } from '../activities/activity-route.ts';
+import { ActivityPosts } from '../posts/ActivityPosts.tsx';
 import { MissingActivityScreen } from './MissingActivityScreen.tsx';
 import { SplitsSection } from './SplitsSection.tsx';
 import { SummaryActions } from './SummaryActions.tsx';
@@ -47,6 +48,7 @@ function ActivitySummary({ activityId }: { activityId: string }): ReactNode {
       <SummaryNotices activity={activity} />
       {hasRoute(activity) && <VisibilityRow activity={activity} />}
       {hasRoute(activity) && <SplitsSection activity={activity} />}
+      <ActivityPosts activity={activity} />
       <SummaryActions activity={activity} isSaved={isSaved} onDelete={openDeleteDialog} />
       <DeleteActivityDialog
         activity={activity}
