@@ -22,7 +22,7 @@ export function LayersSheet({ isVisible, settings, onChange, onClose }: LayersSh
         <SwitchRow
           leading={<Icon icon={Sparkles} color="accent" />}
           title="Glow"
-          subtitle="Where many people moved in the last 90 days"
+          subtitle="Popular in the last 90 days"
           value={settings.isGlowVisible}
           onChange={(isGlowVisible) => onChange({ isGlowVisible })}
         />
@@ -36,7 +36,7 @@ export function LayersSheet({ isVisible, settings, onChange, onClose }: LayersSh
         <SwitchRow
           leading={<Icon icon={Route} color="ownTrace" />}
           title="My routes"
-          subtitle="Your latest here, in full. Only you see this layer."
+          subtitle="Your latest in this area"
           value={settings.areOwnTracesVisible}
           onChange={(areOwnTracesVisible) => onChange({ areOwnTracesVisible })}
         />
