@@ -11,8 +11,10 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { radii, spacing } from '../../ui/tokens.ts';
+import { getFirstName } from '../friends/first-name.ts';
 import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
 import { openComposer } from './composer/open-composer.ts';
+import { OtherPinMenu } from './OtherPinMenu.tsx';
 import { OwnPinMenu } from './OwnPinMenu.tsx';
 import { PinAuthorRow } from './PinAuthorRow.tsx';
 import { PinHero } from './PinHero.tsx';
@@ -37,7 +39,11 @@ export function PinScreen(): ReactNode {
   if (!pin) return isLeaving ? <Screen /> : <PinPlaceholder query={query} />;
 
   const text = pin.text.trim();
-  const menu = pin.draft && <OwnPinMenu draft={pin.draft} onDeleted={leaveScreen} />;
+  const menu = pin.draft ? (
+    <OwnPinMenu draft={pin.draft} onDeleted={leaveScreen} />
+  ) : (
+    <OtherPinMenu pin={pin} onBlocked={leaveScreen} />
+  );
   return (
     <View style={styles.screen}>
       <Header isFloating trailing={menu} />
@@ -65,11 +71,10 @@ function PinAction({ pin: { author, draft, syncState } }: { pin: Pin }): ReactNo
   // The failure notice has its own actions.
   if (syncState === 'failed') return null;
 
-  const [firstName] = author.displayName.split(' ');
   const action = draft
     ? { label: 'Edit pin', icon: Pencil, onPress: () => openComposer(services, draft) }
     : {
-        label: `Message ${firstName}`,
+        label: `Message ${getFirstName(author)}`,
         icon: MessageCircle,
         onPress: () => router.navigate(`/conversation/${author.id}`),
       };

@@ -1,11 +1,9 @@
 import type { UserSummary } from '@streetglow/api/contracts/profiles';
-import { useQuery } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../../data/errors.ts';
-import { useUserServices } from '../../../data/services.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { LoadingState } from '../../../ui/LoadingState.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
@@ -14,6 +12,7 @@ import { SearchField } from '../../../ui/SearchField.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { SkeletonRows } from '../../../ui/SkeletonRows.tsx';
 import { Text } from '../../../ui/Text.tsx';
+import { useFriendLists } from '../../friends/friend-queries.ts';
 import { UserAvatar } from '../../media/UserAvatar.tsx';
 
 type SelectionProps = { selectedIds: string[]; onChange: (selectedIds: string[]) => void };
@@ -38,8 +37,7 @@ export function FriendPickerSheet({ isVisible, onClose, ...selectionProps }: Fri
 }
 
 function FriendPicker(selectionProps: SelectionProps): ReactNode {
-  const { api } = useUserServices();
-  const query = useQuery({ queryKey: ['friends'], queryFn: () => api.friends.list() });
+  const query = useFriendLists();
   const friends = query.data?.friends;
   if (friends?.length === 0) {
     return (
