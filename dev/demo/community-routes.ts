@@ -19,12 +19,12 @@ const RANGE_BY_TYPE: Record<ActivityType, { ramblaPointCount: number; landmarkCo
   ride: { ramblaPointCount: 7, landmarkCount: 10 },
 };
 
-function scatterPosition(random: RandomGenerator, center: Coordinate, deviationMeters: number): Coordinate {
+function pickPositionAround(random: RandomGenerator, center: Coordinate, deviationMeters: number): Coordinate {
   return offsetCoordinate(center, deviationMeters * random.nextGaussian(), deviationMeters * random.nextGaussian());
 }
 
 export function pickNeighborhoodPosition(random: RandomGenerator): Coordinate {
-  return scatterPosition(random, NEIGHBORHOOD_CENTER, NEIGHBORHOOD_SCATTER_METERS);
+  return pickPositionAround(random, NEIGHBORHOOD_CENTER, NEIGHBORHOOD_SCATTER_METERS);
 }
 
 function sortByDistance(points: Coordinate[], origin: Coordinate): Coordinate[] {
@@ -47,7 +47,7 @@ function pickLandmarkWaypoints(random: RandomGenerator, home: Coordinate, type: 
   const candidates = sortByDistance(Object.values(LANDMARKS), home).slice(0, RANGE_BY_TYPE[type].landmarkCount);
   const first = random.pickItem(candidates);
   const second = random.pickItem(candidates.filter((candidate) => candidate !== first));
-  return [first, first, second].map((landmark) => scatterPosition(random, landmark, LANDMARK_SCATTER_METERS));
+  return [first, first, second].map((landmark) => pickPositionAround(random, landmark, LANDMARK_SCATTER_METERS));
 }
 
 function pickNeighborhoodWaypoints(random: RandomGenerator): Coordinate[] {

@@ -17,7 +17,7 @@ export function createFakeStepCounter(clock: Clock, permissions: FakePermissions
   let counterValue = 0;
   let isCounting = false;
 
-  function bufferSample(recordedAt: number): void {
+  function addSample(recordedAt: number): void {
     if (!isCounting || permissions.getStatuses().motion !== 'granted') return;
     bufferedSamples.push({ recordedAt, counterValue: Math.floor(counterValue) });
   }
@@ -26,7 +26,7 @@ export function createFakeStepCounter(clock: Clock, permissions: FakePermissions
     async startCounting() {
       if (isCounting) return;
       isCounting = true;
-      bufferSample(clock.getTimeMs());
+      addSample(clock.getTimeMs());
     },
     takeSamples: async () => bufferedSamples.splice(0),
     async stopCounting() {
@@ -35,7 +35,7 @@ export function createFakeStepCounter(clock: Clock, permissions: FakePermissions
     },
     addSteps(stepCount, recordedAt = clock.getTimeMs()) {
       counterValue += stepCount;
-      bufferSample(recordedAt);
+      addSample(recordedAt);
     },
     setCounterValue(nextValue) {
       counterValue = nextValue;

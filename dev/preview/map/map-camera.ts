@@ -4,7 +4,7 @@ import { MercatorCoordinate, type CenterZoomBearing, type Map as MapLibreMap } f
 
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
-const WORLD_PIXELS_AT_ZOOM_ZERO = 512;
+const EQUATOR_PIXELS_AT_ZOOM_ZERO = 512;
 const MAX_MERCATOR_LATITUDE = 85;
 
 /** Returns the pixel rectangle inside `padding`, at least one pixel large even when sheets cover the whole map. */
@@ -36,14 +36,14 @@ export function computeCamera(map: MapLibreMap, region: MapRegion, padding: MapP
   const area = getPaddedArea(map, padding);
   const northWest = projectToMercator(region.lon - region.lonDelta / 2, region.lat + region.latDelta / 2);
   const southEast = projectToMercator(region.lon + region.lonDelta / 2, region.lat - region.latDelta / 2);
-  const worldPixels = Math.min(
+  const equatorPixels = Math.min(
     area.width / (southEast.x - northWest.x),
     area.height / (southEast.y - northWest.y),
-    WORLD_PIXELS_AT_ZOOM_ZERO * 2 ** map.getMaxZoom(),
+    EQUATOR_PIXELS_AT_ZOOM_ZERO * 2 ** map.getMaxZoom(),
   );
   const center = new MercatorCoordinate(
-    (northWest.x + southEast.x + (padding.right - padding.left) / worldPixels) / 2,
-    (northWest.y + southEast.y + (padding.bottom - padding.top) / worldPixels) / 2,
+    (northWest.x + southEast.x + (padding.right - padding.left) / equatorPixels) / 2,
+    (northWest.y + southEast.y + (padding.bottom - padding.top) / equatorPixels) / 2,
   );
-  return { center: center.toLngLat(), zoom: Math.log2(worldPixels / WORLD_PIXELS_AT_ZOOM_ZERO) };
+  return { center: center.toLngLat(), zoom: Math.log2(equatorPixels / EQUATOR_PIXELS_AT_ZOOM_ZERO) };
 }

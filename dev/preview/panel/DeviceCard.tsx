@@ -7,6 +7,13 @@ type DeviceCardProps = ConnectedPhone & {
   onSmallScreenChange: (isSmallScreen: boolean) => void;
 };
 
+const SWITCHES = [
+  { setting: 'isLocked', label: 'Screen locked' },
+  { setting: 'hasGpsSignal', label: 'GPS signal' },
+  { setting: 'isLocationServiceEnabled', label: 'Location services' },
+  { setting: 'isStorageFull', label: 'Storage full' },
+] as const;
+
 export function DeviceCard({
   snapshot,
   updateSettings,
@@ -16,26 +23,14 @@ export function DeviceCard({
   return (
     <PanelCard title="Phone">
       <PanelSwitch label="Offline" isOn={!snapshot.isOnline} onChange={(isOn) => updateSettings({ isOnline: !isOn })} />
-      <PanelSwitch
-        label="Screen locked"
-        isOn={snapshot.isLocked}
-        onChange={(isLocked) => updateSettings({ isLocked })}
-      />
-      <PanelSwitch
-        label="GPS signal"
-        isOn={snapshot.hasGpsSignal}
-        onChange={(hasGpsSignal) => updateSettings({ hasGpsSignal })}
-      />
-      <PanelSwitch
-        label="Location services"
-        isOn={snapshot.isLocationServiceEnabled}
-        onChange={(isLocationServiceEnabled) => updateSettings({ isLocationServiceEnabled })}
-      />
-      <PanelSwitch
-        label="Storage full"
-        isOn={snapshot.isStorageFull}
-        onChange={(isStorageFull) => updateSettings({ isStorageFull })}
-      />
+      {SWITCHES.map(({ setting, label }) => (
+        <PanelSwitch
+          key={setting}
+          label={label}
+          isOn={snapshot[setting]}
+          onChange={(isOn) => updateSettings({ [setting]: isOn })}
+        />
+      ))}
       <PanelSwitch label="Small screen (320 × 568)" isOn={isSmallScreen} onChange={onSmallScreenChange} />
     </PanelCard>
   );

@@ -2,7 +2,7 @@ import type { Inbox } from '@streetglow/dev/server/preview-types.ts';
 import { useEffect, useState } from 'react';
 import { fetchInbox } from '../preview-client.ts';
 
-const POLL_INTERVAL_MS = 1000;
+const POLL_INTERVAL_MS = 500;
 
 /** Returns null while the development server is unreachable. */
 export function useInbox(): Inbox | null {
