@@ -21,6 +21,7 @@ export const colors = {
   glow: '#FFF1C9',
   ownTrace: '#4FD1FF',
   hiddenTrace: '#7C8397',
+  followedRoute: '#B79CFF',
 } as const;
 
 export type ColorName = keyof typeof colors;
@@ -63,6 +64,7 @@ export const traceStyles = {
   casing: { color: colors.background, width: 8 },
   own: { color: colors.ownTrace, width: 4.5 },
   hidden: { color: colors.hiddenTrace, width: 4.5 },
+  followed: { color: colors.followedRoute, width: 4.5 },
 } as const satisfies Record<string, LineStyle>;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, screenMargin: 20 } as const;
