@@ -6,6 +6,7 @@ import { publishDemoGlow } from './publish-demo-glow.ts';
 import { seedCommunity } from './seed-community.ts';
 import { seedDemoAccount } from './seed-demo-account.ts';
 import { seedFriends } from './seed-friends.ts';
+import { seedPosts } from './seed-posts.ts';
 import { runWithServer, type SeedTarget } from './seed-target.ts';
 
 type SeedStep = { label: string; run(server: Server, reportProgress: (ratio: number) => void): Promise<void> };
@@ -15,6 +16,7 @@ const SEED_STEPS: SeedStep[] = [
   { label: 'Simulating runners, walkers and riders', run: seedCommunity },
   { label: 'Creating the demo account', run: seedDemoAccount },
   { label: 'Adding friends and conversations', run: seedFriends },
+  { label: 'Pinning photos and notes', run: seedPosts },
   { label: 'Matching activities to streets', run: publishDemoGlow },
 ];
 
