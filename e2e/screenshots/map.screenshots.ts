@@ -96,6 +96,7 @@ test('map: without glow', async ({ createUser, openPhone, captureScreen }) => {
   await page.getByRole('radio', { name: 'Walk' }).click();
   const releaseRequests = await phone.holdRequests('/glow');
   await phone.setOnline(true);
+  await phone.launchApp();
   await expect(page.getByText('Loading the glow')).toBeVisible();
   await captureScreen('map', 'loading');
   releaseRequests();

@@ -9,7 +9,7 @@ import type { LocationIssue } from './use-map-location.ts';
 const TEXT_BY_ISSUE: Record<LocationIssue, { title: string; message: string }> = {
   permissionDenied: {
     title: 'Location isn’t allowed',
-    message: 'Allow location for Streetglow to see where you are. You can still search for a place.',
+    message: 'Allow it to see where you are on the map. You can still search for a place.',
   },
   approximate: {
     title: 'Approximate location',
@@ -20,7 +20,7 @@ const TEXT_BY_ISSUE: Record<LocationIssue, { title: string; message: string }> =
     message: 'Turn on location in your phone’s settings, then try again.',
   },
   unavailable: { title: 'Can’t find your location', message: 'Try again outdoors, or search for a place.' },
-  awaitingFix: { title: 'Finding your location…', message: 'This is quickest outdoors, under open sky.' },
+  awaitingFix: { title: 'Finding your location…', message: 'This is quickest outdoors.' },
 };
 
 export function LocationNotice({ issue, onDismiss }: { issue: LocationIssue; onDismiss: () => void }): ReactNode {
