@@ -63,7 +63,10 @@ export const messagesContract = {
     .output(messageSchema.array()),
 
   sendMessage: defineRoute('PUT', '/messages/{id}', 'Send a message, starting a thread or a request if needed')
-    .errors({ CONFLICT: { message: 'a request holds one message until it is accepted' } })
+    .errors({
+      CONFLICT: { message: 'a request holds one message until it is accepted' },
+      UNPROCESSABLE_CONTENT: { message: 'the daily limit of message requests is reached' },
+    })
     .input(newMessageSchema)
     .output(messageSchema),
 

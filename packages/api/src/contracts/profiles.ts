@@ -1,6 +1,12 @@
 import { activityTypeSchema, createTextSchema, defineRoute, idSchema, timestampSchema, type } from '../schema.ts';
 
 export const MIN_HANDLE_SEARCH_CHARACTERS = 3;
+export const MAX_HANDLE_SEARCH_CHARACTERS = 100;
+
+/** Returns the handle prefix that `text` searches for. */
+export function normalizeHandleSearch(text: string): string {
+  return text.trim().replace(/^@/, '').toLowerCase();
+}
 
 /** What any signed-in user may know of another. */
 export const userSummarySchema = type({
@@ -38,16 +44,19 @@ const sharedTraceSchema = type({
 });
 export type SharedTrace = typeof sharedTraceSchema.infer;
 
+const sharedTracePageSchema = type({ traces: sharedTraceSchema.array(), nextCursor: idSchema.or('null') });
+export type SharedTracePage = typeof sharedTracePageSchema.infer;
+
 export const userIdSchema = type({ userId: idSchema });
 
 export const profilesContract = {
   search: defineRoute('GET', '/users', 'Find up to ten users by the start of their handle')
-    .input(type({ handle: createTextSchema(100) }))
+    .input(type({ handle: createTextSchema(MAX_HANDLE_SEARCH_CHARACTERS) }))
     .output(profileSchema.array()),
 
   getProfile: defineRoute('GET', '/users/{userId}', 'Get a profile').input(userIdSchema).output(profileSchema),
 
   listTraces: defineRoute('GET', '/users/{userId}/traces', "List a friend's trimmed traces, newest first")
     .input(userIdSchema.merge({ 'cursor?': idSchema }))
-    .output(type({ traces: sharedTraceSchema.array(), nextCursor: idSchema.or('null') })),
+    .output(sharedTracePageSchema),
 };

@@ -1,5 +1,10 @@
 import type { FriendLists } from '@streetglow/api/contracts/friends';
-import type { Presence, Profile, UserSummary } from '@streetglow/api/contracts/profiles';
+import {
+  MIN_HANDLE_SEARCH_CHARACTERS,
+  type Presence,
+  type Profile,
+  type UserSummary,
+} from '@streetglow/api/contracts/profiles';
 import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
@@ -42,7 +47,7 @@ export function useHandleSearch(handle: string): UseQueryResult<Profile[]> {
   const { api } = useUserServices();
   return useQuery({
     queryKey: [...HANDLE_SEARCH_KEY, handle],
-    queryFn: () => api.profiles.search({ handle }),
+    queryFn: () => (handle.length < MIN_HANDLE_SEARCH_CHARACTERS ? [] : api.profiles.search({ handle })),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -1,0 +1,1 @@
+export { SharedTraceScreen as default } from '../../features/profile/SharedTraceScreen.tsx';

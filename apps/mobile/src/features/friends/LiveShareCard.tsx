@@ -1,0 +1,30 @@
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { showFriendOnMap } from '../live/show-friend-on-map.ts';
+import { usePresence } from './friend-queries.ts';
+
+/** Renders nothing unless the user is a friend who is sharing their live location. */
+export function LiveShareCard({ userId }: { userId: string }): ReactNode {
+  const presence = usePresence(userId);
+  if (!presence?.isRecording) return null;
+  return (
+    <Card style={styles.card}>
+      <Icon icon={Radio} color="success" />
+      <Text variant="callout" style={styles.label}>
+        Sharing live location
+      </Text>
+      <Button label="View on map" variant="secondary" size="small" onPress={() => showFriendOnMap(userId)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, paddingRight: spacing.md },
+  label: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import type { Profile } from '@streetglow/api/contracts/profiles';
+import { router } from 'expo-router';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import { useState, type ReactNode } from 'react';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Header } from '../../ui/Header.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { useFriendLists } from '../friends/friend-queries.ts';
+import { HandleSearchField } from '../friends/HandleSearchField.tsx';
+import { HandleSearchResults } from '../friends/HandleSearchResults.tsx';
+import { UserList } from '../friends/UserList.tsx';
+import { UserRow } from '../friends/UserRow.tsx';
+
+function renderRecipient(profile: Profile): ReactNode {
+  return <UserRow user={profile} onPress={() => router.replace(`/conversation/${profile.id}`)} />;
+}
+
+export function NewMessageScreen(): ReactNode {
+  const friendLists = useFriendLists();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <Screen header={<Header title="New message" leading="close" />}>
+      <HandleSearchField value={searchText} onChangeText={setSearchText} />
+      {searchText === '' ? (
+        <UserList
+          users={friendLists.data?.friends}
+          query={friendLists}
+          subject="your friends"
+          renderUser={renderRecipient}
+          emptyState={
+            <EmptyState
+              icon={AtSign}
+              title="Who’s it for?"
+              message="Search for their handle. If you aren’t friends, your message arrives as a request."
+            />
+          }
+        />
+      ) : (
+        <HandleSearchResults text={searchText} renderUser={renderRecipient} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { SharedTrace } from '@streetglow/api/contracts/profiles';
+import { decodePolyline } from '@streetglow/core/polyline';
+import { formatDistance } from '@streetglow/core/units';
+import { useLocalSearchParams } from 'expo-router';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnitSystem } from '../../data/account.ts';
+import { useUserServices } from '../../data/services.ts';
+import { getDateContext } from '../../ui/date-format.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Header } from '../../ui/Header.tsx';
+import { navigateBack } from '../../ui/navigate-back.ts';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Statistic } from '../../ui/Statistic.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { ListFallback } from '../friends/ListFallback.tsx';
+import { fitRegionToLines } from '../map/map-region.ts';
+import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
+import { buildTraceOverlays } from '../map/trace-overlays.ts';
+import { useProfile, useSharedTraces } from './profile-queries.ts';
+import { formatSharedTraceDay, getSharedTraceTitle } from './shared-trace-labels.ts';
+
+const NO_OVERLAYS = [] as const;
+
+export function SharedTraceScreen(): ReactNode {
+  const { userId, activityId } = useLocalSearchParams<{ userId: string; activityId: string }>();
+  const query = useSharedTraces(userId);
+  const trace = query.data?.pages.flatMap((page) => page.traces).find((item) => item.activityId === activityId);
+
+  if (trace) {
+    return (
+      <Screen isFullBleed header={<Header isFloating />} footer={<TraceDetails userId={userId} trace={trace} />}>
+        <TraceMap trace={trace} />
+        <StatusBarScrim />
+      </Screen>
+    );
+  }
+  return (
+    <ScrollScreen header={<Header />}>
+      {query.data ? (
+        <EmptyState
+          icon={RouteOff}
+          iconColor="textSecondary"
+          title="Route not available"
+          message="It was deleted, or is no longer shared with you."
+          action={{ label: 'Go back', onPress: navigateBack }}
+        />
+      ) : (
+        <ListFallback query={query} subject="this route" />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function TraceMap({ trace }: { trace: SharedTrace }): ReactNode {
+  const { MapView } = useUserServices().platform;
+  const insets = useSafeAreaInsets();
+  const lines = useMemo(() => trace.encodedLines.map(decodePolyline), [trace]);
+  const polylines = useMemo(() => buildTraceOverlays('shared', lines), [lines]);
+  const region = fitRegionToLines(lines);
+  if (!region) return null;
+  return (
+    <MapView
+      initialRegion={region}
+      padding={{ top: insets.top, right: 0, bottom: 0, left: 0 }}
+      isInteractive
+      polylines={polylines}
+      circles={NO_OVERLAYS}
+      markers={NO_OVERLAYS}
+    />
+  );
+}
+
+function TraceDetails({ userId, trace }: { userId: string; trace: SharedTrace }): ReactNode {
+  const owner = useProfile(userId).data;
+  const day = formatSharedTraceDay(trace, getDateContext(useUserServices().platform));
+  const distance = formatDistance(trace.visibleMeters, useUnitSystem(), 1);
+  return (
+    <View style={styles.details}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
+          {getSharedTraceTitle(trace)}
+        </Text>
+        <Text variant="callout" color="textSecondary" numberOfLines={2}>
+          {owner ? `${owner.displayName} · ${day}` : day}
+        </Text>
+      </View>
+      <Statistic label="Shared" size="md" {...distance} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingTop: spacing.xs },
+  titles: { flex: 1, gap: 2 },
+});

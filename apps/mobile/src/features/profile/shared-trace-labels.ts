@@ -1,0 +1,14 @@
+import type { SharedTrace } from '@streetglow/api/contracts/profiles';
+import { findRelativeDayName, formatLocalTime, isInCurrentYear, type DateContext } from '../../ui/date-format.ts';
+import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
+
+/** The owner's default title, such as "Morning run", would reveal the time of day. */
+export function getSharedTraceTitle({ title, type }: SharedTrace): string {
+  return title ?? ACTIVITY_TYPE_LABELS[type];
+}
+
+export function formatSharedTraceDay({ day }: SharedTrace, dateContext: DateContext): string {
+  const localTime = Date.parse(day);
+  const style = isInCurrentYear(localTime, dateContext) ? 'longDay' : 'longDayYear';
+  return findRelativeDayName(localTime, dateContext) ?? formatLocalTime(localTime, style, dateContext.languageTag);
+}
