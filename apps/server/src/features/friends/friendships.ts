@@ -71,7 +71,7 @@ export async function deleteFriendship(transaction: Database, userId: string, ot
   return numDeletedRows > 0n;
 }
 
-export async function deleteRequests(transaction: Database, userId: string, otherId: string): Promise<void> {
+async function deleteRequests(transaction: Database, userId: string, otherId: string): Promise<void> {
   await transaction
     .deleteFrom('friendRequests')
     .where('senderId', 'in', [userId, otherId])

@@ -1,5 +1,6 @@
 import { ORPCError } from '@orpc/server';
 import type { Message, NewMessage } from '@streetglow/api/contracts/messages';
+import { DAY_MS } from '@streetglow/core/clock';
 import type { Selectable } from 'kysely';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
 import type { Messages } from '../../infrastructure/database-types.ts';
@@ -7,6 +8,7 @@ import type { Database } from '../../infrastructure/database.ts';
 import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 import { evaluateCondition, isFriend } from '../access/access-rules.ts';
+import { lockUser } from '../account/users.ts';
 import { runPairTransaction } from '../friends/relationship-changes.ts';
 import { assertCanContactUser } from '../profiles/profiles.ts';
 import { enqueuePushes } from '../push/push-jobs.ts';
@@ -19,6 +21,8 @@ export const messagesReadTopic: EventTopic<ReadReceipt> = { name: 'messagesRead'
 
 const PAGE_SIZE = 50;
 const SENT_MESSAGES: RateLimit = { name: 'messages', maxCount: 1000, windowSeconds: 3600 };
+/** Each request notifies a stranger, so its limit is far below that of messages. */
+const MAX_DAILY_REQUEST_COUNT = 20;
 
 /** Sending the same `id` again returns the stored message. */
 export async function sendMessage(
@@ -96,6 +100,20 @@ export async function markMessagesRead(
   });
 }
 
+/** Deletes the body, and delivers the message again so that open conversations replace it. */
+export async function removeMessage(transaction: Database, messageId: string): Promise<void> {
+  const { threadId, creatorId, recipientId } = await transaction
+    .updateTable('messages')
+    .from('threads')
+    .set({ body: null })
+    .whereRef('threads.id', '=', 'messages.threadId')
+    .where('messages.id', '=', messageId)
+    .returning(['threadId', 'creatorId', 'recipientId'])
+    .executeTakeFirstOrThrow();
+  await publishEvent(transaction, messageSentTopic, { threadId, messageId });
+  await publishEvent(transaction, threadChangedTopic, { threadId, viewerIds: [creatorId, recipientId] });
+}
+
 export async function findMessage(database: Database, messageId: string): Promise<Message | null> {
   const row = await database.selectFrom('messages').selectAll().where('id', '=', messageId).executeTakeFirst();
   return row ? toMessage(row) : null;
@@ -123,6 +141,7 @@ async function advanceThread(
   const thread = await findThreadBetween(transaction, senderId, recipientId);
   if (!thread) {
     const state = (await evaluateCondition(transaction, isFriend(senderId, recipientId))) ? 'accepted' : 'request';
+    if (state === 'request') await assertRequestLimit(transaction, senderId, lastMessageAt);
     return transaction
       .insertInto('threads')
       .values({ creatorId: senderId, recipientId, state, lastSequenceNumber: 1, lastMessageAt })
@@ -139,4 +158,22 @@ async function advanceThread(
     .where('id', '=', thread.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Declined requests count like pending ones, or the limit would tell them apart. */
+async function assertRequestLimit(transaction: Database, senderId: string, sentAt: Date): Promise<void> {
+  await lockUser(transaction, senderId);
+  const recentRequests = await transaction
+    .selectFrom('threads')
+    .select('id')
+    .where('creatorId', '=', senderId)
+    .where('state', '<>', 'accepted')
+    .where('lastMessageAt', '>', new Date(sentAt.getTime() - DAY_MS))
+    .execute();
+  if (recentRequests.length >= MAX_DAILY_REQUEST_COUNT) {
+    // Not TOO_MANY_REQUESTS, which the app retries without telling the user.
+    throw new ORPCError('UNPROCESSABLE_CONTENT', {
+      message: `a user has at most ${MAX_DAILY_REQUEST_COUNT} unaccepted message requests from the last 24 hours`,
+    });
+  }
 }

@@ -1,5 +1,10 @@
 import { ORPCError } from '@orpc/server';
-import { MIN_HANDLE_SEARCH_CHARACTERS, type Profile, type UserSummary } from '@streetglow/api/contracts/profiles';
+import {
+  MIN_HANDLE_SEARCH_CHARACTERS,
+  normalizeHandleSearch,
+  type Profile,
+  type UserSummary,
+} from '@streetglow/api/contracts/profiles';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
@@ -58,7 +63,7 @@ export async function getProfile(context: ServerContext, viewerId: string, userI
 }
 
 export async function searchProfiles(context: ServerContext, viewerId: string, text: string): Promise<Profile[]> {
-  const prefix = text.trim().replace(/^@/, '').toLowerCase();
+  const prefix = normalizeHandleSearch(text);
   if (prefix.length < MIN_HANDLE_SEARCH_CHARACTERS) {
     throw new ORPCError('BAD_REQUEST', {
       message: `handle must have at least ${MIN_HANDLE_SEARCH_CHARACTERS} characters, received ${prefix.length}`,
