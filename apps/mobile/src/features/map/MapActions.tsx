@@ -5,13 +5,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useLiveFriends } from '../live/use-live-friends.ts';
 import { NearbySummary } from '../posts/NearbySummary.tsx';
 
 /** The bottom panel's content while nothing is selected. */
 export function MapActions({ center }: { center: Coordinate }): ReactNode {
+  const liveCount = useLiveFriends().length;
   return (
     <View style={styles.row}>
-      <NearbySummary center={center} />
+      <NearbySummary center={center} liveCount={liveCount} />
       <Button label="Record" icon={CircleDot} size="medium" onPress={() => router.navigate('/record')} />
     </View>
   );

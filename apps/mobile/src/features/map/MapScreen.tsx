@@ -1,10 +1,14 @@
 import type { Coordinate } from '@streetglow/core/geometry';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Place } from '../../data/place-search.ts';
 import { useServices } from '../../data/services.ts';
 import type { MapCircle, MapHandle, MapMarker } from '../../platform/map.ts';
 import { mapColors } from '../../ui/tokens.ts';
+import { FriendDetails } from '../live/FriendDetails.tsx';
+import { LiveConnectionBanner } from '../live/LiveConnectionBanner.tsx';
+import { useFriendLink } from '../live/use-friend-link.ts';
+import { useFriendMarkers, type FriendSelection } from '../live/use-friend-markers.tsx';
 import type { PlaceSearchHandle } from '../places/PlaceSearchField.tsx';
 import { PinListSheet } from '../posts/PinListSheet.tsx';
 import { useMapPins } from '../posts/use-map-pins.ts';
@@ -32,20 +36,26 @@ export function MapScreen(): ReactNode {
   const mapRef = useRef<MapHandle>(null);
   const searchRef = useRef<PlaceSearchHandle>(null);
   const [settings, updateSettings] = useMapSettings();
-  const [selection, setSelection] = useState<MapSelection | null>(null);
+  const [selection, setSelection] = useState<MapSelection | FriendSelection | null>(null);
   const [isHintDismissed, setIsHintDismissed] = useState(false);
   const { position, issue: locationIssue, requestLocation, dismissIssue } = useMapLocation();
   const camera = useMapCamera(mapRef, position);
   const frame = useMapFrame(camera.region);
   const { polylines, glow } = useMapPolylines(frame.visibleRegion, settings);
   const pins = useMapPins(frame, camera, settings);
+  const selectedFriendId = selection?.kind === 'friend' ? selection.friendId : null;
+  const selectFriend = useCallback((friendId: string) => setSelection({ kind: 'friend', friendId }), []);
+  const friendMarkers = useFriendMarkers(selectedFriendId, selectFriend);
+  useFriendLink(camera, selectedFriendId, selectFriend);
   const hasGlow = Boolean(glow?.overlays.length);
 
   const markers: MapMarker[] = [];
   // A marker intercepts presses, so the position dot forwards them to the street under it.
   if (position) markers.push({ ...createPositionMarker(position), onPress: () => handleMapPress(position) });
-  markers.push(...pins.markers);
-  if (selection) markers.push(createSelectionMarker(selection.target, getSelectionLabel(selection)));
+  markers.push(...pins.markers, ...friendMarkers);
+  if (selection && selection.kind !== 'friend') {
+    markers.push(createSelectionMarker(selection.target, getSelectionLabel(selection)));
+  }
 
   function clearSelection(): void {
     setSelection(null);
@@ -102,6 +112,7 @@ export function MapScreen(): ReactNode {
         onSettingsChange={handleSettingsChange}
         onSelectPlace={showPlace}
       >
+        <LiveConnectionBanner />
         <MapStatus
           glow={glow}
           canShowHint={!isHintDismissed && !locationIssue}
@@ -114,6 +125,7 @@ export function MapScreen(): ReactNode {
           <StreetDetails area={selection.target} filter={settings.filter} onClose={clearSelection} />
         )}
         {selection?.kind === 'place' && <PlaceDetails place={selection.target} onClose={clearSelection} />}
+        {selection?.kind === 'friend' && <FriendDetails friendId={selection.friendId} onClose={clearSelection} />}
         {!selection && <MapActions center={position ?? camera.region} />}
       </MapPanel>
       <PinListSheet pins={pins.listedPins} onClose={pins.closeList} />
