@@ -7,7 +7,7 @@ import { openRealtimeSocket, type RealtimeSocket } from './realtime-socket.ts';
 import type { Services } from './services.ts';
 import type { TokenManager } from './token-manager.ts';
 
-/** `resync` asks listeners to fetch over HTTP: after each connection, and every 30 s while there is none. */
+/** `resync` asks listeners to fetch over HTTP: once a connection has rejoined its channels, and every 30 s without one. */
 export type RealtimeEvent = ServerMessage | { type: 'resync' };
 
 export type RealtimeClient = {
@@ -28,6 +28,7 @@ export function createRealtimeClient(services: Services, tokenManager: TokenMana
   const { appLifecycle, connectivity } = services.platform;
   const listeners = new Set<(event: RealtimeEvent) => void>();
   const joinCountByChannel = new Map<string, number>();
+  const unansweredRejoins = new Set<string>();
   let socket: RealtimeSocket | null = null;
   let isReady = false;
   let failureCount = 0;
@@ -53,6 +54,7 @@ export function createRealtimeClient(services: Services, tokenManager: TokenMana
     socket?.close();
     socket = null;
     isReady = false;
+    unansweredRejoins.clear();
   }
 
   async function openSocket(refusedToken?: string): Promise<void> {
@@ -82,14 +84,29 @@ export function createRealtimeClient(services: Services, tokenManager: TokenMana
   }
 
   function handleMessage(message: ServerMessage): void {
-    if (message.type !== 'ready') {
-      emitEvent(message);
+    if (message.type === 'ready') {
+      rejoinChannels();
       return;
     }
+    emitEvent(message);
+    const isJoinAnswer = message.type === 'joined' || message.type === 'refused';
+    if (isJoinAnswer && unansweredRejoins.delete(message.channel)) resyncOnceRejoined();
+  }
+
+  function rejoinChannels(): void {
     isReady = true;
+    for (const channel of joinCountByChannel.keys()) {
+      unansweredRejoins.add(channel);
+      socket?.sendMessage({ type: 'join', channel });
+    }
+    resyncOnceRejoined();
+  }
+
+  /** An event between a fetch and a later join would reach the app through neither. */
+  function resyncOnceRejoined(): void {
+    if (unansweredRejoins.size > 0) return;
     failureCount = 0;
     setReconnecting(false);
-    for (const channel of joinCountByChannel.keys()) socket?.sendMessage({ type: 'join', channel });
     emitEvent({ type: 'resync' });
   }
 

@@ -41,6 +41,8 @@ export function openRealtimeSocket(
 
   function closeSocket(): void {
     clearTimeout(timeoutTimer);
+    // React Native on Android ignores `close` until the socket has opened.
+    socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
