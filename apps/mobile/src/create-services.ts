@@ -10,13 +10,19 @@ import { restoreSession } from './data/session.ts';
 import { createUploadQueue } from './data/upload-queue.ts';
 import type { UploadHandler } from './data/uploads.ts';
 import { activityUploadHandler } from './features/activities/activity-sync.ts';
+import { messageUploadHandler } from './features/messages/message-outbox.ts';
 import { createServerPlaceSearch } from './features/places/server-place-search.ts';
 import { postUploadHandler } from './features/posts/post-uploads.ts';
 import type { Platform } from './platform/platform.ts';
 
 type ServicesOptions = { platform: Platform; apiUrl: string; placeSearch?: PlaceSearch };
 
-const UPLOAD_HANDLERS: UploadHandler[] = [accountEditHandler, activityUploadHandler, postUploadHandler];
+const UPLOAD_HANDLERS: UploadHandler[] = [
+  accountEditHandler,
+  activityUploadHandler,
+  messageUploadHandler,
+  postUploadHandler,
+];
 
 /** Opens the local data and restores the session. It is synchronous and uses no network. */
 export function createServices({ platform, apiUrl, placeSearch }: ServicesOptions): Services {

@@ -5,6 +5,8 @@ import { userServicesAtom, type Services, type UserServices } from './data/servi
 import { revokeLeftoverTokens } from './data/session.ts';
 import { runOnSyncTriggers, startUploadRetries } from './data/sync-triggers.ts';
 import { downloadActivityChanges } from './features/activities/activity-sync.ts';
+import { startFriendSync } from './features/friends/friend-sync.ts';
+import { startInboxSync } from './features/messages/message-sync.ts';
 import { startPostSync } from './features/posts/start-post-sync.ts';
 import { startRecorder } from './features/recording/start-recorder.ts';
 import { watchSessionExpiry } from './features/sign-in/session-expiry.ts';
@@ -39,6 +41,8 @@ function startUserServices(services: UserServices): Unsubscribe[] {
     watchSessionExpiry(services),
     startUploadRetries(services),
     startPostSync(services),
+    startFriendSync(services),
+    startInboxSync(services),
     services.realtime.startConnection(),
     runOnSyncTriggers(services, () => downloadAccount(services)),
     runOnSyncTriggers(services, () => downloadActivityChanges(services)),

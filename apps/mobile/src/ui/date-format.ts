@@ -17,6 +17,7 @@ const UTC_OFFSET_PATTERN = /^([+-])(\d\d):(\d\d)$/;
 
 const DATE_STYLES = {
   time: { timeStyle: 'short' },
+  weekday: { weekday: 'short' },
   weekdayDay: { weekday: 'short', day: 'numeric' },
   dayMonth: { day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },

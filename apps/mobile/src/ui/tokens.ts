@@ -94,6 +94,7 @@ export const textStyles = {
   bodyMedium: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22 },
   callout: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
+  calloutStrong: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 21 },
   control: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },

@@ -10,9 +10,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useTrimSettings, useUnitSystem } from '../../data/account.ts';
-import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { CountBadge } from '../../ui/CountBadge.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
@@ -21,18 +21,26 @@ import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { useActivityTotals } from '../activities/activity-totals.ts';
+import { useFriendRequestCount } from '../friends/friend-queries.ts';
+import { UserAvatar } from '../media/UserAvatar.tsx';
 import { summarizeTrimSettings } from '../privacy/privacy-labels.ts';
 import { SignOutRow } from './SignOutRow.tsx';
 
 export function AccountScreen(): ReactNode {
   const privacySummary = summarizeTrimSettings(useTrimSettings());
+  const friendRequestCount = useFriendRequestCount();
   return (
     <ScrollScreen contentStyle={styles.content}>
       <ProfileHeader />
       <TotalsCard />
       <RowGroup>
         <ListRow icon={List} title="History" onPress={() => router.navigate('/history')} />
-        <ListRow icon={Users} title="Friends" onPress={() => router.navigate('/friends')} />
+        <ListRow
+          icon={Users}
+          title="Friends"
+          trailing={<CountBadge count={friendRequestCount} suffix="new" />}
+          onPress={() => router.navigate('/friends')}
+        />
         <ListRow
           icon={ShieldCheck}
           title="Privacy"
@@ -61,10 +69,11 @@ export function AccountScreen(): ReactNode {
 }
 
 function ProfileHeader(): ReactNode {
-  const { id, displayName, handle } = useAccount();
+  const account = useAccount();
+  const { displayName, handle } = account;
   return (
     <View style={styles.profile}>
-      <Avatar userId={id} name={displayName ?? ''} size={useIsSmallScreen() ? 56 : 68} />
+      <UserAvatar user={account} size={useIsSmallScreen() ? 56 : 68} />
       <View style={styles.names}>
         <Text role="heading" variant="heading" numberOfLines={2}>
           {displayName}

@@ -6,6 +6,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../ui/tokens.ts';
+import { useFriendRequestCount } from '../friends/friend-queries.ts';
+import { useUnreadCounts } from '../messages/inbox-queries.ts';
 import { useIsRecording } from '../recording/recording-state.ts';
 import { RecordingBar } from '../recording/RecordingBar.tsx';
 import { TabButton } from './TabButton.tsx';
@@ -20,6 +22,8 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const selectedRouteName = state.routes[state.index]?.name;
   const isRecording = useIsRecording();
+  const { messageCount, requestCount } = useUnreadCounts();
+  const badgeCounts: Record<string, number> = { inbox: messageCount + requestCount, account: useFriendRequestCount() };
   if (isRecording && selectedRouteName === 'record') return null;
 
   return (
@@ -31,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={routeName}
             label={label}
             icon={icon}
+            badgeCount={badgeCounts[routeName]}
             isSelected={routeName === selectedRouteName}
             onPress={() => navigation.navigate(routeName)}
           />
