@@ -11,6 +11,7 @@ import { createUploadQueue } from './data/upload-queue.ts';
 import type { UploadHandler } from './data/uploads.ts';
 import { activityUploadHandler } from './features/activities/activity-sync.ts';
 import { messageUploadHandler } from './features/messages/message-outbox.ts';
+import { liveShareEndHandler } from './features/live/live-share.ts';
 import { createServerPlaceSearch } from './features/places/server-place-search.ts';
 import { postUploadHandler } from './features/posts/post-uploads.ts';
 import type { Platform } from './platform/platform.ts';
@@ -19,6 +20,7 @@ type ServicesOptions = { platform: Platform; apiUrl: string; placeSearch?: Place
 
 const UPLOAD_HANDLERS: UploadHandler[] = [
   accountEditHandler,
+  liveShareEndHandler,
   activityUploadHandler,
   messageUploadHandler,
   postUploadHandler,

@@ -7,7 +7,10 @@ import { runOnSyncTriggers, startUploadRetries } from './data/sync-triggers.ts';
 import { downloadActivityChanges } from './features/activities/activity-sync.ts';
 import { startFriendSync } from './features/friends/friend-sync.ts';
 import { startInboxSync } from './features/messages/message-sync.ts';
+import { startFriendLocationSync } from './features/live/start-friend-location-sync.ts';
+import { startLiveShareLifecycle } from './features/live/start-live-share-lifecycle.ts';
 import { startPostSync } from './features/posts/start-post-sync.ts';
+import { startDeviceTokenSync } from './features/push/start-device-token-sync.ts';
 import { startRecorder } from './features/recording/start-recorder.ts';
 import { watchSessionExpiry } from './features/sign-in/session-expiry.ts';
 import type { Unsubscribe } from './platform/device-state.ts';
@@ -41,6 +44,9 @@ function startUserServices(services: UserServices): Unsubscribe[] {
     watchSessionExpiry(services),
     startUploadRetries(services),
     startPostSync(services),
+    startLiveShareLifecycle(services),
+    startFriendLocationSync(services),
+    startDeviceTokenSync(services),
     startFriendSync(services),
     startInboxSync(services),
     services.realtime.startConnection(),

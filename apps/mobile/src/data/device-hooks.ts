@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import type { PermissionName, PermissionStatus } from '../platform/permissions.ts';
 import { useServices, type Services } from './services.ts';
@@ -13,10 +13,13 @@ export function useIsInForeground(): boolean {
   return useSyncExternalStore(appLifecycle.subscribeToChanges, appLifecycle.isInForeground);
 }
 
+export function getPermissionQuery({ platform }: Services, name: PermissionName): UseQueryOptions<PermissionStatus> {
+  return { queryKey: ['permissions', name], queryFn: () => platform.permissions.getStatus(name) };
+}
+
 /** Undefined until the first read. It is read again on return from the system settings. */
 export function usePermissionStatus(name: PermissionName): PermissionStatus | undefined {
-  const { permissions } = useServices().platform;
-  return useQuery({ queryKey: ['permissions', name], queryFn: () => permissions.getStatus(name) }).data;
+  return useQuery(getPermissionQuery(useServices(), name)).data;
 }
 
 /** Shows the system prompt if it still can, and updates every `usePermissionStatus`. */

@@ -24,6 +24,7 @@ import { useActivityTotals } from '../activities/activity-totals.ts';
 import { useFriendRequestCount } from '../friends/friend-queries.ts';
 import { UserAvatar } from '../media/UserAvatar.tsx';
 import { summarizeTrimSettings } from '../privacy/privacy-labels.ts';
+import { NotificationsRow } from '../push/NotificationsRow.tsx';
 import { SignOutRow } from './SignOutRow.tsx';
 
 export function AccountScreen(): ReactNode {
@@ -47,6 +48,7 @@ export function AccountScreen(): ReactNode {
           subtitle={privacySummary}
           onPress={() => router.navigate('/privacy')}
         />
+        <NotificationsRow />
         <ListRow icon={Ruler} title="Units and voice" onPress={() => router.navigate('/units')} />
       </RowGroup>
       <RowGroup>

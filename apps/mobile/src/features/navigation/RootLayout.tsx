@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ToastHost } from '../../ui/ToastHost.tsx';
 import { colors } from '../../ui/tokens.ts';
 import { useMediaCacheCleanup } from '../media/use-media-cache-cleanup.ts';
+import { useNotificationTaps } from '../push/use-notification-taps.ts';
 import { useSessionStage } from './use-session-stage.ts';
 
 const NAVIGATION_THEME: Theme = {
@@ -15,6 +16,7 @@ const NAVIGATION_THEME: Theme = {
 export function RootLayout(): ReactNode {
   const stage = useSessionStage();
   useMediaCacheCleanup();
+  useNotificationTaps(stage === 'signedIn');
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />

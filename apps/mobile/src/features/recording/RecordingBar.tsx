@@ -1,7 +1,9 @@
 import { formatDistance, formatDuration, joinMeasurement } from '@streetglow/core/units';
 import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pause from 'lucide-react-native/icons/pause';
+import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUnitSystem } from '../../data/account.ts';
@@ -11,6 +13,7 @@ import { Text } from '../../ui/Text.tsx';
 import { MAX_FONT_SCALE, sizes, spacing, tones } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
+import { liveShareAtom } from '../live/live-share.ts';
 import { computeRecordingMetrics, computeTimerOrigin } from './recording-metrics.ts';
 import { useRecording } from './recording-state.ts';
 import { isPaused } from './recording.ts';
@@ -19,6 +22,7 @@ import { useCurrentTime } from './use-current-time.ts';
 /** Shows the recording in progress above the tab bar, and returns to it. */
 export function RecordingBar(): ReactNode {
   const recording = useRecording();
+  const isSharingLive = useAtomValue(liveShareAtom) !== null;
   const unitSystem = useUnitSystem();
   const nowMs = useCurrentTime(recording ? computeTimerOrigin(recording) : 0);
   if (!recording) return null;
@@ -26,9 +30,11 @@ export function RecordingBar(): ReactNode {
   const metrics = computeRecordingMetrics(recording, nowMs);
   const distance = formatDistance(metrics.distanceMeters, unitSystem);
   const duration = formatDuration(metrics.elapsedSeconds);
-  const status = isPaused(recording)
-    ? { label: 'Paused', icon: Pause, ...tones.warning }
+  const activeStatus = isSharingLive
+    ? { label: 'Sharing live', icon: Radio, ...tones.success }
     : { label: 'Recording', icon: ACTIVITY_TYPE_ICONS[recording.type], ...tones.accent };
+  const pausedStatus = { label: isSharingLive ? 'Paused · live' : 'Paused', icon: Pause, ...tones.warning };
+  const status = isPaused(recording) ? pausedStatus : activeStatus;
 
   return (
     <Touchable

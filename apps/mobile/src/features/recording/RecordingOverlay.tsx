@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { LiveShareControl } from '../live/LiveShareControl.tsx';
 import { GpsBadge } from './GpsBadge.tsx';
 import { getGpsStatus } from './gps-status.ts';
 import { MapOverlay } from './MapOverlay.tsx';
@@ -25,6 +26,7 @@ export function RecordingOverlay({ recording, nowMs }: RecordingOverlayProps): R
 
   const badges = (
     <>
+      <LiveShareControl activityId={recording.activityId} gpsStatus={gpsStatus} />
       {!isOnline && recording.writeFailedAt === null && (
         <Badge icon={CloudOff} tone="warning" label="Saved on device" />
       )}

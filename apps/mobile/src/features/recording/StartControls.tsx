@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
 import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
+import { LiveShareStartRow } from '../live/LiveShareStartRow.tsx';
 import { ControlRow } from './ControlRow.tsx';
 import { selectedActivityTypeAtom, useSelectedActivityType } from './selected-activity-type.ts';
 import { StartButton } from './StartButton.tsx';
@@ -25,6 +26,7 @@ export function StartControls(): ReactNode {
         value={type}
         onChange={(value) => setType(value)}
       />
+      <LiveShareStartRow />
       <ControlRow alignItems="center">
         <StartButton type={type} />
       </ControlRow>
