@@ -26,6 +26,9 @@ type Section = { lines: GlowLine[]; lengthMeters: number; weight: number };
 const MIN_SECTION_PIXELS = 20;
 const MIN_SECTION_METERS = 40;
 
+/** With 1, long dim country roads would displace the shorter bright streets of a city centre. */
+const INTENSITY_EXPONENT = 3;
+
 const CELL_PIXELS = 2;
 /** A stroke that mostly overlaps higher-ranked ones is invisible, so its slot goes to another place. */
 const MIN_UNOCCUPIED_RATIO = 0.25;
@@ -71,6 +74,19 @@ function splitByLevel(stroke: Stroke, { pixelMeters, getLevel }: GeneralizationO
   return mergeSections(groupedSections, (first, second) => isEitherShort(first, second) || hasSameLevel(first, second));
 }
 
+/** Returns a stroke's length × intensity³ for each polyline that it takes up. */
+function computeImportance(sections: readonly Section[], options: GeneralizationOptions): number {
+  const { estimateContinuationMeters = () => 0 } = options;
+  let importance = 0;
+  for (const section of sections) {
+    let { lengthMeters } = section;
+    if (section === sections[0]) lengthMeters += estimateContinuationMeters(section.lines[0]!.points[0]!);
+    if (section === sections.at(-1)) lengthMeters += estimateContinuationMeters(section.lines.at(-1)!.points.at(-1)!);
+    importance += lengthMeters * Math.log1p(computeMeanUserCount(section)) ** INTENSITY_EXPONENT;
+  }
+  return importance / sections.length;
+}
+
 function simplifySection(section: Section, pixelMeters: number): GlowLine {
   const { segmentId, points: firstPoints } = section.lines[0]!;
   const start = firstPoints[0]!;
@@ -98,22 +114,17 @@ function listCells(lines: readonly GlowLine[], cellMeters: number): Set<number> 
 }
 
 /**
- * Merges, simplifies and selects lines for one scale. Whole strokes are ranked by length × intensity and kept or
- * dropped together, so the limit never opens a gap in a line.
+ * Merges, simplifies and selects lines for one scale. Whole strokes are ranked, and kept or dropped
+ * together, so the limit never opens a gap in a line.
  */
 export function generalizeLines(lines: readonly GlowLine[], options: GeneralizationOptions): GlowLine[] {
-  const { pixelMeters, maxLineCount, estimateContinuationMeters = () => 0 } = options;
+  const { pixelMeters, maxLineCount } = options;
   const rankedStrokes = joinIntoStrokes(lines)
     .map((stroke) => {
       const sections = splitByLevel(stroke, options);
-      const firstLine = stroke[0]!;
-      const lastLine = stroke.at(-1)!;
-      const continuationWeight =
-        estimateContinuationMeters(firstLine.points[0]!) * Math.log1p(firstLine.userCount) +
-        estimateContinuationMeters(lastLine.points.at(-1)!) * Math.log1p(lastLine.userCount);
-      return { sections, weight: sections.reduce((sum, section) => sum + section.weight, continuationWeight) };
+      return { sections, importance: computeImportance(sections, options) };
     })
-    .sort((first, second) => second.weight - first.weight);
+    .sort((first, second) => second.importance - first.importance);
 
   const selectedLines: GlowLine[] = [];
   const occupiedCells = new Set<number>();

@@ -72,7 +72,7 @@ it('does not split a line for a change of level on one segment', () => {
   expect(renderStreets(...lines)).toHaveLength(1);
 });
 
-it('returns the 300 polylines with the highest length × intensity', () => {
+it('returns the longest 300 of equally bright polylines', () => {
   const lines = Array.from({ length: 310 }, (_, row) => createLine(`0,${row * 30} ${500 + row * 5},${row * 30}`));
 
   const polylines = renderArea(14, [{ maxUserCount: 3, lines }], getLevel);
@@ -83,6 +83,12 @@ it('returns the 300 polylines with the highest length × intensity', () => {
       .map((line) => line.segmentId)
       .reverse(),
   );
+});
+
+it('ranks a bright street above a dim one five times as long', () => {
+  const polylines = renderStreets(createLine('-500,300 500,300', 3), createLine('0,50 200,50', 63));
+
+  expect(formatShapes(polylines)).toEqual(['0,50 200,50', '-500,300 500,300']);
 });
 
 it('keeps few of the lines that fall on the same pixels', () => {
