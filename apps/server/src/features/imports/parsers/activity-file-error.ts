@@ -1,4 +1,12 @@
-import { BYTES_PER_MEGABYTE, MAX_ACTIVITY_FILE_BYTES, MAX_FIT_FILE_BYTES, MAX_SAMPLE_COUNT } from './limits.ts';
+import { BYTES_PER_GIGABYTE } from '@streetglow/api/contracts/imports';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_ACTIVITY_FILE_BYTES,
+  MAX_ARCHIVE_ENTRY_COUNT,
+  MAX_ARCHIVE_EXPANDED_BYTES,
+  MAX_FIT_FILE_BYTES,
+  MAX_SAMPLE_COUNT,
+} from './limits.ts';
 
 const USER_MESSAGES = {
   unsupported_format:
@@ -9,10 +17,17 @@ const USER_MESSAGES = {
   no_timestamps: 'This file has no timestamps, so it looks like a planned route rather than a recorded activity.',
   planned_route: 'This file holds a planned route, not a recorded activity.',
   no_activity: 'This file holds no recorded activity.',
-  malformed_activity_list: 'The activities.csv in this export cannot be read. Use the ZIP file just as Strava sent it.',
+  malformed_activity_list:
+    'This list is damaged, or a spreadsheet saved it with semicolons or tabs. Names and types come from the activity files instead.',
+  future_date: 'This activity is dated in the future. Check the clock of the device that recorded it.',
+  malformed_archive: 'This ZIP file is damaged or incomplete. Download it again and try once more.',
+  archive_too_large: `This ZIP file is too large. The limit is ${MAX_ARCHIVE_ENTRY_COUNT.toLocaleString('en-US')} files and ${MAX_ARCHIVE_EXPANDED_BYTES / BYTES_PER_GIGABYTE} GB of activities unpacked.`,
+  empty_archive: 'This ZIP file holds no GPX, FIT or TCX files.',
+  nested_archive: 'This is a ZIP file inside a ZIP file. Unpack the outer one and choose this file on its own.',
+  unsupported_encoding: 'This file has a password or an unusual compression. Unpack the ZIP file and choose it again.',
 } as const;
 
-type ActivityFileErrorCode = keyof typeof USER_MESSAGES;
+export type ActivityFileErrorCode = keyof typeof USER_MESSAGES;
 
 /** The file is at fault, so a retry cannot succeed. `message` never quotes the file's content. */
 export class ActivityFileError extends Error {

@@ -1,7 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { ActivityFileError } from './activity-file-error.ts';
 import type { ActivityLabels } from './imported-activity.ts';
-import { MAX_STRAVA_CSV_BYTES, MAX_STRAVA_CSV_ROW_COUNT } from './limits.ts';
+import { MAX_ACTIVITY_LIST_BYTES, MAX_STRAVA_CSV_ROW_COUNT } from './limits.ts';
 
 // Header names are localized and repeated, and the column count changes between exports. The first four columns are
 // always id, date, title and type, and the file column is recognized by its values.
@@ -28,8 +28,8 @@ function parseRows(bytes: Uint8Array): string[][] {
 
 /** Parses Strava's activities.csv into labels by archive path, such as `activities/123.fit.gz`. */
 export function parseStravaActivityList(bytes: Uint8Array): Map<string, ActivityLabels> {
-  if (bytes.length > MAX_STRAVA_CSV_BYTES) {
-    const message = `byteCount must be at most ${MAX_STRAVA_CSV_BYTES}, received ${bytes.length}`;
+  if (bytes.length > MAX_ACTIVITY_LIST_BYTES) {
+    const message = `byteCount must be at most ${MAX_ACTIVITY_LIST_BYTES}, received ${bytes.length}`;
     throw new ActivityFileError('malformed_activity_list', message);
   }
   const rows = parseRows(bytes);
