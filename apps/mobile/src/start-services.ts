@@ -1,4 +1,5 @@
 import { downloadAccount } from './data/account.ts';
+import { logBackgroundError } from './data/errors.ts';
 import { connectQueryManagers } from './data/query-client.ts';
 import { downloadRemoteConfig } from './data/remote-config.ts';
 import { userServicesAtom, type Services, type UserServices } from './data/services.ts';
@@ -9,6 +10,7 @@ import { startFriendSync } from './features/friends/friend-sync.ts';
 import { startInboxSync } from './features/messages/message-sync.ts';
 import { startFriendLocationSync } from './features/live/start-friend-location-sync.ts';
 import { startLiveShareLifecycle } from './features/live/start-live-share-lifecycle.ts';
+import { startImportSync } from './features/import/start-import-sync.ts';
 import { startPostSync } from './features/posts/start-post-sync.ts';
 import { startDeviceTokenSync } from './features/push/start-device-token-sync.ts';
 import { startRecorder } from './features/recording/start-recorder.ts';
@@ -26,6 +28,8 @@ export function startServices(services: Services): Unsubscribe {
 
   const { store } = services;
   connectQueryManagers(services.platform);
+  // A killed process can leave an export or a picked archive behind.
+  services.platform.fileStore.deleteTemporaryFiles().catch(logBackgroundError);
   const stopRecorder = startRecorder(services);
   const stopRevokingTokens = runOnSyncTriggers(services, () => revokeLeftoverTokens(services));
   const unsubscribeFromUser = store.sub(userServicesAtom, () => switchUser(store.get(userServicesAtom)));
@@ -43,6 +47,7 @@ function startUserServices(services: UserServices): Unsubscribe[] {
   return [
     watchSessionExpiry(services),
     startUploadRetries(services),
+    startImportSync(services),
     startPostSync(services),
     startLiveShareLifecycle(services),
     startFriendLocationSync(services),

@@ -1,6 +1,7 @@
 import { retrimActivitiesJob } from './features/activities/retrim-job.ts';
 import { deleteExpiredCredentialsJob } from './features/auth/auth-jobs.ts';
 import { glowJobs } from './features/glow/glow-jobs.ts';
+import { importJobs } from './features/imports/import-jobs.ts';
 import { expireLiveLocationsJob } from './features/live/live-jobs.ts';
 import { deleteMediaFilesJob, expireMediaJob } from './features/media/media-jobs.ts';
 import { expireConnectionsJob } from './features/presence/presence.ts';
@@ -13,6 +14,7 @@ export const jobs: Job[] = [
   deleteExpiredRateLimitsJob,
   retrimActivitiesJob,
   ...glowJobs,
+  ...importJobs,
   expireLiveLocationsJob,
   deleteMediaFilesJob,
   expireMediaJob,

@@ -65,6 +65,10 @@ export function createFakeFileStore(
       listeners.notifyListeners();
     },
     writeTemporaryFile: async (fileName, text) => addFile(fileName, new TextEncoder().encode(text)),
+    async deleteTemporaryFile(uri) {
+      filesByUri.delete(uri);
+      listeners.notifyListeners();
+    },
     async deleteTemporaryFiles() {
       for (const [uri, file] of filesByUri) {
         if (file.directory === 'cache') filesByUri.delete(uri);

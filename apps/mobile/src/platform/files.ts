@@ -20,8 +20,10 @@ export type FileStore = {
   deleteFile(fileName: string): Promise<void>;
   /** Writes UTF-8 text to a temporary file and returns its URI. */
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
+  /** Succeeds when the file does not exist. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   deleteTemporaryFiles(): Promise<void>;
-  /** Streams a GET response to a temporary file and returns its URI. Rejects on a status other than 2xx. */
+  /** Streams a GET response to a temporary file and returns its URI. A failure, such as a 404, leaves no file. */
   downloadFile(fileName: string, options: TransferOptions): Promise<string>;
   /** Streams a file as the body of a POST request. Resolves for every HTTP status. */
   uploadFile(uri: string, options: TransferOptions): Promise<{ status: number; body: string }>;

@@ -1,8 +1,5 @@
 import type { Activity } from '@streetglow/api/contracts/activities';
-import { TRACE_VISIBILITIES, type TraceVisibility } from '@streetglow/core/activity';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
-import Users from 'lucide-react-native/icons/users';
+import type { TraceVisibility } from '@streetglow/core/activity';
 import { useState, type ReactNode } from 'react';
 import { useUserServices } from '../../data/services.ts';
 import { ErrorText } from '../../ui/ErrorText.tsx';
@@ -10,18 +7,8 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { OptionSheet } from '../../ui/OptionSheet.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { setTraceVisibility } from '../activities/activity-actions.ts';
+import { VISIBILITY_CHOICES, VISIBILITY_OPTIONS } from '../activities/visibility-options.ts';
 import { useLocalWrite } from '../../data/use-local-write.ts';
-
-const VISIBILITY_CHOICES = {
-  everyone: {
-    label: 'Everyone',
-    description: 'Counts toward the anonymous glow if verified. Only friends see the line as yours.',
-    icon: Globe,
-  },
-  friends: { label: 'Friends', description: 'Friends see the line. It adds no glow.', icon: Users },
-  only_me: { label: 'Only me', description: 'Nobody else sees it. It adds no glow.', icon: Lock },
-};
-const VISIBILITY_OPTIONS = TRACE_VISIBILITIES.map((value) => ({ value, ...VISIBILITY_CHOICES[value] }));
 
 export function VisibilityRow({ activity }: { activity: Activity }): ReactNode {
   const services = useUserServices();

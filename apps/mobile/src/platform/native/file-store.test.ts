@@ -67,6 +67,23 @@ it('downloads over an existing file, with the headers and the abort signal', asy
   });
 });
 
+it('deletes one temporary file', async () => {
+  const uri = await fileStore.writeTemporaryFile('export.zip', 'content');
+
+  await fileStore.deleteTemporaryFile(uri);
+
+  expect(new File(uri).exists).toBe(false);
+});
+
+it('deletes the partial file of a failed download', async () => {
+  const uri = await fileStore.writeTemporaryFile('export.zip', 'partial content');
+  downloadFile.mockRejectedValueOnce(new Error('connection reset'));
+
+  await expect(fileStore.downloadFile('export.zip', createTransferOptions())).rejects.toThrow('connection reset');
+
+  expect(new File(uri).exists).toBe(false);
+});
+
 it('reports an unknown download length as null', async () => {
   const options = createTransferOptions();
   await fileStore.downloadFile('export.zip', options);

@@ -19,6 +19,10 @@ function prepareTemporaryFile(fileName: string): File {
   return resolveFile(directory, fileName);
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 /** The native modules report an unknown length as -1. */
 function createProgress(transferredBytes: number, totalBytes: number): TransferProgress {
   return { transferredBytes, totalBytes: totalBytes < 0 ? null : totalBytes };
@@ -39,10 +43,7 @@ export const fileStore: FileStore = {
 
   getFileUri: (fileName) => resolveFile(Paths.document, fileName).uri,
 
-  async deleteFile(fileName) {
-    const file = resolveFile(Paths.document, fileName);
-    if (file.exists) file.delete();
-  },
+  deleteFile: async (fileName) => deleteIfExists(resolveFile(Paths.document, fileName)),
 
   async writeTemporaryFile(fileName, text) {
     const file = prepareTemporaryFile(fileName);
@@ -51,17 +52,24 @@ export const fileStore: FileStore = {
     return file.uri;
   },
 
+  deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
+
   async deleteTemporaryFiles() {
     const directory = getTemporaryDirectory();
     if (directory.exists) directory.delete();
   },
 
   async downloadFile(fileName, { url, headers, signal, onProgress }) {
-    const file = await File.downloadFileAsync(url, prepareTemporaryFile(fileName), {
+    const destination = prepareTemporaryFile(fileName);
+    const file = await File.downloadFileAsync(url, destination, {
       headers,
       signal,
       idempotent: true,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress(createProgress(bytesWritten, totalBytes)),
+    }).catch((error: unknown) => {
+      // Android writes directly to the destination, which leaves a partial file.
+      deleteIfExists(destination);
+      throw error;
     });
     return file.uri;
   },
