@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Place } from '../../data/place-search.ts';
 import { useServices } from '../../data/services.ts';
 import type { MapCircle, MapHandle, MapMarker } from '../../platform/map.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { mapColors } from '../../ui/tokens.ts';
 import { FriendDetails } from '../live/FriendDetails.tsx';
 import { LiveConnectionBanner } from '../live/LiveConnectionBanner.tsx';
@@ -29,6 +30,7 @@ import { useMapPolylines } from './use-map-polylines.ts';
 import { useMapSettings, type MapSettings } from './use-map-settings.ts';
 
 const CITY_SPAN_METERS = 7000;
+const MIN_WORLD_VIEW_LON_DELTA = 30;
 const NO_CIRCLES: MapCircle[] = [];
 
 export function MapScreen(): ReactNode {
@@ -47,11 +49,13 @@ export function MapScreen(): ReactNode {
   const selectFriend = useCallback((friendId: string) => setSelection({ kind: 'friend', friendId }), []);
   const friendMarkers = useFriendMarkers(selectedFriendId, selectFriend);
   useFriendLink(camera, selectedFriendId, selectFriend);
+  const isWorldView = camera.region.lonDelta > MIN_WORLD_VIEW_LON_DELTA;
   const hasGlow = Boolean(glow?.overlays.length);
 
-  const markers: MapMarker[] = [];
   // A marker intercepts presses, so the position dot forwards them to the street under it.
-  if (position) markers.push({ ...createPositionMarker(position), onPress: () => handleMapPress(position) });
+  const markers: MapMarker[] = position
+    ? [{ ...createPositionMarker(position), onPress: () => handleMapPress(position) }]
+    : [];
   markers.push(...pins.markers, ...friendMarkers);
   if (selection && selection.kind !== 'friend') {
     markers.push(createSelectionMarker(selection.target, getSelectionLabel(selection)));
@@ -115,9 +119,16 @@ export function MapScreen(): ReactNode {
         <LiveConnectionBanner />
         <MapStatus
           glow={glow}
-          canShowHint={!isHintDismissed && !locationIssue}
+          canShowHint={!isHintDismissed && !locationIssue && !isWorldView}
           onDismissHint={() => setIsHintDismissed(true)}
         />
+        {isWorldView && !position && !locationIssue && (
+          <Banner
+            tone="neutral"
+            message="Find routes near you."
+            action={{ label: 'Use my location', onPress: showPosition }}
+          />
+        )}
         {locationIssue && <LocationNotice issue={locationIssue} onDismiss={dismissIssue} />}
       </MapHeader>
       <MapPanel hasLegend={hasGlow && !selection} onLocate={showPosition}>
