@@ -5,7 +5,11 @@ import type { ServerSettings } from '../../infrastructure/context.ts';
 import type { EncodedPhoto } from './photo-encoding.ts';
 
 /** The first two characters of `key` spread the files over 256 directories. */
-export function getMediaFilePath({ mediaDirectory }: ServerSettings, key: string, size: MediaSize): string {
+export function getMediaFilePath(
+  { mediaDirectory }: Pick<ServerSettings, 'mediaDirectory'>,
+  key: string,
+  size: MediaSize,
+): string {
   return path.join(mediaDirectory, 'photos', key.slice(0, 2), `${key}.${size}.jpg`);
 }
 
