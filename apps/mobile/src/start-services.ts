@@ -14,7 +14,10 @@ import { startImportSync } from './features/import/start-import-sync.ts';
 import { startPostSync } from './features/posts/start-post-sync.ts';
 import { startDeviceTokenSync } from './features/push/start-device-token-sync.ts';
 import { startRecorder } from './features/recording/start-recorder.ts';
+import { startRouteAlerts } from './features/route-following/route-alerts.ts';
+import { startRouteCleanup } from './features/route-following/route-cleanup.ts';
 import { watchSessionExpiry } from './features/sign-in/session-expiry.ts';
+import { startSplitAnnouncements } from './features/voice/split-announcements.ts';
 import type { Unsubscribe } from './platform/device-state.ts';
 
 /** Starts the background work, and restarts the per-user part at each sign-in. */
@@ -54,6 +57,9 @@ function startUserServices(services: UserServices): Unsubscribe[] {
     startDeviceTokenSync(services),
     startFriendSync(services),
     startInboxSync(services),
+    startRouteAlerts(services),
+    startRouteCleanup(services),
+    startSplitAnnouncements(services),
     services.realtime.startConnection(),
     runOnSyncTriggers(services, () => downloadAccount(services)),
     runOnSyncTriggers(services, () => downloadActivityChanges(services)),

@@ -10,6 +10,7 @@ import { FriendDetails } from '../live/FriendDetails.tsx';
 import { LiveConnectionBanner } from '../live/LiveConnectionBanner.tsx';
 import { useFriendLink } from '../live/use-friend-link.ts';
 import { useFriendMarkers, type FriendSelection } from '../live/use-friend-markers.tsx';
+import { openLoops } from '../loops/open-loops.ts';
 import type { PlaceSearchHandle } from '../places/PlaceSearchField.tsx';
 import { PinListSheet } from '../posts/PinListSheet.tsx';
 import { useMapPins } from '../posts/use-map-pins.ts';
@@ -105,6 +106,7 @@ export function MapScreen(): ReactNode {
         polylines={polylines}
         markers={markers}
         onPress={handleMapPress}
+        onLongPress={openLoops}
         onDragStart={handleDragStart}
         onRegionChange={camera.handleRegionChange}
       />
@@ -137,7 +139,7 @@ export function MapScreen(): ReactNode {
         )}
         {selection?.kind === 'place' && <PlaceDetails place={selection.target} onClose={clearSelection} />}
         {selection?.kind === 'friend' && <FriendDetails friendId={selection.friendId} onClose={clearSelection} />}
-        {!selection && <MapActions center={position ?? camera.region} />}
+        {!selection && <MapActions position={position} region={camera.region} />}
       </MapPanel>
       <PinListSheet pins={pins.listedPins} onClose={pins.closeList} />
     </View>

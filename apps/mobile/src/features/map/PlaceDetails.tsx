@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Place } from '../../data/place-search.ts';
 import { Text } from '../../ui/Text.tsx';
+import { LoopsFromHereButton } from '../loops/LoopsFromHereButton.tsx';
 import { formatPlaceArea } from '../places/place-description.ts';
 import { PanelTitle } from './PanelTitle.tsx';
 
@@ -11,6 +12,7 @@ export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => 
       <Text variant="callout" color="textSecondary" numberOfLines={1}>
         {formatPlaceArea(place)}
       </Text>
+      <LoopsFromHereButton start={place} />
     </>
   );
 }

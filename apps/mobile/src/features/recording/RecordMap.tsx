@@ -8,12 +8,14 @@ import { useLocalData } from '../../data/local-data.ts';
 import { useServices } from '../../data/services.ts';
 import type { MapCircle, MapHandle, MapRegion } from '../../platform/map.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { spacing, traceStyles } from '../../ui/tokens.ts';
 import { useGlowOverlays } from '../glow/use-glow-overlays.ts';
 import { findInitialRegion, WORLD_REGION } from '../map/initial-region.ts';
 import { createPositionMarker } from '../map/map-markers.tsx';
-import { createRegionAround } from '../map/map-region.ts';
+import { createRegionAround, fitRegionToLines } from '../map/map-region.ts';
 import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
+import { useFollowedRoute } from '../route-following/followed-route.ts';
+import { useRouteOverlays } from '../route-following/use-route-overlays.ts';
 import type { LiveLine } from './live-line.ts';
 import { useLiveLineOverlays } from './use-live-line-overlays.ts';
 
@@ -35,7 +37,10 @@ const READY_SPAN_FACTOR = 2;
 const MIN_CAMERA_MOVE_FRACTION = 0.03;
 const NO_CIRCLES: MapCircle[] = [];
 
-/** Shows the glow and the route so far, and follows `position` until the user drags the map. */
+/**
+ * Shows the glow, the followed route and the line so far. Until the user drags the map, the camera follows `position`,
+ * or frames the followed route before Start.
+ */
 export function RecordMap({ type, position, line, isRecording, paddingBottom, children }: RecordMapProps): ReactNode {
   const { MapView } = useServices().platform;
   const insets = useSafeAreaInsets();
@@ -50,20 +55,31 @@ export function RecordMap({ type, position, line, isRecording, paddingBottom, ch
   if (target && (!center || computeDistanceMeters(center, target) > spanMeters * MIN_CAMERA_MOVE_FRACTION)) {
     setCenter(target);
   }
+  const routeLine = useFollowedRoute()?.line;
+  const cameraRegion = useMemo(() => {
+    if (routeLine && !isRecording) return fitRegionToLines([routeLine]);
+    return center && createRegionAround(center, spanMeters);
+  }, [routeLine, isRecording, center, spanMeters]);
   useEffect(() => {
-    if (center && isFollowing) mapRef.current?.animateToRegion(createRegionAround(center, spanMeters));
-  }, [center, isFollowing, spanMeters]);
+    if (cameraRegion && isFollowing) mapRef.current?.animateToRegion(cameraRegion);
+  }, [cameraRegion, isFollowing]);
 
-  const glowOverlays = useGlowOverlays(visibleRegion, type, { isDimmed: isRecording }).overlays;
+  const glowOverlays = useGlowOverlays(visibleRegion, type, {
+    isDimmed: isRecording || routeLine !== undefined,
+  }).overlays;
+  const routeOverlays = useRouteOverlays(routeLine, visibleRegion, traceStyles.followed);
   const lineOverlays = useLiveLineOverlays(line);
-  const polylines = useMemo(() => [...glowOverlays, ...lineOverlays], [glowOverlays, lineOverlays]);
+  const polylines = useMemo(
+    () => [...glowOverlays, ...routeOverlays, ...lineOverlays],
+    [glowOverlays, routeOverlays, lineOverlays],
+  );
 
   return (
     <View style={[styles.container, { paddingBottom }]}>
       <View style={StyleSheet.absoluteFill}>
         <MapView
           ref={mapRef}
-          initialRegion={center ? createRegionAround(center, spanMeters) : WORLD_REGION}
+          initialRegion={cameraRegion ?? WORLD_REGION}
           padding={{ top: insets.top, right: 0, bottom: paddingBottom, left: 0 }}
           isInteractive
           circles={NO_CIRCLES}

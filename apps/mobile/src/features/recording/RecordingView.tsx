@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RouteProgressBar } from '../route-following/RouteProgressBar.tsx';
 import { Countdown } from './Countdown.tsx';
 import { PauseBanner } from './PauseBanner.tsx';
 import { computeRecordingMetrics, computeTimerOrigin } from './recording-metrics.ts';
@@ -27,6 +28,7 @@ export function RecordingView({ recording }: { recording: Recording }): ReactNod
         >
           <RecordingOverlay recording={recording} nowMs={nowMs} />
         </RecordMap>
+        <RouteProgressBar />
         {recording.pauseReason !== 'finishing' && <PauseBanner metrics={metrics} />}
         <RecordingPanel recording={recording} metrics={metrics} />
       </View>

@@ -10,7 +10,8 @@ import { useControlDiameters } from './use-control-diameters.ts';
 type RoundControlProps = Omit<ComponentProps<typeof Touchable>, 'children' | 'style'> & {
   icon: LucideIcon;
   label: string;
-  variant?: 'primary' | 'secondary';
+  /** `selected` is a secondary control whose feature is on. */
+  variant?: 'primary' | 'secondary' | 'selected';
   isFilled?: boolean;
   isPending?: boolean;
   /** Drawn over the circle. */
@@ -29,8 +30,8 @@ export function RoundControl({
   children,
   ...touchableProps
 }: RoundControlProps): ReactNode {
-  const diameter = useControlDiameters()[variant];
-  const color = variant === 'primary' ? 'textOnAccent' : 'text';
+  const diameter = useControlDiameters()[variant === 'primary' ? 'primary' : 'secondary'];
+  const color = variant === 'secondary' ? 'text' : 'textOnAccent';
   return (
     <Touchable aria-label={label} aria-busy={isPending} style={styles.control} {...touchableProps}>
       <View style={[styles.circle, styles[variant], { width: diameter, height: diameter }]}>
@@ -53,4 +54,5 @@ const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surfaceRaised },
+  selected: { backgroundColor: colors.text },
 });

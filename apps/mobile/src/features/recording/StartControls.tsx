@@ -5,6 +5,8 @@ import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
 import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
 import { LiveShareStartRow } from '../live/LiveShareStartRow.tsx';
+import { RouteControl } from '../route-following/RouteControl.tsx';
+import { VoiceControl } from '../voice/VoiceControl.tsx';
 import { ControlRow } from './ControlRow.tsx';
 import { selectedActivityTypeAtom, useSelectedActivityType } from './selected-activity-type.ts';
 import { StartButton } from './StartButton.tsx';
@@ -27,7 +29,7 @@ export function StartControls(): ReactNode {
         onChange={(value) => setType(value)}
       />
       <LiveShareStartRow />
-      <ControlRow alignItems="center">
+      <ControlRow alignItems="center" leading={<RouteControl />} trailing={<VoiceControl />}>
         <StartButton type={type} />
       </ControlRow>
     </>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { hasRoute } from '../activities/activity-route.ts';
+import { FollowRouteRow } from '../route-following/FollowRouteRow.tsx';
 import { ShareGpxRow } from './ShareGpxRow.tsx';
 
 type SummaryActionsProps = { activity: Activity; isSaved: boolean; onDelete: () => void };
@@ -11,6 +12,7 @@ type SummaryActionsProps = { activity: Activity; isSaved: boolean; onDelete: () 
 export function SummaryActions({ activity, isSaved, onDelete }: SummaryActionsProps): ReactNode {
   return (
     <RowGroup>
+      {isSaved && hasRoute(activity) && <FollowRouteRow activity={activity} />}
       {hasRoute(activity) && <ShareGpxRow activity={activity} />}
       {isSaved && <ListRow title="Delete activity" icon={Trash} isDestructive hasChevron={false} onPress={onDelete} />}
     </RowGroup>
