@@ -5,6 +5,7 @@ import { downloadRemoteConfig } from './data/remote-config.ts';
 import { userServicesAtom, type Services, type UserServices } from './data/services.ts';
 import { revokeLeftoverTokens } from './data/session.ts';
 import { runOnSyncTriggers, startUploadRetries } from './data/sync-triggers.ts';
+import { watchAccountDeletion } from './features/account-deletion/local-deletion.ts';
 import { downloadActivityChanges } from './features/activities/activity-sync.ts';
 import { startFriendSync } from './features/friends/friend-sync.ts';
 import { startInboxSync } from './features/messages/message-sync.ts';
@@ -49,6 +50,7 @@ export function startServices(services: Services): Unsubscribe {
 function startUserServices(services: UserServices): Unsubscribe[] {
   return [
     watchSessionExpiry(services),
+    watchAccountDeletion(services),
     startUploadRetries(services),
     startImportSync(services),
     startPostSync(services),

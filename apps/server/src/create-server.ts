@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { registerExportRoutes } from './features/export/export-routes.ts';
 import { registerGlowRoutes } from './features/glow/glow-router.ts';
 import { registerImportRoutes } from './features/imports/import-routes.ts';
+import { registerLegalRoutes } from './features/legal/legal-routes.ts';
 import { registerMediaRoutes } from './features/media/media-routes.ts';
 import { registerRealtimeRoutes } from './features/realtime/realtime-routes.ts';
 import type { ServerContext, ServerDependencies } from './infrastructure/context.ts';
@@ -27,6 +28,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerGlowRoutes(app, context);
   registerExportRoutes(app, context);
   await registerImportRoutes(app, context);
+  await registerLegalRoutes(app, context);
   await registerMediaRoutes(app, context);
   await registerRealtimeRoutes(app, context);
   registerRouter(app, context, router);

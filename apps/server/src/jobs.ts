@@ -1,4 +1,7 @@
+import { deleteFailedJobsJob, purgeDeletedAccountsJob } from './features/account-deletion/deletion-jobs.ts';
 import { retrimActivitiesJob } from './features/activities/retrim-job.ts';
+import { deleteExpiredNoncesJob } from './features/apple/nonces.ts';
+import { revokeAppleAuthorizationJob } from './features/apple/revocation.ts';
 import { deleteExpiredCredentialsJob } from './features/auth/auth-jobs.ts';
 import { glowJobs } from './features/glow/glow-jobs.ts';
 import { importJobs } from './features/imports/import-jobs.ts';
@@ -20,4 +23,8 @@ export const jobs: Job[] = [
   expireMediaJob,
   expireConnectionsJob,
   sendPushJob,
+  deleteExpiredNoncesJob,
+  revokeAppleAuthorizationJob,
+  purgeDeletedAccountsJob,
+  deleteFailedJobsJob,
 ];

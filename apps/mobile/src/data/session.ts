@@ -4,7 +4,14 @@ import { logBackgroundError } from './errors.ts';
 import { sendWithTimeout } from './http.ts';
 import { createRealtimeClient } from './realtime-client.ts';
 import { userServicesAtom, type Services, type UserServices } from './services.ts';
-import { createTokenManager, deleteTokens, isSessionExpiredAtom, readTokens, writeTokens } from './token-manager.ts';
+import {
+  createTokenManager,
+  deleteTokens,
+  isAccountDeletedAtom,
+  isSessionExpiredAtom,
+  readTokens,
+  writeTokens,
+} from './token-manager.ts';
 
 /** Restores the signed-in user from SQLite alone, so that recording needs neither the network nor the keychain. */
 export function restoreSession(services: Services): void {
@@ -24,6 +31,7 @@ export async function beginSession(services: Services, { tokens, account }: Sign
     [account.id, JSON.stringify(account)],
   );
   store.set(isSessionExpiredAtom, false);
+  store.set(isAccountDeletedAtom, false);
   store.set(userServicesAtom, createUserServices(services, account.id));
 }
 

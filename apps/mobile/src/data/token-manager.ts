@@ -28,6 +28,9 @@ const REFRESH_AFTER_MS = 10 * MINUTE_MS;
 /** True from the server's refusal of the refresh token until the next sign-in. */
 export const isSessionExpiredAtom = atom(false);
 
+/** True from the server's report that the account is deleted until the next sign-in. */
+export const isAccountDeletedAtom = atom(false);
+
 export async function readTokens({ secureStorage }: Platform): Promise<StoredTokens | null> {
   return JSON.parse((await secureStorage.getItem(TOKENS_KEY)) ?? 'null');
 }
@@ -65,6 +68,7 @@ export function createTokenManager({ platform, publicApi, store }: Services): To
 
   async function exchangeRefreshToken(refreshToken: string): Promise<string> {
     const tokens = await publicApi.auth.refreshSession({ refreshToken }).catch((error: unknown) => {
+      if (getErrorCode(error) === 'GONE' && !isClosed) store.set(isAccountDeletedAtom, true);
       if (getErrorCode(error) !== 'UNAUTHORIZED') throw error;
       return null;
     });

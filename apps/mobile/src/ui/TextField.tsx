@@ -16,6 +16,8 @@ export type TextFieldProps = TextInputProps & {
   icon?: LucideIcon;
   trailing?: ReactNode;
   isCompact?: boolean;
+  /** Draws the border in the danger colour without an `error`. */
+  isDestructive?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 };
@@ -28,6 +30,7 @@ export function TextField({
   icon,
   trailing,
   isCompact = false,
+  isDestructive = false,
   containerStyle,
   style,
   onFocus,
@@ -42,7 +45,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[styles.field, isFocused && styles.focused, (isDestructive || Boolean(error)) && styles.invalid]}>
         {icon && <Icon icon={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}

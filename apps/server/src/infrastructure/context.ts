@@ -3,6 +3,7 @@ import type { Clock } from '@streetglow/core/clock';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { AppleClient } from '../features/apple/apple-client.ts';
 import type { Database } from './database.ts';
 import type { EventBus } from './event-bus.ts';
 import type { Mailer } from './mailer.ts';
@@ -31,6 +32,8 @@ export type ServerDependencies = {
   logger: Logger;
   mailer: Mailer;
   pushSender: PushSender;
+  /** Null turns Sign in with Apple off. */
+  appleClient: AppleClient | null;
 };
 
 /** What request handlers, jobs and commands receive. */

@@ -34,7 +34,10 @@ export const authContract = {
     .output(signInResultSchema),
 
   refreshSession: defineRoute('POST', '/auth/refresh', 'Exchange a refresh token for new tokens')
-    .errors({ UNAUTHORIZED: { message: 'refreshToken is invalid, expired or revoked' } })
+    .errors({
+      UNAUTHORIZED: { message: 'refreshToken is invalid, expired or revoked' },
+      GONE: { message: 'account was deleted' },
+    })
     .input(type({ refreshToken: tokenSchema }))
     .output(sessionTokensSchema),
 

@@ -1,6 +1,7 @@
 import { publicProcedures } from '../../infrastructure/procedures.ts';
 import { verifyToken } from '../../infrastructure/tokens.ts';
 import { findOrCreateUser } from '../account/users.ts';
+import { isTokenOfDeletedAccount } from '../account-deletion/account-deletion.ts';
 import { refreshSession, revokeSession, signInUser } from './sessions.ts';
 import { consumeSignInCode, sendSignInCode } from './sign-in-codes.ts';
 
@@ -19,8 +20,9 @@ export const authRouter = {
 
   refreshSession: procedures.refreshSession.handler(async ({ context, input, errors }) => {
     const tokens = await refreshSession(context, input.refreshToken);
-    if (!tokens) throw errors.UNAUTHORIZED();
-    return tokens;
+    if (tokens) return tokens;
+    const isAccountDeleted = await isTokenOfDeletedAccount(context, input.refreshToken);
+    throw isAccountDeleted ? errors.GONE() : errors.UNAUTHORIZED();
   }),
 
   signOut: procedures.signOut.handler(async ({ context, input }) => {

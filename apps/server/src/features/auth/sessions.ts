@@ -1,6 +1,7 @@
 import type { SessionTokens, SignInResult } from '@streetglow/api/contracts/auth';
 import type { Session } from '../../infrastructure/authentication.ts';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
+import type { Database } from '../../infrastructure/database.ts';
 import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
 import { signToken, verifyToken, type TokenClaims } from '../../infrastructure/tokens.ts';
 import { getAccount, lockUser } from '../account/users.ts';
@@ -47,6 +48,16 @@ export async function revokeSession({ database }: ServerContext, { userId, sessi
     await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
     await publishEvent(transaction, sessionRevokedTopic, { userId, sessionId });
   });
+}
+
+/** Deleting the sessions also deletes their device tokens and live location. The event closes their sockets. */
+export async function revokeUserSessions(transaction: Database, userId: string): Promise<void> {
+  const sessions = await transaction
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .returning(['userId', 'id as sessionId'])
+    .execute();
+  for (const session of sessions) await publishEvent(transaction, sessionRevokedTopic, session);
 }
 
 async function issueTokens(context: ServerContext, claims: TokenClaims): Promise<SessionTokens> {

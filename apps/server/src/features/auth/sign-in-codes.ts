@@ -6,6 +6,17 @@ import { getCurrentDate, type ServerContext } from '../../infrastructure/context
 import { computeKeyedHash } from '../../infrastructure/keyed-hash.ts';
 import { consumeRateLimit, releaseRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 
+/** A code is valid only for the purpose that its e-mail names. */
+type CodePurpose = 'signIn' | 'accountDeletion';
+
+const MAIL_TEXT_BY_PURPOSE: Record<CodePurpose, { subjectSuffix: string; textPrefix: string }> = {
+  signIn: { subjectSuffix: 'is your Streetglow code', textPrefix: 'Your Streetglow sign-in code is' },
+  accountDeletion: {
+    subjectSuffix: 'is your code to delete your Streetglow account',
+    textPrefix: 'To delete your Streetglow account for good, enter the code',
+  },
+};
+
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
@@ -15,17 +26,22 @@ const SENDS_PER_IP: RateLimit = { name: 'sign-in codes per IP address', maxCount
 const FAILURES_PER_ADDRESS: RateLimit = { name: 'failed sign-ins', maxCount: 20, windowSeconds: 86_400 };
 
 /** Replaces any earlier code. It never reads `users`, so known and unknown addresses answer alike. */
-export async function sendSignInCode(context: ServerContext, email: string, ipAddress: string): Promise<void> {
+export async function sendSignInCode(
+  context: ServerContext,
+  email: string,
+  ipAddress: string,
+  purpose: CodePurpose = 'signIn',
+): Promise<void> {
   await consumeRateLimit(context, SENDS_PER_IP, ipAddress);
   await consumeRateLimit(context, SENDS_PER_ADDRESS, email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  await storeCode(context, email, code);
+  await storeCode(context, email, code, purpose);
   try {
     await context.mailer.sendMail({
       to: email,
-      subject: `${code} is your Streetglow code`,
-      text: `Your Streetglow sign-in code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this e-mail.\n`,
+      subject: `${code} ${MAIL_TEXT_BY_PURPOSE[purpose].subjectSuffix}`,
+      text: `${MAIL_TEXT_BY_PURPOSE[purpose].textPrefix} ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this e-mail.\n`,
     });
   } catch (error) {
     context.logger.warn({ err: error }, 'sending a sign-in code failed');
@@ -35,10 +51,15 @@ export async function sendSignInCode(context: ServerContext, email: string, ipAd
 }
 
 /** Returns whether `code` was valid. A valid code is deleted. */
-export async function consumeSignInCode(context: ServerContext, email: string, code: string): Promise<boolean> {
+export async function consumeSignInCode(
+  context: ServerContext,
+  email: string,
+  code: string,
+  purpose: CodePurpose = 'signIn',
+): Promise<boolean> {
   // Each attempt is counted before it is checked, so that concurrent guesses cannot exceed either limit.
   await consumeRateLimit(context, FAILURES_PER_ADDRESS, email);
-  const { emailHash, codeHash } = hashCode(context, email, code);
+  const { emailHash, codeHash } = hashCode(context, email, code, purpose);
   const attempt = await context.database
     .updateTable('signInCodes')
     .set((expression) => ({ attemptCount: expression('attemptCount', '+', 1) }))
@@ -59,9 +80,9 @@ export async function consumeSignInCode(context: ServerContext, email: string, c
   return true;
 }
 
-async function storeCode(context: ServerContext, email: string, code: string): Promise<void> {
+async function storeCode(context: ServerContext, email: string, code: string, purpose: CodePurpose): Promise<void> {
   const expiresAt = new Date(context.clock.getTimeMs() + CODE_LIFETIME_MINUTES * MINUTE_MS);
-  const row = { ...hashCode(context, email, code), attemptCount: 0, expiresAt };
+  const row = { ...hashCode(context, email, code, purpose), attemptCount: 0, expiresAt };
   await context.database
     .insertInto('signInCodes')
     .values(row)
@@ -69,6 +90,14 @@ async function storeCode(context: ServerContext, email: string, code: string): P
     .execute();
 }
 
-function hashCode({ settings }: ServerContext, email: string, code: string): { emailHash: string; codeHash: string } {
-  return { emailHash: computeKeyedHash(settings, email), codeHash: computeKeyedHash(settings, `${email} ${code}`) };
+function hashCode(
+  { settings }: ServerContext,
+  email: string,
+  code: string,
+  purpose: CodePurpose,
+): { emailHash: string; codeHash: string } {
+  return {
+    emailHash: computeKeyedHash(settings, email),
+    codeHash: computeKeyedHash(settings, `${purpose} ${email} ${code}`),
+  };
 }
