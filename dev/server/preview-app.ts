@@ -4,6 +4,7 @@ import fastifyHttpProxy from '@fastify/http-proxy';
 import fastifyStatic from '@fastify/static';
 import { fastify, type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { FakeDependencies } from '../fakes/server/fake-dependencies.ts';
+import { registerAppleCredentialRoute } from './apple-credential-route.ts';
 import { registerCityRoutes } from './city-routes.ts';
 import type { Inbox, PreviewConfig } from './preview-types.ts';
 
@@ -56,6 +57,7 @@ export async function createPreviewApp(options: PreviewAppOptions): Promise<Fast
   });
   app.get('/_preview/config', async (): Promise<PreviewConfig> => ({ apiUrl: getApiUrl() }));
   app.get('/_preview/inbox', async () => getInbox(dependencies));
+  registerAppleCredentialRoute(app, dependencies.appleServer);
   registerCityRoutes(app, hasBaseMap);
   await app.register(fastifyStatic, { root: LIBRARY_DIRECTORIES, prefix: '/_preview/libraries/' });
   await app.register(fastifyHttpProxy, { upstream: metroUrl, websocket: true });

@@ -1,15 +1,18 @@
 import { useAtomValue } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isSessionExpiredAtom } from '../../data/token-manager.ts';
+import { useServices } from '../../data/services.ts';
+import { isAccountDeletedAtom, isSessionExpiredAtom } from '../../data/token-manager.ts';
 import { Artwork } from '../../ui/Artwork.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { fontFamilies, spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
+import { AppleSignInControl } from './AppleSignInControl.tsx';
 import { EmailForm } from './EmailForm.tsx';
 import { LegalLinks } from './LegalLinks.tsx';
 
@@ -18,6 +21,8 @@ const CARET_CLEARANCE = 130;
 
 export function SignInScreen(): ReactNode {
   const isSessionExpired = useAtomValue(isSessionExpiredAtom);
+  const isAccountDeleted = useAtomValue(isAccountDeletedAtom);
+  const { appleSignIn } = useServices().platform;
   const insets = useSafeAreaInsets();
   return (
     <ScrollScreen isFullBleed caretClearance={CARET_CLEARANCE} contentStyle={{ paddingBottom: insets.bottom }}>
@@ -28,8 +33,12 @@ export function SignInScreen(): ReactNode {
       </Artwork>
       <View style={styles.content}>
         <Slogan />
-        {isSessionExpired && <Banner icon={LogIn} message="Please sign in again. Nothing was lost." />}
+        {isAccountDeleted && <Banner icon={Check} tone="success" message="Your account was deleted." />}
+        {isSessionExpired && !isAccountDeleted && (
+          <Banner icon={LogIn} message="Please sign in again. Nothing was lost." />
+        )}
         <EmailForm />
+        {appleSignIn && <AppleSignInControl appleSignIn={appleSignIn} />}
         <LegalLinks />
       </View>
     </ScrollScreen>

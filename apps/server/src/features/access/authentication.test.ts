@@ -12,6 +12,8 @@ const PUBLIC_ROUTES = [
   'POST /auth/verify-code',
   'POST /auth/refresh',
   'POST /auth/sign-out',
+  'POST /auth/apple/nonce',
+  'POST /auth/apple',
 ];
 /** Their bodies are bytes, so they are outside the contract. */
 const MEDIA_ROUTES = ['POST /media', 'GET /media/{key}'];

@@ -1,0 +1,80 @@
+import { DELETION_CONFIRMATION, isDeletionConfirmed } from '@streetglow/api/contracts/account-deletion';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Share from 'lucide-react-native/icons/share';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../data/device-hooks.ts';
+import { getErrorMessage } from '../../data/errors.ts';
+import { useUserServices } from '../../data/services.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { ErrorText } from '../../ui/ErrorText.tsx';
+import { Header } from '../../ui/Header.tsx';
+import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { TextField } from '../../ui/TextField.tsx';
+import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
+import { useIsRecording } from '../recording/recording-state.ts';
+import { ContentSummary } from './ContentSummary.tsx';
+import { deleteAccount } from './delete-account.ts';
+
+export function DeleteAccountScreen(): ReactNode {
+  const services = useUserServices();
+  const isOnline = useIsOnline();
+  const isRecording = useIsRecording();
+  const isSmallScreen = useIsSmallScreen();
+  const [typedText, setTypedText] = useState('');
+  const deletion = useMutation({ mutationFn: () => deleteAccount(services) });
+  const isConfirmed = isDeletionConfirmed(typedText);
+
+  const confirmationField = (
+    <TextField
+      label={`Type ${DELETION_CONFIRMATION} to confirm`}
+      value={typedText}
+      isDestructive={isConfirmed}
+      isCompact={isSmallScreen}
+      readOnly={deletion.isPending}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+      onChangeText={setTypedText}
+    />
+  );
+  const footer = (
+    <>
+      {/* On a small screen the field would otherwise be out of view, below the content. */}
+      {isSmallScreen && confirmationField}
+      <ErrorText message={deletion.error && getErrorMessage(deletion.error)} />
+      <Button
+        label="Delete my account"
+        variant="destructive"
+        isDisabled={!isConfirmed || !isOnline}
+        isPending={deletion.isPending}
+        onPress={deletion.mutate}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={<Header title="Delete account" leading="close" />} footer={footer}>
+      {!isOnline && <Banner icon={WifiOff} message="Go online to delete your account." />}
+      {isRecording && <Banner icon={CircleDot} message="Your recording will be erased too." />}
+      <Text role="heading" variant={isSmallScreen ? 'heading' : 'title'}>
+        {isSmallScreen ? 'This can’t be undone' : 'This can’t\nbe undone'}
+      </Text>
+      <Text color="textSecondary">You’ll be signed out at once, and all of this will be erased.</Text>
+      <ContentSummary />
+      <Button
+        label="Export my data first"
+        variant="secondary"
+        icon={Share}
+        isDisabled={deletion.isPending}
+        onPress={() => router.navigate('/export')}
+      />
+      {!isSmallScreen && confirmationField}
+    </ScrollScreen>
+  );
+}
