@@ -52,5 +52,7 @@ export const importsContract = {
     importVisibilitySchema,
   ),
 
-  deleteImport: defineRoute('DELETE', '/imports/{id}', 'Stop an import and delete its results').input(importIdSchema),
+  stopImport: defineRoute('POST', '/imports/{id}/stop', 'Stop an import and keep what it has added').input(
+    importIdSchema,
+  ),
 };

@@ -2,9 +2,11 @@ import type { TraceVisibility } from '@streetglow/core/activity';
 import { sql } from 'kysely';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
+import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../account/users.ts';
 import { scheduleGlowUpdate } from '../activities/activity-processing.ts';
 import { getWindowStart } from '../glow/contributions.ts';
+import { deleteImportFileJob } from './import-files.ts';
 import { getOwnImport } from './import-queries.ts';
 
 type VisibilityEdit = { id: string; traceVisibility: TraceVisibility };
@@ -25,11 +27,19 @@ export function setImportVisibility(context: ServerContext, userId: string, edit
   });
 }
 
-/** Stops the import and removes its uploads and results. The activities that it has added stay. */
-export function deleteImport(database: Database, userId: string, importId: string): Promise<void> {
+/** Drops the files that have no result yet. The results and activities so far stay. */
+export function stopImport(database: Database, userId: string, importId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    await transaction.deleteFrom('imports').where('id', '=', importId).where('userId', '=', userId).execute();
+    await getOwnImport(transaction, userId, importId);
+    const stoppedUploads = await transaction
+      .updateTable('importUploads')
+      .set(({ ref }) => ({ state: 'finished', fileCount: ref('processedFileCount') }))
+      .where('importId', '=', importId)
+      .where('state', '=', 'queued')
+      .returning('id')
+      .execute();
+    for (const { id } of stoppedUploads) await enqueueJob(transaction, deleteImportFileJob, { uploadId: id });
   });
 }
 

@@ -81,7 +81,7 @@ function queueUpload(context: ServerContext, uploadId: string): Promise<void> {
       .set({ state: 'queued', updatedAt: getCurrentDate(context) })
       .where('id', '=', uploadId)
       .returning('id')
-      .executeTakeFirstOrThrow(() => new ORPCError('GONE', { message: `import of upload ${uploadId} was deleted` }));
+      .executeTakeFirstOrThrow(() => new ORPCError('GONE', { message: `upload ${uploadId} was deleted` }));
     await scheduleUploadProcessing(transaction, uploadId);
   });
 }

@@ -1,5 +1,5 @@
 import { authenticatedProcedures } from '../../infrastructure/procedures.ts';
-import { deleteImport, setImportVisibility } from './import-edits.ts';
+import { setImportVisibility, stopImport } from './import-edits.ts';
 import { findLatestImport, listImportResults } from './import-queries.ts';
 
 const procedures = authenticatedProcedures.imports;
@@ -17,7 +17,7 @@ export const importsRouter = {
     setImportVisibility(context, context.userId, input),
   ),
 
-  deleteImport: procedures.deleteImport.handler(({ context: { database, userId }, input }) =>
-    deleteImport(database, userId, input.id),
+  stopImport: procedures.stopImport.handler(({ context: { database, userId }, input }) =>
+    stopImport(database, userId, input.id),
   ),
 };

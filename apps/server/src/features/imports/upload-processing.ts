@@ -98,8 +98,8 @@ async function readSource({ clock }: ServerContext, source: ActivitySource): Pro
 }
 
 /**
- * Commits the activity, its result and the upload's progress together. Returns false when the upload was deleted,
- * or when another run has already saved this file.
+ * Commits the activity, its result and the upload's progress together. Returns false when the upload was stopped
+ * or deleted, or when another run has already saved this file.
  */
 function saveResult(
   context: ServerContext,
@@ -134,6 +134,7 @@ async function advanceProgress(
     .updateTable('importUploads')
     .set({ state, fileCount, processedFileCount, attemptCount: 0, updatedAt })
     .where('id', '=', uploadId)
+    .where('state', '=', 'queued')
     .where('processedFileCount', '=', fileIndex)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) return false;

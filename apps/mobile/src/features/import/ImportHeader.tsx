@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsOnline } from '../../data/device-hooks.ts';
+import { useUserServices } from '../../data/services.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Header } from '../../ui/Header.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { getLatestImportQuery } from './import-queries.ts';
+
+/** The header of every view, with a banner while the import's progress cannot be read. */
+export function ImportHeader(): ReactNode {
+  const isOnline = useIsOnline();
+  const { isError, refetch } = useQuery({ ...getLatestImportQuery(useUserServices()), enabled: false });
+
+  return (
+    <>
+      <Header title="Import activities" />
+      {!isOnline && <Banner icon={WifiOff} message="You’re offline. Connect to continue." style={styles.banner} />}
+      {isOnline && isError && (
+        <Banner
+          icon={CloudAlert}
+          message="Can’t check your imports"
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: spacing.screenMargin, marginVertical: spacing.sm } });
