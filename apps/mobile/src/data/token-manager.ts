@@ -59,6 +59,13 @@ export function createTokenManager({ platform, publicApi, store }: Services): To
     throw new ORPCError('UNAUTHORIZED', { message: 'the refresh token is missing or was refused' });
   }
 
+  /** The server's GONE is not passed on, because upload handlers read that code as the deletion of their item. */
+  function reportAccountDeletion(): never {
+    assertOpen();
+    store.set(isAccountDeletedAtom, true);
+    throw new ORPCError('UNAUTHORIZED', { message: 'the account was deleted' });
+  }
+
   async function loadTokens(): Promise<StoredTokens> {
     cachedTokens ??= await readTokens(platform);
     assertOpen();
@@ -68,7 +75,7 @@ export function createTokenManager({ platform, publicApi, store }: Services): To
 
   async function exchangeRefreshToken(refreshToken: string): Promise<string> {
     const tokens = await publicApi.auth.refreshSession({ refreshToken }).catch((error: unknown) => {
-      if (getErrorCode(error) === 'GONE' && !isClosed) store.set(isAccountDeletedAtom, true);
+      if (getErrorCode(error) === 'GONE') reportAccountDeletion();
       if (getErrorCode(error) !== 'UNAUTHORIZED') throw error;
       return null;
     });

@@ -3,7 +3,7 @@ import type { Clock } from '@streetglow/core/clock';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { RateLimiterMemory } from 'rate-limiter-flexible';
-import type { AppleClient } from '../features/apple/apple-client.ts';
+import type { AppleClient } from './apple/apple-client.ts';
 import type { Database } from './database.ts';
 import type { EventBus } from './event-bus.ts';
 import type { Mailer } from './mailer.ts';
