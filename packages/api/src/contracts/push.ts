@@ -9,6 +9,6 @@ export type PushRouting = typeof pushRoutingSchema.infer;
 
 export const pushContract = {
   registerDeviceToken: defineRoute('PUT', '/me/device-token', 'Receive pushes on this phone until sign-out').input(
-    type({ token: /^[\w:.-]{1,1000}$/, provider: "'apns' | 'apns_sandbox' | 'fcm'" }),
+    type({ token: /^[\w-][\w:.-]{0,999}$/, provider: "'apns' | 'apns_sandbox' | 'fcm'" }),
   ),
 };

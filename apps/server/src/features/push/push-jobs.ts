@@ -1,16 +1,18 @@
 import type { Profile } from '@streetglow/api/contracts/profiles';
 import type { PushRouting } from '@streetglow/api/contracts/push';
+import { DAY_MS, HOUR_MS } from '@streetglow/core/clock';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { enqueueJob, type Job } from '../../infrastructure/jobs.ts';
+import type { PushMessage } from '../../infrastructure/push/push-sender.ts';
 import { findProfile } from '../profiles/profiles.ts';
 
 /** A push names the sender only: never message text or a position. */
-const BODY_BY_KIND: Record<PushRouting['kind'], string> = {
-  friend_request: 'Sent you a friend request',
-  message: 'Sent you a message',
-  live_share: 'Started sharing live location',
+const TEMPLATE_BY_KIND: Record<PushRouting['kind'], Pick<PushMessage, 'body' | 'lifetimeMs'>> = {
+  friend_request: { body: 'Sent you a friend request', lifetimeMs: 7 * DAY_MS },
+  message: { body: 'Sent you a message', lifetimeMs: 7 * DAY_MS },
+  live_share: { body: 'Started sharing live location', lifetimeMs: HOUR_MS },
 };
 
 /** Enqueues one job per phone, so that a retry for one phone never repeats the push on another. */
@@ -50,7 +52,12 @@ async function sendPush(context: ServerContext, sessionId: string, routing: Push
   if (!sender || !isEventCurrent(routing.kind, sender)) return;
 
   const { token, provider } = device;
-  const message = { title: sender.displayName, body: BODY_BY_KIND[routing.kind], routingData: routing };
+  const message = {
+    ...TEMPLATE_BY_KIND[routing.kind],
+    title: sender.displayName,
+    collapseKey: `${routing.kind}:${routing.senderId}`,
+    routingData: routing,
+  };
   const result = await context.pushSender.sendPush({ token, provider }, message);
   if (result === 'unregistered') await context.database.deleteFrom('deviceTokens').where('token', '=', token).execute();
 }

@@ -1,7 +1,15 @@
 export type PushTarget = { token: string; provider: 'apns' | 'apns_sandbox' | 'fcm' };
 
-/** `routingData` tells the app which screen a tap opens. */
-export type PushMessage = { title: string; body: string; routingData: Record<string, string> };
+export type PushMessage = {
+  title: string;
+  body: string;
+  /** Tells the app which screen a tap opens. */
+  routingData: Record<string, string>;
+  /** A push replaces a displayed one with the same key. APNs accepts at most 64 bytes. */
+  collapseKey: string;
+  /** How long the service holds the push for a phone that is offline. */
+  lifetimeMs: number;
+};
 
 /** `unregistered` means that the token is gone for good. Neither it nor `rejected` is worth a retry. */
 export type PushResult = 'sent' | 'unregistered' | 'rejected';
