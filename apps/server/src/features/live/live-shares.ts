@@ -1,5 +1,6 @@
 import { ORPCError } from '@orpc/server';
-import type { LiveUpdate } from '@streetglow/api/contracts/live';
+import { LIVE_LOCATION_LIFETIME_MS, type LiveUpdate } from '@streetglow/api/contracts/live';
+import { MINUTE_MS, SECOND_MS } from '@streetglow/core/clock';
 import { computeZoneCircles, isInsideHiddenCircle } from '@streetglow/core/hidden-circles';
 import type { Session } from '../../infrastructure/authentication.ts';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
@@ -11,6 +12,10 @@ import { presenceChangedTopic } from '../presence/presence.ts';
 import { enqueuePushes } from '../push/push-jobs.ts';
 
 export const liveLocationChangedTopic: EventTopic<{ userId: string }> = { name: 'liveLocationChanged' };
+
+const MIN_PUSH_INTERVAL_MS = 5 * MINUTE_MS;
+/** A phone abandons an update after 3 s. An older fix that arrives much later means that its clock was set back. */
+const MAX_REORDERING_DELAY_MS = 30 * SECOND_MS;
 
 export async function updateLiveShare(context: ServerContext, session: Session, update: LiveUpdate): Promise<void> {
   if (!context.settings.isLiveShareEnabled)
@@ -54,17 +59,20 @@ export async function publishLiveShareEnd(database: Database, userId: string): P
   await publishEvent(database, presenceChangedTopic, { userId });
 }
 
-/** Friends get one push per activity, however often live share is switched off and on. */
+/** Friends get one push per activity, and none for a share that closely follows another, as after a false start. */
 async function startLiveShare(
   transaction: Database,
   userId: string,
   { shareId, activityId }: LiveUpdate,
   createdAt: Date,
 ): Promise<void> {
+  const intervalStart = new Date(createdAt.getTime() - MIN_PUSH_INTERVAL_MS);
   const earlierShare = await transaction
     .selectFrom('liveShares')
     .select('id')
-    .where((expression) => expression.and({ userId, activityId }))
+    .where('userId', '=', userId)
+    .where('activityId', 'is not', null)
+    .where((expression) => expression('activityId', '=', activityId).or('createdAt', '>', intervalStart))
     .executeTakeFirst();
   await transaction
     .insertInto('liveShares')
@@ -82,11 +90,12 @@ async function saveLiveLocation(
 ): Promise<void> {
   const previousLocation = await transaction
     .selectFrom('liveLocations')
-    .select(['shareId', 'recordedAt'])
+    .select(['shareId', 'recordedAt', 'updatedAt'])
     .where('userId', '=', userId)
     .executeTakeFirst();
+  const previousAgeMs = previousLocation ? updatedAt.getTime() - previousLocation.updatedAt.getTime() : Infinity;
   const isOutOfOrder = previousLocation?.shareId === shareId && previousLocation.recordedAt.getTime() > recordedAt;
-  if (isOutOfOrder) return;
+  if (isOutOfOrder && previousAgeMs < MAX_REORDERING_DELAY_MS) return;
 
   // The phone withholds these positions too, but it may not know a zone that was added on another phone.
   const zoneCircles = computeZoneCircles(await getTrimSettings(transaction, userId));
@@ -100,5 +109,5 @@ async function saveLiveLocation(
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
     .execute();
   await publishEvent(transaction, liveLocationChangedTopic, { userId });
-  if (!previousLocation) await publishEvent(transaction, presenceChangedTopic, { userId });
+  if (previousAgeMs >= LIVE_LOCATION_LIFETIME_MS) await publishEvent(transaction, presenceChangedTopic, { userId });
 }

@@ -13,6 +13,7 @@ export type ConnectionRegistry = {
   listConnections(): Connection[];
   listUserConnections(userId: string): Connection[];
   listChannelConnections(channel: string): Connection[];
+  hasChannelConnections(channel: string): boolean;
 };
 
 type ConnectionIndex = Map<string, Set<Connection>>;
@@ -40,6 +41,7 @@ export function createConnectionRegistry(): ConnectionRegistry {
     listConnections: () => [...connectionsByUserId.values()].flatMap((connections) => [...connections]),
     listUserConnections: (userId) => [...(connectionsByUserId.get(userId) ?? [])],
     listChannelConnections: (channel) => [...(connectionsByChannel.get(channel) ?? [])],
+    hasChannelConnections: (channel) => connectionsByChannel.has(channel),
   };
 }
 

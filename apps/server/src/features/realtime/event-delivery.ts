@@ -42,6 +42,7 @@ export function startEventDelivery(context: ServerContext, registry: ConnectionR
 
   function deliverPresence({ userId }: { userId: string }): Promise<void> {
     return runInOrder(`presence:${userId}`, async () => {
+      if (!registry.hasChannelConnections('presence')) return;
       const { presence } = await database
         .selectNoFrom(selectPresence(context, userId).as('presence'))
         .executeTakeFirstOrThrow();
