@@ -12,6 +12,8 @@ export type AppLifecycle = {
   /** False while the app is in the background, headless or behind the lock screen. */
   isInForeground(): boolean;
   subscribeToChanges(listener: () => void): Unsubscribe;
+  /** Keeps the screen on until the returned function is called. On iOS, locking ends a file transfer. */
+  preventAutoLock(): () => void;
 };
 
 export type DeviceLocale = {

@@ -1,8 +1,23 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { setAppState } from '../../../test/native/app-state.ts';
 import { appLifecycle } from './app-lifecycle.ts';
 
+jest.mock('expo-keep-awake');
+
 beforeEach(() => setAppState('active'));
+
+it('releases only its own keep-awake tag', () => {
+  const activeTags = new Set<string | undefined>();
+  jest.mocked(activateKeepAwakeAsync).mockImplementation(async (tag) => void activeTags.add(tag));
+  jest.mocked(deactivateKeepAwake).mockImplementation(async (tag) => void activeTags.delete(tag));
+  const allowAutoLock = appLifecycle.preventAutoLock();
+  appLifecycle.preventAutoLock();
+
+  allowAutoLock();
+
+  expect(activeTags.size).toBe(1);
+});
 
 it.each([
   ['active', true],

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import type { AppLifecycle, Unsubscribe } from '../device-state.ts';
 
@@ -16,4 +17,18 @@ function subscribeToChanges(listener: () => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-export const appLifecycle: AppLifecycle = { isInForeground, subscribeToChanges };
+let keepAwakeCount = 0;
+
+/** Android rejects both calls while it has no activity. */
+function logKeepAwakeError(error: unknown): void {
+  console.warn('changing the keep-awake state failed', error);
+}
+
+function preventAutoLock(): () => void {
+  keepAwakeCount += 1;
+  const tag = `streetglow-${keepAwakeCount}`;
+  activateKeepAwakeAsync(tag).catch(logKeepAwakeError);
+  return () => void deactivateKeepAwake(tag).catch(logKeepAwakeError);
+}
+
+export const appLifecycle: AppLifecycle = { isInForeground, subscribeToChanges, preventAutoLock };
