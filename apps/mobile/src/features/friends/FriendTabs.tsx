@@ -5,7 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../data/account.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -28,7 +28,7 @@ const EMPTY_STATES = {
   outgoing: { icon: Send, title: 'No sent requests', message: 'Search for a handle above to add a friend.' },
 };
 
-export function FriendTabs({ renderUser }: { renderUser: (profile: Profile) => ReactNode }): ReactNode {
+export function FriendTabs({ renderUser }: { renderUser: (profile: Profile) => ReactElement }): ReactNode {
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const selectedTab: keyof FriendLists = tab === 'incoming' || tab === 'outgoing' ? tab : 'friends';
   const friendLists = useFriendLists();

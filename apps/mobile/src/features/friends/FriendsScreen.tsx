@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActionSheet } from '../../ui/ActionSheet.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -21,7 +21,7 @@ export function FriendsScreen(): ReactNode {
   const [isScreenMenuVisible, setIsScreenMenuVisible] = useState(false);
   const [userMenu, setUserMenu] = useState<UserMenuState | null>(null);
 
-  function renderUser(profile: Profile): ReactNode {
+  function renderUser(profile: Profile): ReactElement {
     return <ProfileRow profile={profile} onOpenMenu={(user) => setUserMenu({ user, isVisible: true })} />;
   }
 

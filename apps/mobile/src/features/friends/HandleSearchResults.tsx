@@ -1,6 +1,6 @@
 import { MIN_HANDLE_SEARCH_CHARACTERS, normalizeHandleSearch, type Profile } from '@streetglow/api/contracts/profiles';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -11,7 +11,7 @@ import { mergeSearchResults } from './search-results.ts';
 import { useShareInvitation } from './use-share-invitation.ts';
 import { UserList } from './UserList.tsx';
 
-type HandleSearchResultsProps = { text: string; renderUser: (profile: Profile) => ReactNode };
+type HandleSearchResultsProps = { text: string; renderUser: (profile: Profile) => ReactElement };
 
 const DEBOUNCE_DELAY_MS = 300;
 

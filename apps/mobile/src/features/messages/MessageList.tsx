@@ -81,7 +81,6 @@ export function MessageList({ conversation, otherUser, isRequest, ref }: Message
         maintainVisibleContentPosition
         onStartReached={() => loadNextPage(messagesQuery)}
         ListHeaderComponent={header}
-        indicatorStyle="white"
         style={styles.list}
         contentContainerStyle={styles.content}
       />

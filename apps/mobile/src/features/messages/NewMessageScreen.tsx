@@ -1,7 +1,7 @@
 import type { Profile } from '@streetglow/api/contracts/profiles';
 import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -11,7 +11,7 @@ import { HandleSearchResults } from '../friends/HandleSearchResults.tsx';
 import { UserList } from '../friends/UserList.tsx';
 import { UserRow } from '../friends/UserRow.tsx';
 
-function renderRecipient(profile: Profile): ReactNode {
+function renderRecipient(profile: Profile): ReactElement {
   return <UserRow user={profile} onPress={() => router.replace(`/conversation/${profile.id}`)} />;
 }
 

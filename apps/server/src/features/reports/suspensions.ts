@@ -1,19 +1,13 @@
 import { ConfigurationError } from '../../infrastructure/command.ts';
 import type { Database } from '../../infrastructure/database.ts';
-import { publishEvent } from '../../infrastructure/event-bus.ts';
-import { sessionRevokedTopic } from '../auth/sessions.ts';
+import { revokeUserSessions } from '../auth/sessions.ts';
 import { publishUserVisibilityChange } from '../friends/relationship-changes.ts';
 import { quoteUserText } from './report-format.ts';
 
-/** Deleting the sessions also deletes their device tokens and live location. The event closes their sockets. */
+/** Revoking the sessions also closes their sockets, and deletes their device tokens and live location. */
 export async function suspendUser(transaction: Database, userId: string, suspendedAt: Date): Promise<void> {
   await transaction.updateTable('users').set({ suspendedAt }).where('id', '=', userId).execute();
-  const sessions = await transaction
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .returning(['userId', 'id as sessionId'])
-    .execute();
-  for (const session of sessions) await publishEvent(transaction, sessionRevokedTopic, session);
+  await revokeUserSessions(transaction, userId);
   await publishUserVisibilityChange(transaction, userId);
 }
 
