@@ -1,13 +1,9 @@
 import type { Coordinate } from '@streetglow/core/geometry';
 import { listTileIdsNear } from '../tile-grid.ts';
-import { routeAroundCircle, type GuideCircle, type RouteSearch } from './circle-route.ts';
-import {
-  computeRouteLengthMeters,
-  createCandidate,
-  selectLoops,
-  type Loop,
-  type LoopCandidate,
-} from './loop-candidates.ts';
+import { createCandidate, MAX_LOOP_COUNT, selectCandidates, type Loop, type LoopCandidate } from './loop-candidates.ts';
+import { closeLoop } from './loop-closing.ts';
+import { findOutboundPath, type Heading } from './outbound-path.ts';
+import type { SearchContext } from './path-search.ts';
 import { createRoutingGraph, isGraphFull, type RoutingTileLoader } from './routing-graph.ts';
 import { addStartNode } from './start-node.ts';
 
@@ -24,17 +20,11 @@ export type LoopResult = { hasStreetData: boolean; loops: Loop[] };
 
 /** Any prefix is spread around the compass, because the work limit can end the search early. */
 const BEARINGS_DEGREES = [0, 180, 90, 270, 45, 225, 135, 315];
-const MAX_ATTEMPTS_PER_BEARING = 4;
-const SUFFICIENT_LENGTH_ERROR = 0.02;
-const MAX_RESCALE_FACTOR = 1.4;
+const HEADINGS = BEARINGS_DEGREES.map((bearingDegrees) => ({ bearingDegrees, isClockwise: true }));
+/** Tried only when the first headings give too few good loops. */
+const EXTRA_HEADINGS = BEARINGS_DEGREES.map((degrees) => ({ bearingDegrees: degrees + 22.5, isClockwise: false }));
 
-const MIN_LEG_COUNT = 4;
-/** A search's work grows with the square of its leg, so a long loop has more legs instead of longer ones. */
-const MAX_LEG_METERS = 5000;
-/** The typical length of a route relative to its straight legs. */
-const DETOUR_FACTOR = 1.1;
-
-/** The work limit of a query. The attempt that exceeds it is the last one. */
+/** The work limit of a query. The heading that exceeds it is the last one. */
 const MAX_SETTLED_NODE_COUNT = 1_500_000;
 
 /** Intensity is relative to the busiest street in the tiles this near to the start. */
@@ -50,31 +40,19 @@ async function findMaxUserCount({ start, loadTile }: LoopQuery): Promise<number>
   return maxUserCount;
 }
 
-function createGuideCircle(distanceMeters: number, bearingDegrees: number): GuideCircle {
-  const legCount = Math.max(MIN_LEG_COUNT, Math.ceil(distanceMeters / MAX_LEG_METERS));
-  const legMeters = distanceMeters / DETOUR_FACTOR / legCount;
-  const radiusMeters = legMeters / (2 * Math.sin(Math.PI / legCount));
-  return { bearingDegrees, radiusMeters, legCount, isClockwise: bearingDegrees % 90 === 0 };
-}
-
-/** Routes around a circle on the bearing, and rescales it until the route has the requested length. */
 async function findCandidates(
-  search: RouteSearch,
+  context: SearchContext,
+  headings: readonly Heading[],
   distanceMeters: number,
-  bearingDegrees: number,
 ): Promise<LoopCandidate[]> {
-  const { graph } = search;
-  const circle = createGuideCircle(distanceMeters, bearingDegrees);
   const candidates: LoopCandidate[] = [];
-  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPTS_PER_BEARING; attemptIndex++) {
-    if (graph.settledNodeCount >= MAX_SETTLED_NODE_COUNT || isGraphFull(graph)) break;
-    const steps = await routeAroundCircle(search, circle);
-    const candidate = createCandidate(steps, distanceMeters, graph.maxUserCount);
-    if (candidate) candidates.push(candidate);
-
-    const lengthRatio = computeRouteLengthMeters(steps) / distanceMeters;
-    if (Math.abs(lengthRatio - 1) <= SUFFICIENT_LENGTH_ERROR) break;
-    circle.radiusMeters /= Math.min(MAX_RESCALE_FACTOR, Math.max(1 / MAX_RESCALE_FACTOR, lengthRatio));
+  for (const heading of headings) {
+    if (context.settledNodeCount >= MAX_SETTLED_NODE_COUNT || isGraphFull(context.graph)) break;
+    const outboundPath = await findOutboundPath(context, heading, distanceMeters);
+    for (const arcs of await closeLoop(context, outboundPath, distanceMeters)) {
+      const candidate = createCandidate(context.graph, arcs, distanceMeters);
+      if (candidate) candidates.push(candidate);
+    }
   }
   return candidates;
 }
@@ -86,9 +64,10 @@ export async function findLoops(query: LoopQuery): Promise<LoopResult> {
   const startNode = await addStartNode(graph);
   if (startNode === null) return { hasStreetData: graph.tiles.length > 0, loops: [] };
 
-  const candidates: LoopCandidate[] = [];
-  for (const bearingDegrees of BEARINGS_DEGREES) {
-    candidates.push(...(await findCandidates({ graph, startNode, yieldToEventLoop }, distanceMeters, bearingDegrees)));
-  }
-  return { hasStreetData: true, loops: selectLoops(candidates) };
+  const context = { graph, startNode, yieldToEventLoop, settledNodeCount: 0 };
+  const candidates = await findCandidates(context, HEADINGS, distanceMeters);
+  const preferredCount = selectCandidates(candidates).filter((candidate) => candidate.isPreferred).length;
+  if (preferredCount < MAX_LOOP_COUNT)
+    candidates.push(...(await findCandidates(context, EXTRA_HEADINGS, distanceMeters)));
+  return { hasStreetData: true, loops: selectCandidates(candidates).map((candidate) => candidate.loop) };
 }

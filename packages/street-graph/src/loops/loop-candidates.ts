@@ -1,7 +1,7 @@
 import type { Coordinate } from '@streetglow/core/geometry';
 import { computeLineLengthMeters, simplifyLine } from '@streetglow/core/polyline';
 import { computeIntensity } from '../publication/published-segment.ts';
-import type { RouteStep } from './circle-route.ts';
+import { MAX_LENGTH_ERROR } from './loop-closing.ts';
 import {
   computeOverlapShare,
   computeRepeatedShare,
@@ -9,8 +9,9 @@ import {
   createLoopShape,
   type LoopShape,
 } from './loop-shape.ts';
+import { buildLine } from './paths.ts';
 import { computeCostPerMeter } from './routing-edges.ts';
-import { orientEdgePoints } from './routing-graph.ts';
+import { readArcEdge, type RoutingGraph } from './routing-graph.ts';
 
 /** `line` ends at its start. `popularShare` is the fraction of the length on popular streets. */
 export type Loop = { line: Coordinate[]; lengthMeters: number; popularShare: number };
@@ -25,26 +26,19 @@ const SIMPLIFICATION_TOLERANCE_METERS = 2;
 
 const PREFERRED_LIMITS = { lengthError: 0.05, repeatedShare: 0.08 };
 /** For sparse networks and for starts on a long dead end, where no loop meets the preferred limits. */
-const ACCEPTED_LIMITS = { lengthError: 0.15, repeatedShare: 0.3 };
+const ACCEPTED_LIMITS = { lengthError: MAX_LENGTH_ERROR, repeatedShare: 0.3 };
 
 const SCORE_WEIGHTS = { lengthError: 3, repeatedShare: 4, narrowness: 1.5 };
 const MAX_OVERLAP_SHARE = 0.55;
-const MAX_LOOP_COUNT = 3;
+export const MAX_LOOP_COUNT = 3;
 
-export function computeRouteLengthMeters(steps: readonly RouteStep[]): number {
-  return steps.reduce((sum, { edge }) => sum + edge.lengthMeters, 0);
-}
-
-/** Returns null for a route outside the accepted limits. */
+/** Returns null for a loop outside the accepted limits. */
 export function createCandidate(
-  steps: readonly RouteStep[],
+  graph: RoutingGraph,
+  arcs: readonly number[],
   distanceMeters: number,
-  maxUserCount: number,
 ): LoopCandidate | null {
-  const line = simplifyLine(
-    steps.flatMap(({ arc, edge }) => orientEdgePoints(edge, arc)),
-    SIMPLIFICATION_TOLERANCE_METERS,
-  );
+  const line = simplifyLine(buildLine(graph, arcs), SIMPLIFICATION_TOLERANCE_METERS);
   const lengthMeters = computeLineLengthMeters(line);
   const lengthError = Math.abs(lengthMeters / distanceMeters - 1);
   if (lengthError > ACCEPTED_LIMITS.lengthError) return null;
@@ -53,11 +47,13 @@ export function createCandidate(
   const repeatedShare = computeRepeatedShare(shape);
   if (repeatedShare > ACCEPTED_LIMITS.repeatedShare) return null;
 
-  const routeMeters = computeRouteLengthMeters(steps);
+  let routeMeters = 0;
   let cost = 0;
   let popularMeters = 0;
-  for (const { edge } of steps) {
-    const intensity = computeIntensity(edge.userCount, maxUserCount);
+  for (const arc of arcs) {
+    const edge = readArcEdge(graph, arc);
+    const intensity = computeIntensity(edge.userCount, graph.maxUserCount);
+    routeMeters += edge.lengthMeters;
     cost += edge.lengthMeters * computeCostPerMeter(edge.penalty, intensity);
     if (intensity >= MIN_POPULAR_INTENSITY) popularMeters += edge.lengthMeters;
   }
@@ -73,8 +69,8 @@ export function createCandidate(
   };
 }
 
-/** Returns the best loops that differ from each other, best first. */
-export function selectLoops(candidates: readonly LoopCandidate[]): Loop[] {
+/** Returns the best candidates that differ from each other, best first. */
+export function selectCandidates(candidates: readonly LoopCandidate[]): LoopCandidate[] {
   const preferredCandidates = candidates.filter((candidate) => candidate.isPreferred);
   const eligibleCandidates = preferredCandidates.length > 0 ? preferredCandidates : candidates;
   const selection: LoopCandidate[] = [];
@@ -83,5 +79,5 @@ export function selectLoops(candidates: readonly LoopCandidate[]): Loop[] {
     if (isDistinct) selection.push(candidate);
     if (selection.length === MAX_LOOP_COUNT) break;
   }
-  return selection.map((candidate) => candidate.loop);
+  return selection;
 }

@@ -5,6 +5,7 @@ import {
   type PlanarPoint,
 } from '@streetglow/core/geometry';
 import { findLastIndexAtMost } from '@streetglow/core/interpolation';
+import { computePlanarDistance } from '../chords.ts';
 import { computeIntensity } from '../publication/published-segment.ts';
 import { listTileIdsNear } from '../tile-grid.ts';
 import { getCellId } from './route-corridor.ts';
@@ -28,8 +29,6 @@ export type RoutingGraph = {
   borderNodeById: Map<number, number>;
   /** Border nodes whose other tiles may not be loaded yet. */
   frontierNodes: Set<number>;
-  /** The work that all searches have done so far. */
-  settledNodeCount: number;
 
   nodeXs: number[];
   nodeYs: number[];
@@ -38,6 +37,7 @@ export type RoutingGraph = {
 
   nextArcs: number[];
   arcTargets: number[];
+  arcLengthsMeters: number[];
   /** Infinity against a one-way restriction. */
   arcCosts: number[];
   /** The corridor cell of each arc's midpoint. */
@@ -47,7 +47,7 @@ export type RoutingGraph = {
 export const NO_ARC = -1;
 
 /** Bounds the memory of a request. Further tiles are treated as the border of the street data. */
-const MAX_EDGE_COUNT = 600_000;
+const MAX_EDGE_COUNT = 1_000_000;
 
 export function createRoutingGraph(start: Coordinate, maxUserCount: number, loadTile: RoutingTileLoader): RoutingGraph {
   return {
@@ -58,12 +58,12 @@ export function createRoutingGraph(start: Coordinate, maxUserCount: number, load
     tiles: [],
     borderNodeById: new Map(),
     frontierNodes: new Set(),
-    settledNodeCount: 0,
     nodeXs: [],
     nodeYs: [],
     firstArcs: [],
     nextArcs: [],
     arcTargets: [],
+    arcLengthsMeters: [],
     arcCosts: [],
     arcCellIds: [],
   };
@@ -77,6 +77,10 @@ export function getNodePoint(graph: RoutingGraph, node: number): PlanarPoint {
   return { x: graph.nodeXs[node]!, y: graph.nodeYs[node]! };
 }
 
+export function computeNodeDistance(graph: RoutingGraph, firstNode: number, secondNode: number): number {
+  return computePlanarDistance(getNodePoint(graph, firstNode), getNodePoint(graph, secondNode));
+}
+
 export function getReverseArc(arc: number): number {
   return arc % 2 === 0 ? arc + 1 : arc - 1;
 }
@@ -84,11 +88,6 @@ export function getReverseArc(arc: number): number {
 export function readArcEdge({ tiles }: RoutingGraph, arc: number): RoutingEdge {
   const { tile, firstArc } = tiles[findLastIndexAtMost(tiles, (entry) => entry.firstArc, arc)]!;
   return readEdge(tile, Math.floor((arc - firstArc) / 2));
-}
-
-/** Returns the edge's points in the direction of `arc`. */
-export function orientEdgePoints({ points }: RoutingEdge, arc: number): Coordinate[] {
-  return arc % 2 === 0 ? points : points.toReversed();
 }
 
 function addNode(graph: RoutingGraph, tile: RoutingTile, nodeIndex: number): number {
@@ -108,12 +107,11 @@ function addNode(graph: RoutingGraph, tile: RoutingTile, nodeIndex: number): num
   return node;
 }
 
-function addArc(graph: RoutingGraph, sourceNode: number, targetNode: number, cost: number, cellId: number): void {
+function addArc(graph: RoutingGraph, sourceNode: number, targetNode: number, cost: number): void {
   graph.nextArcs.push(graph.firstArcs[sourceNode]!);
   graph.firstArcs[sourceNode] = graph.arcTargets.length;
   graph.arcTargets.push(targetNode);
   graph.arcCosts.push(cost);
-  graph.arcCellIds.push(cellId);
 }
 
 export function addTile(graph: RoutingGraph, tile: RoutingTile): void {
@@ -123,10 +121,13 @@ export function addTile(graph: RoutingGraph, tile: RoutingTile): void {
     const startNode = nodes[tile.startNodeIndexes[edgeIndex]!]!;
     const endNode = nodes[tile.endNodeIndexes[edgeIndex]!]!;
     const intensity = computeIntensity(tile.userCounts[edgeIndex]!, graph.maxUserCount);
-    const cost = tile.lengthsMeters[edgeIndex]! * computeCostPerMeter(tile.penalties[edgeIndex]!, intensity);
+    const lengthMeters = tile.lengthsMeters[edgeIndex]!;
+    const cost = lengthMeters * computeCostPerMeter(tile.penalties[edgeIndex]!, intensity);
     const cellId = getCellId(graph.projection.project(readEdgeMidpoint(tile, edgeIndex)));
-    addArc(graph, startNode, endNode, cost, cellId);
-    addArc(graph, endNode, startNode, tile.oneWayFlags[edgeIndex] === 1 ? Infinity : cost, cellId);
+    addArc(graph, startNode, endNode, cost);
+    addArc(graph, endNode, startNode, tile.oneWayFlags[edgeIndex] === 1 ? Infinity : cost);
+    graph.arcLengthsMeters.push(lengthMeters, lengthMeters);
+    graph.arcCellIds.push(cellId, cellId);
   }
 }
 
