@@ -78,7 +78,7 @@ const FRIEND_POSTS: (DemoPost & { author: { handle: string }; ageHours: number }
   {
     author: DEMO_FRIENDS.priya,
     ageHours: 27,
-    position: LANDMARKS.parqueBatlle,
+    position: LANDMARKS.zoo,
     activityType: 'run',
     visibility: 'selected',
     text: 'Intervals here on Tuesday at seven? The outer path is soft and flat.',
@@ -105,7 +105,7 @@ const FRIEND_POSTS: (DemoPost & { author: { handle: string }; ageHours: number }
   {
     author: DEMO_FRIENDS.ana,
     ageHours: 100,
-    position: LANDMARKS.obelisk,
+    position: LANDMARKS.university,
     activityType: 'run',
     visibility: 'friends',
     text: 'That hill is worse than it looks. Save something for the last 300 m.',

@@ -12,6 +12,7 @@ import { useFriendLink } from '../live/use-friend-link.ts';
 import { useFriendMarkers, type FriendSelection } from '../live/use-friend-markers.tsx';
 import { openLoops } from '../loops/open-loops.ts';
 import type { PlaceSearchHandle } from '../places/PlaceSearchField.tsx';
+import { FailedPinBanner } from '../posts/FailedPinBanner.tsx';
 import { PinListSheet } from '../posts/PinListSheet.tsx';
 import { useMapPins } from '../posts/use-map-pins.ts';
 import { LocationNotice } from './LocationNotice.tsx';
@@ -132,6 +133,7 @@ export function MapScreen(): ReactNode {
           />
         )}
         {locationIssue && <LocationNotice issue={locationIssue} onDismiss={dismissIssue} />}
+        <FailedPinBanner />
       </MapHeader>
       <MapPanel hasLegend={hasGlow && !selection} onLocate={showPosition}>
         {selection?.kind === 'street' && (

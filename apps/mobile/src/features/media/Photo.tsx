@@ -4,19 +4,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../data/services.ts';
 import { Icon } from '../../ui/Icon.tsx';
-import { colors } from '../../ui/tokens.ts';
+import { Text } from '../../ui/Text.tsx';
+import { colors, spacing } from '../../ui/tokens.ts';
 
 type PhotoProps = {
   /** Null shows the placeholder. */
   source: ImageSource | null;
   contentFit?: 'cover' | 'contain';
+  /** Shown below the icon of a failed image, where there is room for it. */
+  failureText?: string;
   style?: StyleProp<ViewStyle>;
   /** Called after the image has loaded or failed. */
   onSettled?: () => void;
 };
 
 /** A failed image is loaded again when its source or the connectivity changes. */
-export function Photo({ source, contentFit = 'cover', style, onSettled }: PhotoProps): ReactNode {
+export function Photo({ source, contentFit = 'cover', failureText, style, onSettled }: PhotoProps): ReactNode {
   const { connectivity } = useServices().platform;
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
   const hasFailed = source !== null && source === failedSource;
@@ -30,6 +33,11 @@ export function Photo({ source, contentFit = 'cover', style, onSettled }: PhotoP
   return (
     <View accessible role="img" aria-label={hasFailed ? 'Photo unavailable' : 'Photo'} style={[styles.frame, style]}>
       {hasFailed && <Icon icon={ImageOff} color="textSecondary" />}
+      {hasFailed && failureText ? (
+        <Text variant="caption" color="textSecondary">
+          {failureText}
+        </Text>
+      ) : null}
       {source && !hasFailed && (
         <Image
           source={source}
@@ -45,5 +53,11 @@ export function Photo({ source, contentFit = 'cover', style, onSettled }: PhotoP
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.surfaceRaised },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceRaised,
+  },
 });

@@ -21,7 +21,7 @@ export function PhotoViewer({ isVisible, source, onClose }: PhotoViewerProps): R
     >
       <View style={styles.background} onAccessibilityEscape={onClose}>
         <Header isFloating leading="close" onLeadingPress={onClose} />
-        <Photo source={source} contentFit="contain" style={styles.background} />
+        <Photo source={source} contentFit="contain" failureText="Couldn’t load the photo" style={styles.background} />
       </View>
     </Modal>
   );

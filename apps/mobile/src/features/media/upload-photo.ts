@@ -6,7 +6,7 @@ import type { UserServices } from '../../data/services.ts';
 /** Allows for a photo of 1 MB on a 50 kbit/s connection. */
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
-export const UNREADABLE_PHOTO_MESSAGE = 'That file isn’t a photo we can use. Choose another one.';
+export const UNREADABLE_PHOTO_MESSAGE = 'That file isn’t a photo we can use. Try another.';
 
 /** Overrides for `getErrorMessage`. */
 export const PHOTO_ERROR_MESSAGES = {

@@ -7,7 +7,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useUnitSystem } from '../../data/account.ts';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { getErrorMessage } from '../../data/errors.ts';
@@ -19,6 +19,7 @@ import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
+import { LiveFriendList } from '../live/LiveFriendList.tsx';
 import { NearbySkeleton } from './NearbySkeleton.tsx';
 import { PinCard } from './PinCard.tsx';
 import { useNearbyPins, type NearbyQuery } from './use-nearby-pins.ts';
@@ -45,10 +46,12 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
     if (isEmpty && canLoadNextPage) void fetchNextPage();
   }, [isEmpty, canLoadNextPage, fetchNextPage]);
 
+  const refreshControl = <PullToRefresh onRefresh={query.refetch} />;
   const header = (
     <View style={styles.header}>
       {children}
       {!isEmpty && <FeedStatus query={query} />}
+      <LiveFriendList />
       <Text variant="caption" color="textSecondary">{`Within ${radiusText} · newest first`}</Text>
     </View>
   );
@@ -62,10 +65,10 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
   ) : null;
   if (isEmpty) {
     return (
-      <>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyContent}>
         {header}
         <EmptyFeed query={query} />
-      </>
+      </ScrollView>
     );
   }
   return (
@@ -81,8 +84,7 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
       ListFooterComponent={nextPageButton}
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      indicatorStyle="white"
+      refreshControl={refreshControl}
       style={styles.list}
       contentContainerStyle={{ paddingBottom }}
     />
@@ -121,6 +123,7 @@ function EmptyFeed({ query }: { query: NearbyQuery }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
   header: {
     gap: spacing.md,
     paddingTop: spacing.sm,

@@ -55,7 +55,7 @@ function NearbyContent(): ReactNode {
     <EmptyState
       icon={LocateOff}
       title="Location is off"
-      message="Turn it on to see what people pinned around you. Streetglow only learns your rough area."
+      message="Turn it on to see pins around you. This search uses only your rough area."
       action={locationAction}
     />
   );

@@ -36,7 +36,7 @@ export function PinCard({ pin, position }: { pin: Pin; position: Coordinate | nu
   return (
     <Touchable onPress={() => router.navigate(`/pin/${pin.id}`)} style={styles.item}>
       <Card hasPadding={false}>
-        {hasPhoto(pin) && <Photo source={photoSource} style={styles.photo} />}
+        {hasPhoto(pin) && <Photo source={photoSource} failureText="Couldn’t load the photo" style={styles.photo} />}
         <View style={styles.content}>
           <PinStatusBadge pin={pin} />
           {text ? <Text numberOfLines={4}>{text}</Text> : null}

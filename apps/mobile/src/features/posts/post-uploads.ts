@@ -2,9 +2,10 @@ import type { Post } from '@streetglow/api/contracts/posts';
 import { computeZoneCircles } from '@streetglow/core/hidden-circles';
 import { getTrimSettings } from '../../data/account.ts';
 import { computeEditTime } from '../../data/edit-time.ts';
-import { getErrorCode, logBackgroundError } from '../../data/errors.ts';
+import { getErrorCode, isPermanentError, logBackgroundError } from '../../data/errors.ts';
 import { userServicesAtom, type UserServices } from '../../data/services.ts';
 import { cancelUpload, enqueueUpload, type UploadHandler } from '../../data/uploads.ts';
+import { toastAtom } from '../../ui/toast.ts';
 import { uploadPhoto } from '../media/upload-photo.ts';
 import { storeConfirmedPost } from './post-cache.ts';
 import { applyHiddenCircles, type PostDraft } from './post-draft.ts';
@@ -12,14 +13,18 @@ import { applyHiddenCircles, type PostDraft } from './post-draft.ts';
 /** The pending state of one post. A null `draft` deletes it. */
 export type PostChange = { id: string; activityId: string | null; draft: PostDraft | null };
 
+const REFUSAL_MESSAGE = 'Your pin didn’t upload. Open it from the Map.';
+
 export const postUploadHandler: UploadHandler<PostChange> = {
   kind: 'post',
   async sendItem(services, change) {
-    if (!change.draft) await services.api.posts.deletePost({ id: change.id });
-    const post = change.draft && (await sendDraft(services, change.draft));
-    // The query cache is shared between sign-ins.
-    const isStillSignedIn = services.store.get(userServicesAtom)?.userId === services.userId;
-    if (isStillSignedIn) await storeConfirmedPost(services, change, post);
+    try {
+      await sendChange(services, change);
+    } catch (error) {
+      // The Composer has closed by now, so no screen may be showing the post.
+      if (isPermanentError(error)) services.store.set(toastAtom, { message: REFUSAL_MESSAGE, tone: 'danger' });
+      throw error;
+    }
   },
 };
 
@@ -41,6 +46,14 @@ export function enqueuePostDeletion(services: UserServices, { id, activityId }: 
 export function discardPostChange(services: UserServices, draft: PostDraft): void {
   if (draft.isNew) enqueuePostDeletion(services, draft);
   else cancelUpload(services, postUploadHandler, draft.id);
+}
+
+async function sendChange(services: UserServices, change: PostChange): Promise<void> {
+  if (!change.draft) await services.api.posts.deletePost({ id: change.id });
+  const post = change.draft && (await sendDraft(services, change.draft));
+  // The query cache is shared between sign-ins.
+  const isStillSignedIn = services.store.get(userServicesAtom)?.userId === services.userId;
+  if (isStillSignedIn) await storeConfirmedPost(services, change, post);
 }
 
 /** Returns the server's version, or null when the post was deleted elsewhere. */

@@ -21,7 +21,7 @@ import { FriendPickerSheet } from './FriendPickerSheet.tsx';
 import { HiddenAreaSheet } from './HiddenAreaSheet.tsx';
 import { LocationRow } from './LocationRow.tsx';
 import { NoteField } from './NoteField.tsx';
-import { needsLocationChoice } from './post-route.ts';
+import { isLocationChoiceRequired } from './post-route.ts';
 import { usePostRoute } from './use-post-route.ts';
 
 type ComposerSheet = 'friends' | 'hiddenArea' | 'discard';
@@ -39,7 +39,7 @@ export function ComposerForm({ composer }: { composer: Composer }): ReactNode {
   const { runWrite, errorMessage } = useLocalWrite();
   const [visibleSheet, setVisibleSheet] = useState<ComposerSheet | null>(null);
   const [shouldSubmitAfterChoice, setShouldSubmitAfterChoice] = useState(false);
-  const isLocationUndecided = route !== null && needsLocationChoice(draft, route);
+  const isLocationUndecided = route !== null && isLocationChoiceRequired(draft, route);
   const canSubmit = route !== null && hasDraftContent(draft) && countCharacters(draft.text) <= MAX_POST_CHARACTERS;
   const closeSheet = (): void => setVisibleSheet(null);
 
@@ -68,7 +68,7 @@ export function ComposerForm({ composer }: { composer: Composer }): ReactNode {
 
     const { connectivity, haptics } = services.platform;
     haptics.triggerHaptic('success');
-    showToast({ message: connectivity.isOnline() ? 'Pin saved' : 'Pin saved. It uploads when you’re back online.' });
+    showToast({ message: connectivity.isOnline() ? 'Pin saved' : 'Pin saved on device' });
     setComposer(services, null);
   }
 

@@ -21,11 +21,11 @@ async function openComposerAt(distanceMeters: number): Promise<void> {
   await pressButton('Post Here');
 }
 
-async function typeNote(text = 'Worth the alarm.'): Promise<void> {
+async function setNoteText(text = 'Worth the alarm.'): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText('Note'), text);
 }
 
-async function relaunchApp(): Promise<void> {
+async function restartApp(): Promise<void> {
   await screen.unmount();
   await renderApp(createSignedOutApp(app.platform));
 }
@@ -46,7 +46,7 @@ describe('on the visible route', () => {
   beforeEach(() => openComposerAt(1500));
 
   it('queues a post for friends at the current position', async () => {
-    await typeNote();
+    await setNoteText();
 
     await pressButton('Post');
 
@@ -58,7 +58,7 @@ describe('on the visible route', () => {
     ['emoji and right-to-left text', '🏃‍♀️ صباح الخير'],
     ['500 emoji', '🌅'.repeat(500)],
   ])('queues %s unchanged', async (_description, text) => {
-    await typeNote(text);
+    await setNoteText(text);
 
     await pressButton('Post');
 
@@ -69,7 +69,7 @@ describe('on the visible route', () => {
     ['a blank note', ' '],
     ['501 characters', 'a'.repeat(501)],
   ])('disables Post for %s', async (_description, text) => {
-    await typeNote(text);
+    await setNoteText(text);
 
     expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
   });
@@ -77,7 +77,7 @@ describe('on the visible route', () => {
   it('queues the selected friends', async () => {
     const friend = { ...TEST_AUTHOR, relationship: 'friend', presence: null };
     app.fakeApi.setHandler('friends.list', () => ({ friends: [friend], incoming: [], outgoing: [] }));
-    await typeNote();
+    await setNoteText();
 
     await userEvent.press(screen.getByRole('radio', { name: 'Selected people' }));
     await userEvent.press(await screen.findByRole('checkbox', { name: /Lucía/ }));
@@ -88,7 +88,7 @@ describe('on the visible route', () => {
   });
 
   it('queues nothing while no friend is selected', async () => {
-    await typeNote();
+    await setNoteText();
     await userEvent.press(screen.getByRole('radio', { name: 'Selected people' }));
     await pressButton('Done');
 
@@ -100,7 +100,7 @@ describe('on the visible route', () => {
   describe('choosing a route point', () => {
     async function choosePointNear(distanceMeters: number): Promise<void> {
       const { lat, lon } = buildFix(app, distanceMeters);
-      await typeNote();
+      await setNoteText();
       await pressButton(/^Current location/);
       await screen.findByRole('slider');
       await act(() => app.platform.map.getProps().onPress?.({ lat: lat + 0.005, lon }));
@@ -135,7 +135,7 @@ describe('on the visible route', () => {
   });
 
   it('refuses a file that is not an image, and keeps the note', async () => {
-    await typeNote();
+    await setNoteText();
     app.platform.photoPicker.setNextPhoto(new Error('cannot decode'));
 
     await pressButton('Choose photo');
@@ -145,9 +145,9 @@ describe('on the visible route', () => {
   });
 
   it('reopens the draft after a restart', async () => {
-    await typeNote();
+    await setNoteText();
 
-    await relaunchApp();
+    await restartApp();
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Worth the alarm.');
   });
@@ -155,7 +155,7 @@ describe('on the visible route', () => {
   it('recovers the photo when Android destroyed the activity during the capture', async () => {
     app.platform.photoPicker.setPendingPhoto(createPickedPhoto(app.platform));
 
-    await relaunchApp();
+    await restartApp();
 
     expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
   });
@@ -163,13 +163,13 @@ describe('on the visible route', () => {
   it('does not reopen an unchanged draft that was closed by going back', async () => {
     await act(() => router.back());
 
-    await relaunchApp();
+    await restartApp();
 
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
   it('asks before going back discards the note', async () => {
-    await typeNote();
+    await setNoteText();
 
     await act(() => router.back());
 
@@ -177,7 +177,7 @@ describe('on the visible route', () => {
   });
 
   it('returns to the recording after a discard', async () => {
-    await typeNote();
+    await setNoteText();
     await pressButton('Close');
 
     await pressButton('Discard pin');
@@ -189,7 +189,7 @@ describe('on the visible route', () => {
 describe('near the start', () => {
   beforeEach(async () => {
     await openComposerAt(300);
-    await typeNote();
+    await setNoteText();
     await pressButton('Post');
   });
 

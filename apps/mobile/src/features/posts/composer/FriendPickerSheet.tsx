@@ -52,7 +52,7 @@ function FriendPicker(selectionProps: SelectionProps): ReactNode {
         icon={CloudAlert}
         tone="warning"
         title="Couldn’t load your friends"
-        message={getErrorMessage(query.error)}
+        message={`${getErrorMessage(query.error)} Or choose Only me, and share it later.`}
         action={retryAction}
       />
     );

@@ -1,13 +1,16 @@
 import { MAX_POST_CHARACTERS } from '@streetglow/api/contracts/posts';
 import { countCharacters } from '@streetglow/api/schema';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, spacing, textStyles } from '../../../ui/tokens.ts';
 
+const MIN_INPUT_HEIGHT = 72;
+
 /** It has no `maxLength`, which would cut pasted text and count an emoji twice. */
 export function NoteField({ text, onChangeText }: { text: string; onChangeText: (text: string) => void }): ReactNode {
+  const [contentHeight, setContentHeight] = useState(0);
   const characterCount = countCharacters(text);
   const excessCount = characterCount - MAX_POST_CHARACTERS;
   return (
@@ -22,7 +25,8 @@ export function NoteField({ text, onChangeText }: { text: string; onChangeText: 
         selectionColor={colors.accent}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE.text}
-        style={styles.input}
+        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+        style={[styles.input, { minHeight: Math.max(MIN_INPUT_HEIGHT, contentHeight) }]}
       />
       <View style={styles.footer}>
         <View style={styles.error}>
@@ -39,7 +43,6 @@ export function NoteField({ text, onChangeText }: { text: string; onChangeText: 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   input: {
-    minHeight: 72,
     padding: 0,
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.label.fontSize,

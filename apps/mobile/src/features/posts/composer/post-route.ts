@@ -55,7 +55,7 @@ export function createEmptyRoute(settings: TrimSettings): PostRoute {
 }
 
 /** True while the author must choose: move the post, keep it private or confirm its position. */
-export function needsLocationChoice(draft: PostDraft, { circles }: PostRoute): boolean {
+export function isLocationChoiceRequired(draft: PostDraft, { circles }: PostRoute): boolean {
   if (draft.visibility === 'only_me' || draft.locationState === 'confirmed') return false;
   return draft.locationState === 'hidden' || isInsideHiddenCircle(draft, circles);
 }
