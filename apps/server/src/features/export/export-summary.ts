@@ -2,7 +2,7 @@ import type { ExportSummary } from '@streetglow/api/contracts/export';
 import type { Database } from '../../infrastructure/database.ts';
 
 /** The compressed size of a point in the GPX file and the JSON file together. */
-const ESTIMATED_BYTES_PER_POINT = 70;
+const ESTIMATED_BYTES_PER_POINT = 55;
 const ESTIMATED_BYTES_PER_PHOTO = 500_000;
 const ESTIMATED_BASE_BYTES = 2000;
 
