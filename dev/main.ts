@@ -5,6 +5,7 @@ import getPort from 'get-port';
 import { oraPromise } from 'ora';
 import { DEVELOPMENT_DATABASE_URL, prepareDatabase } from './database.ts';
 import { DEMO_ACCOUNT } from './demo/demo-constants.ts';
+import { startLiveFriend } from './demo/live-friend.ts';
 import { seedDemoData } from './demo/seed-demo-data.ts';
 import { createFakeDependencies, type FakeDependencies } from './fakes/server/fake-dependencies.ts';
 import { createFakeMailer } from './fakes/server/fake-mailer.ts';
@@ -75,7 +76,7 @@ async function runDevelopmentEnvironment(): Promise<void> {
   await oraPromise(bundlePromise, { text: 'Bundling the preview', discardStdin: false });
 
   await using _phoneMetro = await startPhoneMetro(lanAddress);
-  await using _devServer = await startDevServer({
+  await using devServer = await startDevServer({
     dependencies: createDependencies(),
     apiHost: lanAddress ? '0.0.0.0' : '127.0.0.1',
     apiPort: PORTS.api,
@@ -83,6 +84,7 @@ async function runDevelopmentEnvironment(): Promise<void> {
     metroUrl: previewMetro.url,
     hasBaseMap: true,
   });
+  await using _liveFriend = await startLiveFriend(devServer.server.context, devServer.apiUrl);
   printInstructions(lanAddress ?? '127.0.0.1', previewMetro.url);
   await new Promise<void>((resolve) => {
     handleSignal = resolve;

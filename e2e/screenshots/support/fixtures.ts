@@ -1,4 +1,5 @@
 import { DEMO_ACCOUNT } from '@streetglow/dev/demo/demo-constants.ts';
+import { startLiveFriend } from '@streetglow/dev/demo/live-friend.ts';
 import { seedDemoData } from '@streetglow/dev/demo/seed-demo-data.ts';
 import { createTestUser } from '../../../apps/server/test/test-users.ts';
 import { test as browserTest } from '../../support/fixtures.ts';
@@ -29,6 +30,11 @@ export const test = browserTest.extend<ScreenshotFixtures>({
     },
     { scope: 'worker', timeout: 0 },
   ],
+
+  async server({ server }, provideFixture) {
+    await using _liveFriend = await startLiveFriend(server.context, server.url);
+    await provideFixture(server);
+  },
 
   async user({ server }, provideFixture) {
     await provideFixture(await createTestUser(server, DEMO_ACCOUNT));
