@@ -24,7 +24,6 @@ export type FakeAppleServer = {
   /** Does what Apple's sheet does on a phone. The name is returned on the first authorization only. */
   authorizeUser(request: AuthorizationRequest): Promise<AppleSignInRequest>;
   isAuthorized(subject: string): boolean;
-  listRefreshTokens(subject: string): string[];
   /** While unavailable, every endpoint answers 503. */
   setAvailable(isAvailable: boolean): void;
 };
@@ -150,7 +149,6 @@ export function createFakeAppleServer(): FakeAppleServer {
       };
     },
     isAuthorized: (subject) => authorizedSubjects.has(subject),
-    listRefreshTokens,
     setAvailable(newIsAvailable) {
       isAvailable = newIsAvailable;
     },
