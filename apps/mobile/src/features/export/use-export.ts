@@ -30,6 +30,7 @@ export function useExport(): ExportControls {
     }
 
     reportState({ stage: 'running', progress: null });
+    const allowAutoLock = services.platform.appLifecycle.preventAutoLock();
     try {
       const archive = await downloadExport(services, {
         signal,
@@ -40,6 +41,8 @@ export function useExport(): ExportControls {
       reportState({ stage: 'ready', archive });
     } catch (error) {
       reportState({ stage: 'idle', error });
+    } finally {
+      allowAutoLock();
     }
   }
 

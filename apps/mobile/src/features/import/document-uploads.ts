@@ -25,16 +25,15 @@ export function sumDocumentBytes(documents: PickedDocument[]): number {
   return documents.reduce((total, document) => total + (document.sizeBytes ?? 0), 0);
 }
 
-/** Uploads one document at a time, and deletes the picker's copies except those of the failures. It never rejects. */
+/** Uploads the documents as one import, and publishes its progress and failures. It never rejects. */
 export async function uploadDocuments(
   services: UserServices,
   importId: string,
   documents: PickedDocument[],
 ): Promise<void> {
-  const { store } = services;
+  const { store, platform, uploadQueue } = services;
   const abortController = new AbortController();
   const { signal } = abortController;
-  const failures: UploadFailure[] = [];
 
   function reportProgress(progress: UploadProgress): void {
     if (!signal.aborted) store.set(activeUploadAtom, { ...progress, documents, abortController });
@@ -42,24 +41,11 @@ export async function uploadDocuments(
 
   store.set(failedUploadAtom, null);
   reportProgress({ documentIndex: 0, sentBytes: 0 });
+  const allowAutoLock = platform.appLifecycle.preventAutoLock();
   // The server can only recognize a duplicate of a recording that it has.
-  await services.uploadQueue.processUploads();
-
-  for (const [documentIndex, document] of documents.entries()) {
-    if (signal.aborted) return;
-    const earlierBytes = sumDocumentBytes(documents.slice(0, documentIndex));
-    reportProgress({ documentIndex, sentBytes: earlierBytes });
-    try {
-      await uploadDocument(services, importId, document, {
-        signal,
-        onProgress: ({ transferredBytes }) =>
-          reportProgress({ documentIndex, sentBytes: earlierBytes + transferredBytes }),
-      });
-      deleteDocument(services, document);
-    } catch (error) {
-      failures.push({ document, errorCode: getErrorCode(error) });
-    }
-  }
+  await uploadQueue.processUploads();
+  const failures = await sendDocuments(services, importId, documents, { signal, onProgress: reportProgress });
+  allowAutoLock();
 
   if (!signal.aborted) await refreshLatestImport(services);
   if (signal.aborted) return;
@@ -78,7 +64,32 @@ export function discardDocumentUploads(services: UserServices): void {
   store.set(failedUploadAtom, null);
 }
 
-async function uploadDocument(
+/** Sends one document at a time, and deletes the picker's copy of each that arrives. */
+async function sendDocuments(
+  services: UserServices,
+  importId: string,
+  documents: PickedDocument[],
+  { signal, onProgress }: { signal: AbortSignal; onProgress: (progress: UploadProgress) => void },
+): Promise<UploadFailure[]> {
+  const failures: UploadFailure[] = [];
+  for (const [documentIndex, document] of documents.entries()) {
+    if (signal.aborted) break;
+    const earlierBytes = sumDocumentBytes(documents.slice(0, documentIndex));
+    onProgress({ documentIndex, sentBytes: earlierBytes });
+    try {
+      await sendDocument(services, importId, document, {
+        signal,
+        onProgress: ({ transferredBytes }) => onProgress({ documentIndex, sentBytes: earlierBytes + transferredBytes }),
+      });
+      deleteDocument(services, document);
+    } catch (error) {
+      failures.push({ document, errorCode: getErrorCode(error) });
+    }
+  }
+  return failures;
+}
+
+async function sendDocument(
   services: UserServices,
   importId: string,
   { uri, fileName, sizeBytes }: PickedDocument,

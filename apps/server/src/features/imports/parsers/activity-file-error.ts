@@ -18,7 +18,7 @@ const USER_MESSAGES = {
   planned_route: 'This file holds a planned route, not a recorded activity.',
   no_activity: 'This file holds no recorded activity.',
   malformed_activity_list:
-    'This list is damaged, or a spreadsheet saved it with semicolons or tabs. Names and types come from the activity files instead.',
+    'This list is damaged, or a spreadsheet saved it with other columns, semicolons or tabs. Names and types come from the activity files instead.',
   future_date: 'This activity is dated in the future. Check the clock of the device that recorded it.',
   malformed_archive: 'This ZIP file is damaged or incomplete. Download it again and try once more.',
   archive_too_large: `This ZIP file is too large. The limit is ${MAX_ARCHIVE_ENTRY_COUNT.toLocaleString('en-US')} files and ${MAX_ARCHIVE_EXPANDED_BYTES / BYTES_PER_GIGABYTE} GB of activities unpacked.`,
