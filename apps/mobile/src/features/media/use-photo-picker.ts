@@ -5,7 +5,7 @@ import type { PickedPhoto } from '../../platform/files.ts';
 
 export type PhotoPickerIssue = 'cameraDenied' | 'cameraFailed' | 'unreadableFile';
 
-export type PhotoPickerControls = {
+type PhotoPickerControls = {
   takePhoto: () => void;
   choosePhoto: () => void;
   /** True until `onPhotoPicked` has finished. */

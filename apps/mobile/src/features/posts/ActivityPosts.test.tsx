@@ -1,10 +1,12 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
 import { computeDistanceMeters } from '@streetglow/core/geometry';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { storeTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
 import { buildOwnPost, listQueuedDrafts } from '../../../test/test-posts.ts';
+import { startRecording } from '../recording/recording-actions.ts';
+import { getRecording } from '../recording/recording-state.ts';
 
 let app: TestApp;
 
@@ -51,4 +53,19 @@ describe.each([
 
     expect(listQueuedDrafts(app)).toEqual(expectedQueue);
   });
+});
+
+it.each([
+  { choice: 'Discard run, keep its pins', expectedQueue: [] },
+  { choice: 'Discard run and its pins', expectedQueue: [null] },
+])('applies "$choice" to a recording without distance', async ({ choice, expectedQueue }) => {
+  await startRecording(app, 'run');
+  app.fakeApi.setHandler('posts.listActivityPosts', ({ activityId }) => [buildOwnPost({ activityId })]);
+  await renderApp(app, '/record');
+  await pressButton('Hold to finish');
+
+  await pressButton(choice);
+
+  await waitFor(() => expect(getRecording(app)).toBeNull());
+  expect(listQueuedDrafts(app)).toEqual(expectedQueue);
 });

@@ -93,12 +93,22 @@ describe('an own pin', () => {
   });
 });
 
+it('announces a refusal on any screen', async () => {
+  app.fakeApi.setError('posts.upsertPost', 'FORBIDDEN');
+  await renderApp(app, '/record');
+
+  await act(() => enqueuePost(app, buildTestDraft()));
+
+  expect(await screen.findByText(/^Your pin didn’t upload/)).toBeOnTheScreen();
+});
+
 describe('a refused pin', () => {
   beforeEach(async () => {
     app.fakeApi.setError('posts.upsertPost', 'FORBIDDEN');
     enqueuePost(app, buildTestDraft());
     await app.uploadQueue.processUploads();
-    await renderApp(app, PIN_PATH);
+    await renderApp(app);
+    await pressButton('View the failed pin');
   });
 
   it('shows the reason', async () => {

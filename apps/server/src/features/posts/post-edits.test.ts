@@ -57,6 +57,12 @@ describe('creating a post', () => {
     expect(post.createdAt).toBe(server.clock.getTimeMs());
   });
 
+  it('refuses an author without a handle', async () => {
+    await server.database.updateTable('users').set({ handle: null }).where('id', '=', author.id).execute();
+
+    await expect(createTestPost(author)).rejects.toMatchObject({ code: 'FORBIDDEN' });
+  });
+
   it("refuses the id of another user's post", async () => {
     const { id } = await createTestPost(author);
 

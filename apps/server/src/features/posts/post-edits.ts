@@ -5,6 +5,7 @@ import { isInsideHiddenCircle } from '@streetglow/core/hidden-circles';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
+import { evaluateCondition, isActiveUser } from '../access/access-rules.ts';
 import { lockUser } from '../account/users.ts';
 import { replaceAttachment } from '../media/media.ts';
 import { loadHiddenCircles } from './hidden-posts.ts';
@@ -24,6 +25,9 @@ export async function upsertPost(context: ServerContext, authorId: string, uploa
 
   return context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, authorId);
+    if (!(await evaluateCondition(transaction, isActiveUser(authorId)))) {
+      throw new ORPCError('FORBIDDEN', { message: 'the author must have a handle' });
+    }
     const storedPost = await findEditablePost(transaction, authorId, upload.id);
     const isNewestVersion = !storedPost || upload.editedAt > storedPost.editedAt.getTime();
     if (isNewestVersion) await savePost(transaction, authorId, { ...upload, createdAt }, storedPost);
