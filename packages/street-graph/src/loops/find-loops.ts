@@ -12,7 +12,7 @@ type LoopQuery = {
   distanceMeters: number;
   /** Supplies the tiles of one activity type. */
   loadTile: RoutingTileLoader;
-  /** Awaited before each path search. A rejection cancels the query. */
+  /** Awaited first, and before each path search. A rejection cancels the query. */
   yieldToEventLoop: () => Promise<void>;
 };
 
@@ -60,6 +60,7 @@ async function findCandidates(
 /** Finds up to three distinct loops. The result depends only on the query and the tiles. */
 export async function findLoops(query: LoopQuery): Promise<LoopResult> {
   const { start, distanceMeters, loadTile, yieldToEventLoop } = query;
+  await yieldToEventLoop();
   const graph = createRoutingGraph(start, await findMaxUserCount(query), loadTile);
   const startNode = await addStartNode(graph);
   if (startNode === null) return { hasStreetData: graph.tiles.length > 0, loops: [] };

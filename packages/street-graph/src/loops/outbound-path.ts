@@ -31,8 +31,8 @@ const LENGTH_TOLERANCE_FRACTION = 0.3;
 const WAYPOINT_RADIUS_FRACTION = 0.15;
 /** To pass an obstacle, a leg moves at most this far away from its waypoint. */
 const MAX_DETOUR_FRACTION = 0.35;
-/** Lets a short leg leave a dead end. */
-const MIN_DETOUR_LIMIT_METERS = 250;
+/** The detour limit only saves work, so it starts after enough nodes to leave a gated estate or a long dead end. */
+const UNLIMITED_DETOUR_NODE_COUNT = 1000;
 
 /** Between the brightest street's cost and a dark one's, so the search stays narrow and still detours to glow. */
 const HEURISTIC_COST_PER_METER = 2.5;
@@ -56,12 +56,13 @@ function listWaypoints(
 /** A leg whose waypoint is unreachable, as in the sea or beyond the street data, ends at the nearest node to it. */
 async function followPolygon(context: SearchContext, polygon: GuidePolygon): Promise<Path> {
   const { graph, startNode } = context;
-  const maxDetourMeters = Math.max(MIN_DETOUR_LIMIT_METERS, polygon.legMeters * MAX_DETOUR_FRACTION);
+  const maxDetourMeters = polygon.legMeters * MAX_DETOUR_FRACTION;
   const avoidedCorridor: RouteCorridor = new Set();
 
   async function appendLeg(basePath: Path, waypoint: PlanarPoint): Promise<Path> {
     const computeRemainingMeters = (node: number): number => computePlanarDistance(getNodePoint(graph, node), waypoint);
     let nearestPath = basePath;
+    let visitCount = 0;
     await searchPaths(context, {
       basePath,
       direction: 'outbound',
@@ -70,7 +71,8 @@ async function followPolygon(context: SearchContext, polygon: GuidePolygon): Pro
       visitPath(path) {
         const remainingMeters = computeRemainingMeters(path.node);
         const detourMeters = remainingMeters - computeRemainingMeters(nearestPath.node);
-        if (detourMeters > maxDetourMeters) return 'discard';
+        visitCount++;
+        if (detourMeters > maxDetourMeters && visitCount > UNLIMITED_DETOUR_NODE_COUNT) return 'discard';
         if (detourMeters < 0) nearestPath = path;
         return remainingMeters <= polygon.legMeters * WAYPOINT_RADIUS_FRACTION ? 'stop' : 'extend';
       },

@@ -30,24 +30,33 @@ export type RoutingGraph = {
   /** Border nodes whose other tiles may not be loaded yet. */
   frontierNodes: Set<number>;
 
-  nodeXs: number[];
-  nodeYs: number[];
+  nodeXs: Float32Array<ArrayBuffer>;
+  nodeYs: Float32Array<ArrayBuffer>;
   /** The head of each node's linked list of outgoing arcs, which `nextArcs` continues until `NO_ARC`. */
-  firstArcs: number[];
+  firstArcs: Int32Array<ArrayBuffer>;
 
-  nextArcs: number[];
-  arcTargets: number[];
-  arcLengthsMeters: number[];
+  nextArcs: Int32Array<ArrayBuffer>;
+  arcTargets: Int32Array<ArrayBuffer>;
+  arcLengthsMeters: Float32Array<ArrayBuffer>;
   /** Infinity against a one-way restriction. */
-  arcCosts: number[];
+  arcCosts: Float32Array<ArrayBuffer>;
   /** The corridor cell of each arc's midpoint. */
-  arcCellIds: number[];
+  arcCellIds: Int32Array<ArrayBuffer>;
 };
 
 export const NO_ARC = -1;
 
 /** Bounds the memory of a request. Further tiles are treated as the border of the street data. */
 const MAX_EDGE_COUNT = 1_000_000;
+
+/** Reserves address space only, with room for the tile that exceeds the edge limit. Growing it copies nothing. */
+function createResizableBuffer(): ArrayBuffer {
+  return new ArrayBuffer(0, { maxByteLength: 4 * MAX_EDGE_COUNT * Int32Array.BYTES_PER_ELEMENT });
+}
+
+function extendArrays(arrays: (Int32Array<ArrayBuffer> | Float32Array<ArrayBuffer>)[], elementCount: number): void {
+  for (const array of arrays) array.buffer.resize(array.byteLength + elementCount * array.BYTES_PER_ELEMENT);
+}
 
 export function createRoutingGraph(start: Coordinate, maxUserCount: number, loadTile: RoutingTileLoader): RoutingGraph {
   return {
@@ -58,14 +67,14 @@ export function createRoutingGraph(start: Coordinate, maxUserCount: number, load
     tiles: [],
     borderNodeById: new Map(),
     frontierNodes: new Set(),
-    nodeXs: [],
-    nodeYs: [],
-    firstArcs: [],
-    nextArcs: [],
-    arcTargets: [],
-    arcLengthsMeters: [],
-    arcCosts: [],
-    arcCellIds: [],
+    nodeXs: new Float32Array(createResizableBuffer()),
+    nodeYs: new Float32Array(createResizableBuffer()),
+    firstArcs: new Int32Array(createResizableBuffer()),
+    nextArcs: new Int32Array(createResizableBuffer()),
+    arcTargets: new Int32Array(createResizableBuffer()),
+    arcLengthsMeters: new Float32Array(createResizableBuffer()),
+    arcCosts: new Float32Array(createResizableBuffer()),
+    arcCellIds: new Int32Array(createResizableBuffer()),
   };
 }
 
@@ -90,33 +99,38 @@ export function readArcEdge({ tiles }: RoutingGraph, arc: number): RoutingEdge {
   return readEdge(tile, Math.floor((arc - firstArc) / 2));
 }
 
-function addNode(graph: RoutingGraph, tile: RoutingTile, nodeIndex: number): number {
-  const isOnBorder = tile.borderFlags[nodeIndex] === 1;
-  const knownNode = isOnBorder ? graph.borderNodeById.get(tile.nodeIds[nodeIndex]!) : undefined;
-  if (knownNode !== undefined) return knownNode;
-
-  const node = graph.firstArcs.length;
-  const { x, y } = graph.projection.project(readCoordinate(tile.nodePositions, nodeIndex));
-  graph.nodeXs.push(x);
-  graph.nodeYs.push(y);
-  graph.firstArcs.push(NO_ARC);
-  if (isOnBorder) {
-    graph.borderNodeById.set(tile.nodeIds[nodeIndex]!, node);
-    graph.frontierNodes.add(node);
+/** Returns `unusedNode`, or the existing node if another tile has added the same border node. */
+function addNode(graph: RoutingGraph, tile: RoutingTile, nodeIndex: number, unusedNode: number): number {
+  if (tile.borderFlags[nodeIndex] === 1) {
+    const existingNode = graph.borderNodeById.get(tile.nodeIds[nodeIndex]!);
+    if (existingNode !== undefined) return existingNode;
+    graph.borderNodeById.set(tile.nodeIds[nodeIndex]!, unusedNode);
+    graph.frontierNodes.add(unusedNode);
   }
-  return node;
+  const { x, y } = graph.projection.project(readCoordinate(tile.nodePositions, nodeIndex));
+  graph.nodeXs[unusedNode] = x;
+  graph.nodeYs[unusedNode] = y;
+  graph.firstArcs[unusedNode] = NO_ARC;
+  return unusedNode;
 }
 
-function addArc(graph: RoutingGraph, sourceNode: number, targetNode: number, cost: number): void {
-  graph.nextArcs.push(graph.firstArcs[sourceNode]!);
-  graph.firstArcs[sourceNode] = graph.arcTargets.length;
-  graph.arcTargets.push(targetNode);
-  graph.arcCosts.push(cost);
+function linkArc(graph: RoutingGraph, arc: number, sourceNode: number, targetNode: number): void {
+  graph.nextArcs[arc] = graph.firstArcs[sourceNode]!;
+  graph.firstArcs[sourceNode] = arc;
+  graph.arcTargets[arc] = targetNode;
 }
 
 export function addTile(graph: RoutingGraph, tile: RoutingTile): void {
-  graph.tiles.push({ tile, firstArc: graph.arcTargets.length });
-  const nodes = new Uint32Array(tile.nodeIds.length).map((_, nodeIndex) => addNode(graph, tile, nodeIndex));
+  const firstNode = graph.firstArcs.length;
+  const firstArc = graph.arcTargets.length;
+  graph.tiles.push({ tile, firstArc });
+  extendArrays([graph.nodeXs, graph.nodeYs, graph.firstArcs], tile.nodeIds.length);
+  extendArrays(
+    [graph.nextArcs, graph.arcTargets, graph.arcLengthsMeters, graph.arcCosts, graph.arcCellIds],
+    2 * tile.lengthsMeters.length,
+  );
+
+  const nodes = new Uint32Array(tile.nodeIds.length).map((_, index) => addNode(graph, tile, index, firstNode + index));
   for (let edgeIndex = 0; edgeIndex < tile.lengthsMeters.length; edgeIndex++) {
     const startNode = nodes[tile.startNodeIndexes[edgeIndex]!]!;
     const endNode = nodes[tile.endNodeIndexes[edgeIndex]!]!;
@@ -124,10 +138,13 @@ export function addTile(graph: RoutingGraph, tile: RoutingTile): void {
     const lengthMeters = tile.lengthsMeters[edgeIndex]!;
     const cost = lengthMeters * computeCostPerMeter(tile.penalties[edgeIndex]!, intensity);
     const cellId = getCellId(graph.projection.project(readEdgeMidpoint(tile, edgeIndex)));
-    addArc(graph, startNode, endNode, cost);
-    addArc(graph, endNode, startNode, tile.oneWayFlags[edgeIndex] === 1 ? Infinity : cost);
-    graph.arcLengthsMeters.push(lengthMeters, lengthMeters);
-    graph.arcCellIds.push(cellId, cellId);
+    const arc = firstArc + 2 * edgeIndex;
+    linkArc(graph, arc, startNode, endNode);
+    linkArc(graph, arc + 1, endNode, startNode);
+    graph.arcCosts[arc] = cost;
+    graph.arcCosts[arc + 1] = tile.oneWayFlags[edgeIndex] === 1 ? Infinity : cost;
+    graph.arcLengthsMeters[arc] = graph.arcLengthsMeters[arc + 1] = lengthMeters;
+    graph.arcCellIds[arc] = graph.arcCellIds[arc + 1] = cellId;
   }
 }
 

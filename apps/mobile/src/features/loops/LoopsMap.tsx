@@ -41,6 +41,7 @@ export function LoopsMap({ type, start, line }: LoopsMapProps): ReactNode {
   // The camera frames each new loop or start, which ends the effect of an earlier drag.
   const framedContent = line ?? start.point;
   const [draggedContent, setDraggedContent] = useState<typeof framedContent>(null);
+  const isCenterOffered = !start.point || draggedContent === framedContent;
 
   useEffect(() => {
     if (startRegion) mapRef.current?.animateToRegion(startRegion);
@@ -76,7 +77,7 @@ export function LoopsMap({ type, start, line }: LoopsMapProps): ReactNode {
         />
       </View>
       <StatusBarScrim />
-      <StartPointControls start={start} center={draggedContent === framedContent ? region : null} />
+      <StartPointControls start={start} center={isCenterOffered ? region : null} />
     </View>
   );
 }

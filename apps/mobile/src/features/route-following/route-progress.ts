@@ -4,12 +4,13 @@ import { followedRouteAtom } from './followed-route.ts';
 import { createRouteTracker, type RouteProgress } from './route-tracker.ts';
 
 const activityIdAtom = atom((get) => get(recordingAtom)?.activityId);
+const trackAtom = atom((get) => get(recordingAtom)?.track);
 
-/** One tracker lasts for as long as the recording and the route stay the same. */
+/** One tracker lasts until the route or the track is replaced, as the track is when the clock is set back. */
 const trackerAtom = atom((get) => {
   const activityId = get(activityIdAtom);
-  const route = activityId && get(followedRouteAtom);
-  if (!route) return null;
+  const route = get(followedRouteAtom);
+  if (!activityId || !route || !get(trackAtom)) return null;
   return createRouteTracker(route.line, route.firstPoint?.activityId === activityId ? route.firstPoint.pointIndex : 0);
 });
 

@@ -1,7 +1,7 @@
 import type { Activity } from '@streetglow/api/contracts/activities';
 import type { ActivityType } from '@streetglow/core/activity';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { getErrorMessage } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
 import { LOCAL_WRITE_ERROR_MESSAGE, useLocalWrite } from '../../data/use-local-write.ts';
@@ -21,6 +21,7 @@ export type RouteActions = {
 /** Each action reports its failure in a toast. */
 export function useRouteActions(): RouteActions {
   const services = useUserServices();
+  const pathname = usePathname();
   const showToast = useShowToast();
   const { runWrite } = useLocalWrite();
   const geometryRequest = useMutation({
@@ -37,7 +38,7 @@ export function useRouteActions(): RouteActions {
   function followRoute(geometry: string, type: ActivityType): void {
     if (!runReportedWrite(() => setFollowedRoute(services, geometry))) return;
     services.store.set(selectedActivityTypeAtom, type);
-    if (router.canDismiss()) router.dismissTo('/record');
+    if (pathname !== '/record') router.dismissTo('/record');
   }
 
   return {
