@@ -6,20 +6,17 @@ import { useEffect, type ReactNode } from 'react';
 import { useIsInForeground } from '../../data/device-hooks.ts';
 import { useUserServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
-import { Icon } from '../../ui/Icon.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Notice } from '../../ui/Notice.tsx';
-import { RowGroup } from '../../ui/RowGroup.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
-import { Text } from '../../ui/Text.tsx';
 import type { ExportArchive } from './download-export.ts';
 import { SensitiveDataNotice } from './SensitiveDataNotice.tsx';
 
 export function ArchiveView({ archive }: { archive: ExportArchive }): ReactNode {
-  const { uri, fileName, omittedItemCount } = archive;
+  const { uri, omittedItemCount } = archive;
   const { shareSheet } = useUserServices().platform;
   const isInForeground = useIsInForeground();
   const {
@@ -44,24 +41,20 @@ export function ArchiveView({ archive }: { archive: ExportArchive }): ReactNode 
 
   return (
     <ScrollScreen header={<Header title="Export my data" />} footer={footer}>
-      <Text role="heading" variant="title">
-        {'Your export\nis ready'}
-      </Text>
       {omittedItemCount > 0 && (
         <Notice
           icon={CloudOff}
           tone="warning"
           title={omittedItemCount === 1 ? '1 item isn’t included' : `${omittedItemCount} items aren’t included`}
-          message="Whatever isn’t saved and uploaded yet stays on this phone. Export again once it is."
+          message="Only what’s saved and uploaded can be exported. Try again later."
         />
       )}
-      <RowGroup>
-        <ListRow
-          leading={<Icon icon={FileArchive} color="success" />}
-          title={fileName}
-          subtitle="Streetglow removes its copy when you leave this screen."
-        />
-      </RowGroup>
+      <EmptyState
+        icon={FileArchive}
+        iconColor="success"
+        title="Your export is ready"
+        message="Streetglow removes its copy when you leave this screen."
+      />
       <SensitiveDataNotice />
     </ScrollScreen>
   );

@@ -3,7 +3,5 @@ import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice.tsx';
 
 export function SensitiveDataNotice(): ReactNode {
-  return (
-    <Notice icon={Eye} message="The file shows your whole routes, hidden parts included. Keep it somewhere safe." />
-  );
+  return <Notice icon={Eye} message="Keep the file safe: it shows the hidden parts of your routes." />;
 }

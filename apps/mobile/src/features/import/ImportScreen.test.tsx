@@ -33,6 +33,13 @@ async function chooseArchive(sizeBytes = 4_000_000): Promise<void> {
   await pressButton('Choose files');
 }
 
+async function waitForResults(): Promise<void> {
+  await waitFor(() => {
+    expect(screen.getByLabelText('Import results')).toBeOnTheScreen();
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+}
+
 describe('before an import', () => {
   it('explains how to get a Strava export', async () => {
     await renderApp(app, '/import');
@@ -93,6 +100,7 @@ describe('during the upload', () => {
 describe('during processing', () => {
   beforeEach(async () => {
     setLatestImport({ isFinished: false, fileCount: 20 });
+    app.fakeApi.setHandler('imports.listResults', () => ({ results: [], nextOffset: null }));
     await renderApp(app, '/import');
   });
 
@@ -107,7 +115,8 @@ describe('during processing', () => {
 
     setLatestImport();
 
-    expect(await screen.findByRole('heading', { name: '2 activities added' })).toBeOnTheScreen();
+    await waitForResults();
+    expect(screen.getByRole('heading', { name: '2 activities added' })).toBeOnTheScreen();
   });
 
   it('stops after a confirmation', async () => {
@@ -116,7 +125,8 @@ describe('during processing', () => {
     await pressButton('Stop import');
     await pressButton('Stop');
 
-    expect(await screen.findByRole('heading', { name: '2 activities added' })).toBeOnTheScreen();
+    await waitForResults();
+    expect(screen.getByRole('heading', { name: '2 activities added' })).toBeOnTheScreen();
   });
 });
 
@@ -126,6 +136,7 @@ describe('after an import', () => {
     app.fakeApi.setHandler('imports.listResults', () => ({ results: [result], nextOffset: null }));
     setLatestImport();
     await renderApp(app, '/import');
+    await waitForResults();
     await layOutList('Import results');
   }
 
@@ -170,6 +181,7 @@ describe('after an import', () => {
     await pressButton('Import more');
     await pressButton('Your last import');
 
-    expect(await screen.findByRole('heading', { name: '2 activities added' })).toBeOnTheScreen();
+    await waitForResults();
+    expect(screen.getByRole('heading', { name: '2 activities added' })).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { colors, spacing } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { formatActivityCount } from '../activities/activity-labels.ts';
@@ -57,20 +57,25 @@ export function ResultsView({ summary, onImportMore }: ResultsViewProps): ReactN
 
   return (
     <Screen header={<ImportHeader />} footer={footer}>
-      <LegendList
-        aria-label="Import results"
-        data={results.data ?? []}
-        recycleItems
-        keyExtractor={(result) => result.id}
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        renderItem={({ item }) => <ResultRow result={item} />}
-        onEndReached={() => loadNextPage(results)}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={<ResultsFallback query={results} />}
-        ListFooterComponent={<LoadMoreButton query={results} label="Show more" />}
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
-      />
+      <View style={styles.viewport}>
+        <LegendList
+          aria-label="Import results"
+          data={results.data ?? []}
+          recycleItems
+          keyExtractor={(result) => result.id}
+          estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+          renderItem={({ item }) => (
+            <View style={styles.row}>
+              <ResultRow result={item} />
+            </View>
+          )}
+          onEndReached={() => loadNextPage(results)}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={<ResultsFallback query={results} />}
+          ListFooterComponent={<LoadMoreButton query={results} label="Show more" />}
+          style={styles.list}
+        />
+      </View>
     </Screen>
   );
 }
@@ -98,8 +103,9 @@ function ResultsFallback({ query }: { query: UseInfiniteQueryResult }): ReactNod
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  listContent: { paddingHorizontal: spacing.screenMargin },
-  listHeader: { gap: spacing.md, paddingVertical: spacing.sm },
-  fallback: { marginTop: spacing.xs },
+  viewport: { flex: 1, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: { paddingHorizontal: spacing.screenMargin },
+  listHeader: { gap: spacing.md, paddingVertical: spacing.sm, paddingHorizontal: spacing.screenMargin },
+  fallback: { marginTop: spacing.xs, marginHorizontal: spacing.screenMargin },
   link: { marginTop: spacing.xs, marginBottom: -spacing.sm },
 });
