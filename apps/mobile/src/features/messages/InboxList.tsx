@@ -49,7 +49,6 @@ export function InboxList({ category }: { category: ThreadCategory }): ReactNode
   const scrollProps = {
     refreshControl: <PullToRefresh onRefresh={() => refreshInbox(services)} />,
     style: styles.list,
-    contentContainerStyle: styles.content,
   };
   return (
     <>
@@ -67,7 +66,7 @@ export function InboxList({ category }: { category: ThreadCategory }): ReactNode
           {...scrollProps}
         />
       ) : (
-        <ScrollView {...scrollProps}>
+        <ScrollView contentContainerStyle={styles.placeholder} {...scrollProps}>
           {query.data ? (
             <EmptyState {...EMPTY_STATES[category]} />
           ) : (
@@ -82,5 +81,5 @@ export function InboxList({ category }: { category: ThreadCategory }): ReactNode
 const styles = StyleSheet.create({
   banner: { paddingVertical: spacing.xs, paddingHorizontal: spacing.screenMargin },
   list: { flex: 1 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
+  placeholder: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
 });

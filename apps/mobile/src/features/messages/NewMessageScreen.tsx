@@ -31,7 +31,7 @@ export function NewMessageScreen(): ReactNode {
             <EmptyState
               icon={AtSign}
               title="Who’s it for?"
-              message="Search for their handle. If you aren’t friends, your message arrives as a request."
+              message="Search for a handle. Unless you’re friends, they’ll get it as a request."
             />
           }
         />

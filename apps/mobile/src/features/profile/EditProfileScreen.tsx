@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
+import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAccount } from '../../data/account.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -6,8 +7,8 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
+import { Notice } from '../../ui/Notice.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { ProfileFields } from '../account/ProfileFields.tsx';
 import { useProfileForm } from '../account/use-profile-form.ts';
 import { AvatarEditor } from './AvatarEditor.tsx';
@@ -34,9 +35,7 @@ export function EditProfileScreen(): ReactNode {
     <ScrollScreen header={<Header title="Edit profile" />} footer={footer}>
       <AvatarEditor />
       <ProfileFields form={form} />
-      <Text variant="footnote" color="textSecondary">
-        Anyone on Streetglow can see your name, handle and photo.
-      </Text>
+      <Notice icon={Globe} message="Anyone on Streetglow can see your name, handle and photo." />
       <ConfirmDialog
         isVisible={stage === 'confirmingDiscard'}
         title="Discard changes?"

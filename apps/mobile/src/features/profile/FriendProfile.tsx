@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUserServices } from '../../data/services.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
+import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
@@ -54,7 +55,7 @@ export function FriendProfile({ profile }: { profile: Profile }): ReactNode {
       message={`Routes that ${getFirstName(profile)} shares with friends appear here.`}
     />
   ) : (
-    <ListFallback query={query} subject="shared routes" />
+    <ListFallback query={query} subject="shared routes" skeleton={<SkeletonRows leading="thumbnail" />} />
   );
   return (
     <LegendList
@@ -66,17 +67,18 @@ export function FriendProfile({ profile }: { profile: Profile }): ReactNode {
       renderItem={({ item }) => <SharedTraceRow userId={profile.id} trace={item} />}
       onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.placeholder}>{emptyState}</View>}
       ListFooterComponent={<LoadMoreButton query={query} label="Show more" />}
       refreshControl={<PullToRefresh onRefresh={() => refreshQueries(queryClient, getUserKey(profile.id))} />}
       style={styles.list}
-      contentContainerStyle={{ paddingHorizontal: spacing.screenMargin, paddingBottom }}
+      contentContainerStyle={{ paddingBottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  header: { gap: spacing.lg, paddingVertical: spacing.sm },
+  header: { gap: spacing.lg, paddingVertical: spacing.sm, paddingHorizontal: spacing.screenMargin },
+  placeholder: { paddingHorizontal: spacing.screenMargin },
   sectionTitle: { gap: 2, marginTop: spacing.sm },
 });

@@ -47,7 +47,13 @@ export function SharedTraceRow({ userId, trace }: { userId: string; trace: Share
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.screenMargin,
+  },
   content: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
