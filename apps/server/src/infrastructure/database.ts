@@ -1,22 +1,32 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { DatabaseError, Pool } from 'pg';
+import { DatabaseError, Pool, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './database-schema.ts';
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
-const MAX_CONNECTION_COUNT = 20;
+const DEFAULT_MAX_CONNECTION_COUNT = 20;
 /** Below the app's 10 s request timeout, so that an overloaded server answers instead of hanging. */
 const CONNECTION_TIMEOUT_MS = 8000;
 const UNIQUE_VIOLATION_CODE = '23505';
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
-  const pool = new Pool({
+export function createConnectionOptions(databaseUrl: string): ClientConfig {
+  return {
     connectionString: databaseUrl,
-    max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+    // Detects a database host that disappears without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+}
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  maxConnectionCount = DEFAULT_MAX_CONNECTION_COUNT,
+): Pool {
+  const pool = new Pool({ ...createConnectionOptions(databaseUrl), max: maxConnectionCount });
   // Without both listeners, a lost connection is an uncaught exception. The pool replaces the connection.
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
   pool.on('error', logError);

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
-import type { Database } from './database.ts';
+import { createConnectionOptions, type Database } from './database.ts';
 
 /** Names a kind of event. `payloadType` is never set: it only carries the payload's type. */
 export type EventTopic<Payload> = { name: string; payloadType?: Payload };
@@ -36,7 +36,7 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
   let reconnectTimer: NodeJS.Timeout | undefined;
 
   async function connectClient(): Promise<void> {
-    client = new Client({ connectionString: databaseUrl, keepAlive: true, keepAliveInitialDelayMillis: 10_000 });
+    client = new Client(createConnectionOptions(databaseUrl));
     client.on('error', (error) => logger.warn({ err: error }, 'event bus connection lost'));
     // A failed connection attempt also emits `end`.
     client.once('end', scheduleReconnect);

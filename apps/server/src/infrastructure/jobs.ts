@@ -9,6 +9,8 @@ export type Job<Payload = object> = {
   cronSchedule?: string;
   /** Lower values run first. The default is 0. */
   priority?: number;
+  /** Marks a job that can take over a few seconds. Such jobs have worker slots of their own. */
+  isLongRunning?: boolean;
   /** The default is 25, which spans about three days. */
   maxAttempts?: number;
   run(context: ServerContext, payload: Payload): Promise<void>;

@@ -1,20 +1,57 @@
 import { DAY_MS } from '@streetglow/core/clock';
-import { parseCronItems, run, runOnce, type CronItem, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { parseCronItems, runOnce, type CronItem, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { ServerContext } from './context.ts';
+import { createDatabase, createPool } from './database.ts';
 import type { Job } from './jobs.ts';
 import { createWorkerLogger } from './logger.ts';
+import { HEARTBEAT_INTERVAL_MS, recordHeartbeats, unlockOrphanedJobs } from './worker-heartbeats.ts';
+import { repeatUntilStopped, superviseRunner, type Supervisor } from './worker-supervision.ts';
 
 export type Worker = { stop(): Promise<void> };
 
-const CONCURRENT_JOB_COUNT = 4;
+const SHORT_JOB_CONCURRENCY = 4;
+/** Two, so that imports and retrims continue during the nightly recompute. */
+const LONG_JOB_CONCURRENCY = 2;
+/** Each of the two runners holds one connection for LISTEN. */
+const QUEUE_CONNECTION_COUNT = 4;
 
-/** Runs queued and scheduled jobs until stopped. */
+/** Runs queued and scheduled jobs until stopped. `stop` waits for the running jobs. */
 export async function startWorker(context: ServerContext, jobs: Job[]): Promise<Worker> {
-  return run({
-    ...createRunnerOptions(context, jobs),
-    concurrency: CONCURRENT_JOB_COUNT,
-    parsedCronItems: parseCronItems(jobs.flatMap(toCronItems)),
-  });
+  const { databaseUrl, logger } = context;
+  // With a pool of its own, the queue keeps its heartbeats while requests and jobs occupy the main pool.
+  const queuePool = createPool(databaseUrl, logger, QUEUE_CONNECTION_COUNT);
+  const queueDatabase = createDatabase(queuePool);
+  const stopController = new AbortController();
+  const supervisor: Supervisor = { logger, stopSignal: stopController.signal, poolIds: new Set() };
+
+  function startRunner(runnerJobs: Job[], concurrency: number): Promise<void> {
+    return superviseRunner(supervisor, {
+      ...createRunnerOptions(context, runnerJobs),
+      pgPool: queuePool,
+      concurrency,
+      parsedCronItems: parseCronItems(runnerJobs.flatMap(toCronItems)),
+      // Without batching, a database error during the release of a job is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+  }
+
+  const shortJobs = jobs.filter((job) => !job.isLongRunning);
+  const longJobs = jobs.filter((job) => job.isLongRunning);
+  const loops = [
+    startRunner(shortJobs, SHORT_JOB_CONCURRENCY),
+    startRunner(longJobs, LONG_JOB_CONCURRENCY),
+    repeatUntilStopped(supervisor, HEARTBEAT_INTERVAL_MS, async () => {
+      await recordHeartbeats(queueDatabase, [...supervisor.poolIds]);
+      await unlockOrphanedJobs(queueDatabase);
+    }),
+  ];
+  return {
+    async stop() {
+      stopController.abort();
+      await Promise.all(loops);
+      await queuePool.end();
+    },
+  };
 }
 
 /** Runs jobs until none is due. */
