@@ -2,20 +2,29 @@ import { COMMON_ERROR_STATUSES } from '@orpc/client';
 import { SmartCoercionHandlerPlugin } from '@orpc/json-schema';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, ValidationError, type Router } from '@orpc/server';
+import { MINUTE_MS } from '@streetglow/core/clock';
 import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
+import { startBodyTimeout } from './body-timeout.ts';
 import type { ServerContext } from './context.ts';
 import type { RequestContext } from './procedures.ts';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+/** Closes a connection without traffic, such as one whose client stopped reading an export. */
+const IDLE_CONNECTION_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_REPORTED_ISSUE_COUNT = 5;
 const STATUS_BY_ERROR_CODE: Record<string, number> = COMMON_ERROR_STATUSES;
 
 /** Creates the Fastify app. Its plain routes throw `ORPCError` too, so every error response has one format. */
 export function createHttpApp({ settings, logger }: ServerContext): FastifyInstance {
-  const app = fastify({ bodyLimit: MAX_JSON_BODY_BYTES, trustProxy: settings.trustedProxies });
+  const app = fastify({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies,
+  });
 
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async (request, reply) => {
+    startBodyTimeout(request, reply);
     // Responses are private unless their route says otherwise.
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
   });
@@ -24,6 +33,8 @@ export function createHttpApp({ settings, logger }: ServerContext): FastifyInsta
     // The query string is omitted because it can hold coordinates and search text.
     const [path] = request.url.split('?');
     logger.info({ method: request.method, path, status: reply.statusCode, durationMs: Math.round(reply.elapsedTime) });
+    // A keep-alive connection that was busy when the shutdown began would otherwise delay it until its timeout.
+    if (!app.server.listening) app.server.closeIdleConnections();
   });
 
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
