@@ -1,4 +1,4 @@
-/** A fault in the environment or the arguments. Its message is one line that includes the remedy. */
+/** A fault in the environment or the arguments. Its message includes the remedy. */
 export class ConfigurationError extends Error {}
 
 /** Runs an entry point. A `ConfigurationError` is printed without a stack trace and sets exit status 1. */
