@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@streetglow/core/clock';
 import { createPermissionStatuses } from '@streetglow/dev/fakes/phone/fake-permissions.ts';
 import { createTestUser } from '../../apps/server/test/test-users.ts';
+import { answerAppleSheet } from '../support/apple-sign-in.ts';
 import { pressOnboardingButton, requestSignInCode, signInWithEmail, submitProfile } from '../support/sign-in.ts';
 import { test } from './support/fixtures.ts';
 
@@ -32,10 +33,22 @@ test('e-mail address', async ({ openPhone, captureScreen }) => {
   await captureScreen('sign-in', 'rate-limited');
 });
 
+test('Sign in with Apple', async ({ openPhone, server, captureScreen }) => {
+  const phone = await openPhone(null);
+  server.appleServer.setAvailable(false);
+  const releaseRequests = await phone.holdRequests(/^POST \/auth\/apple$/);
+  await answerAppleSheet(phone.page, 'Continue');
+  await captureScreen('sign-in', 'apple-pending');
+
+  releaseRequests();
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen('sign-in', 'apple-error');
+});
+
 test('expired session', async ({ user, openPhone, server, captureScreen }) => {
-  const phone = await openPhone(user, { path: '/account' });
+  const phone = await openPhone(user, { path: '/account', isOnline: false });
   await server.context.database.deleteFrom('sessions').execute();
-  await phone.launchApp('/account');
+  await phone.setOnline(true);
   await expect(phone.page.getByText('Please sign in again')).toBeVisible();
   await captureScreen('sign-in', 'session-expired');
 });

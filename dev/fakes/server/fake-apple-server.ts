@@ -64,7 +64,7 @@ async function injectRequest(app: FastifyInstance, request: Request): Promise<Re
 export function createFakeAppleServer(): FakeAppleServer {
   const clientKeyPair = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const settings: AppleSettings = {
-    privateKey: clientKeyPair.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    privateKey: clientKeyPair.privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
     keyId: 'FAKEKEY123',
     teamId: 'FAKETEAM12',
     bundleId: 'example.streetglow',

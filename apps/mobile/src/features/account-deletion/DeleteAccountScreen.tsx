@@ -5,6 +5,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Share from 'lucide-react-native/icons/share';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { getErrorMessage } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
@@ -15,6 +16,7 @@ import { Header } from '../../ui/Header.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
+import { spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { useIsRecording } from '../recording/recording-state.ts';
 import { ContentSummary } from './ContentSummary.tsx';
@@ -59,9 +61,13 @@ export function DeleteAccountScreen(): ReactNode {
   );
 
   return (
-    <ScrollScreen header={<Header title="Delete account" leading="close" />} footer={footer}>
+    <ScrollScreen
+      header={<Header title="Delete account" leading="close" />}
+      footer={footer}
+      contentStyle={isSmallScreen && styles.compactContent}
+    >
       {!isOnline && <Banner icon={WifiOff} message="Go online to delete your account." />}
-      {isRecording && <Banner icon={CircleDot} message="Your recording will be erased too." />}
+      {isRecording && <Banner icon={CircleDot} message="This also erases your recording." />}
       <Text role="heading" variant={isSmallScreen ? 'heading' : 'title'}>
         {isSmallScreen ? 'This can’t be undone' : 'This can’t\nbe undone'}
       </Text>
@@ -70,6 +76,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Button
         label="Export my data first"
         variant="secondary"
+        size={isSmallScreen ? 'medium' : 'large'}
         icon={Share}
         isDisabled={deletion.isPending}
         onPress={() => router.navigate('/export')}
@@ -78,3 +85,7 @@ export function DeleteAccountScreen(): ReactNode {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  compactContent: { gap: spacing.sm, paddingTop: 0 },
+});

@@ -14,7 +14,7 @@ export function watchAccountDeletion(services: UserServices): Unsubscribe {
 
 /**
  * Deletes the phone's copy and signs out, which stops a recording and clears cached images and temporary files.
- * The tokens go last: after an interruption, they let the next launch detect the deletion again.
+ * The tokens outlive the rows: after an interruption, they let the next launch detect the deletion again.
  */
 export async function deleteLocalAccount(services: UserServices): Promise<void> {
   const { platform, store, userId } = services;
@@ -22,15 +22,10 @@ export async function deleteLocalAccount(services: UserServices): Promise<void> 
   // The response and the closed socket can both report the same deletion.
   if (store.get(userServicesAtom)?.userId !== userId) return;
 
-  deleteAccountRows(services);
+  platform.database.runStatement('delete from accounts where user_id = ?', [userId]);
   endSession(services);
   store.set(isAccountDeletedAtom, true);
   await deleteTokens(platform);
-}
-
-/** Without the pragmas, deleted rows stay readable in free pages and in the write-ahead log. */
-function deleteAccountRows({ platform: { database }, userId }: UserServices): void {
-  database.executeScript('pragma secure_delete = on');
-  database.runStatement('delete from accounts where user_id = ?', [userId]);
-  database.executeScript('pragma wal_checkpoint(truncate)');
+  // Deleted rows would otherwise stay readable in the write-ahead log.
+  platform.database.executeScript('pragma wal_checkpoint(truncate)');
 }

@@ -3,17 +3,17 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services.ts';
 import { Text } from '../../ui/Text.tsx';
 import { useShowToast } from '../../ui/toast.ts';
-import { sizes } from '../../ui/tokens.ts';
+import { sizes, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 export function LegalLinks(): ReactNode {
   const { apiUrl } = useServices();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.container]}>
       <Text variant="footnote" color="textSecondary" align="center">
         By continuing you accept the
       </Text>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.links]}>
         <WebLink label="Terms" url={`${apiUrl}/terms`} />
         <Text variant="footnote" color="textSecondary">
           {'and '}
@@ -42,6 +42,9 @@ function WebLink({ label, url }: { label: string; url: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  // The links' touch targets extend into this padding, so a wrapped sentence keeps its line spacing.
+  container: { marginTop: -spacing.md, paddingVertical: spacing.md },
+  links: { marginVertical: -spacing.md },
   link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   label: { textDecorationLine: 'underline' },
 });

@@ -20,8 +20,6 @@ import { LegalLinks } from './LegalLinks.tsx';
 const CARET_CLEARANCE = 130;
 
 export function SignInScreen(): ReactNode {
-  const isSessionExpired = useAtomValue(isSessionExpiredAtom);
-  const isAccountDeleted = useAtomValue(isAccountDeletedAtom);
   const { appleSignIn } = useServices().platform;
   const insets = useSafeAreaInsets();
   return (
@@ -32,11 +30,10 @@ export function SignInScreen(): ReactNode {
         </Text>
       </Artwork>
       <View style={styles.content}>
-        <Slogan />
-        {isAccountDeleted && <Banner icon={Check} tone="success" message="Your account was deleted." />}
-        {isSessionExpired && !isAccountDeleted && (
-          <Banner icon={LogIn} message="Please sign in again. Nothing was lost." />
-        )}
+        <View style={styles.introduction}>
+          <Headline />
+          <Subtitle />
+        </View>
         <EmailForm />
         {appleSignIn && <AppleSignInControl appleSignIn={appleSignIn} />}
         <LegalLinks />
@@ -45,24 +42,30 @@ export function SignInScreen(): ReactNode {
   );
 }
 
-function Slogan(): ReactNode {
+function Headline(): ReactNode {
   const headlineStyle = [styles.headline, useIsSmallScreen() && styles.smallHeadline];
   return (
-    <View style={styles.slogan}>
-      <Text role="heading" allowFontScaling={false} style={headlineStyle}>
-        {'Run where\n'}
-        <Text color="accent" style={headlineStyle}>
-          the city glows
-        </Text>
+    <Text role="heading" allowFontScaling={false} style={headlineStyle}>
+      {'Run where\n'}
+      <Text color="accent" style={headlineStyle}>
+        the city glows
       </Text>
-      <Text color="textSecondary">Find the streets people love. Keep your own doorstep off the map.</Text>
-    </View>
+    </Text>
   );
 }
 
+/** The reason for a sign-out replaces the tagline, so that the form fits a small screen. */
+function Subtitle(): ReactNode {
+  const isAccountDeleted = useAtomValue(isAccountDeletedAtom);
+  const isSessionExpired = useAtomValue(isSessionExpiredAtom);
+  if (isAccountDeleted) return <Banner icon={Check} tone="success" message="Your account was deleted." />;
+  if (isSessionExpired) return <Banner icon={LogIn} message="Please sign in again. Nothing was lost." />;
+  return <Text color="textSecondary">Find the streets people love. Keep your own doorstep off the map.</Text>;
+}
+
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, marginTop: -spacing.xxl, paddingHorizontal: spacing.screenMargin },
-  slogan: { gap: spacing.sm, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, marginTop: -spacing.sm, paddingHorizontal: spacing.screenMargin },
+  introduction: { gap: spacing.sm, paddingBottom: spacing.sm },
   headline: { fontFamily: fontFamilies.numeral, fontSize: 52, lineHeight: 52, textTransform: 'uppercase' },
   smallHeadline: { fontSize: 40, lineHeight: 40 },
   credit: { fontSize: 10 },

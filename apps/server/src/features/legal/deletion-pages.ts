@@ -44,7 +44,7 @@ export function renderEmailPage({ contactEmail }: ServerSettings, email = '', er
 
 export function renderConfirmationPage(form: DeletionForm, errors: DeletionFormErrors = {}): Page {
   return {
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     bodyHtml: `
       <p>Enter the code we sent to <strong>${escapeHtml(form.email)}</strong>. It works for 10 minutes.</p>
       <p>Your activities, pins, photos, friends and messages will be erased. <strong>This can’t be undone.</strong></p>

@@ -29,7 +29,8 @@ export const PAGE_STYLES = `
   label { display: block; margin-bottom: 8px; font-size: 0.875rem; font-weight: 500; }
   input, button { width: 100%; min-height: 54px; padding: 0 20px; border-radius: 27px; font: inherit; }
   input { margin-bottom: 16px; border: 1px solid var(--border); background: var(--background); color: var(--text); }
-  input[aria-invalid] { border-color: var(--danger); }
+  input:focus-visible { outline-offset: -1px; }
+  input[aria-invalid] { border-color: var(--danger); outline-color: var(--danger); }
   button { border: 0; background: var(--accent); color: var(--text-on-accent); font-weight: 600; cursor: pointer; }
   button:active { opacity: 0.7; }
   button.destructive { background: var(--danger); }

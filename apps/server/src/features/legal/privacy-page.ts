@@ -19,7 +19,8 @@ export function renderPrivacyPage({ contactEmail, glowMinUsers }: ServerSettings
         <dd>Each pin has its own audience: everyone, friends, selected friends or only you.
           A message goes to the person you write to.</dd>
         <dt>Everyone on Streetglow</dt>
-        <dd>Your name, handle and profile photo. Activities set to Everyone add to the glow without your name.
+        <dd>Your name, handle and profile photo. Activities set to Everyone, the default for a recording,
+          add to the glow without your name or their hidden parts.
           A street glows only once at least ${glowMinUsers} different people have used it in 90 days.</dd>
       </dl>
 
@@ -29,10 +30,10 @@ export function renderPrivacyPage({ contactEmail, glowMinUsers }: ServerSettings
         <li><strong>Activities:</strong> the precise location, time, elevation and steps of what you record or import.
           Recording continues with the screen off until you finish. Steps help tell a run from a drive.
           We keep the whole route, hidden parts included, so a new phone can restore it.</li>
-        <li><strong>Hidden zones:</strong> their position and size, to cut them from everything you share.</li>
+        <li><strong>Hidden zones:</strong> their position and size, to cut them from the routes you share.</li>
         <li><strong>Pins and photos:</strong> the text, place and picture. A photo’s location and camera details are removed.</li>
         <li><strong>People:</strong> friends, requests, blocks, reports and messages. Messages aren’t end-to-end encrypted.
-          A moderator reads what is reported.</li>
+          A report keeps a copy of the reported text, which a moderator reads.</li>
         <li><strong>Live location:</strong> only your latest position. It’s removed when you stop sharing, or about five minutes after the last update.</li>
         <li><strong>Technical data:</strong> a notification token for your phone, and a scrambled form of your IP address to limit abuse.
           Our logs hold no locations, searches or messages.</li>
