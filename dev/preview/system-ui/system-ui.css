@@ -27,6 +27,11 @@
   padding-bottom: var(--bottom-inset) !important;
 }
 
+/* A phone's multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A phone reserves no space for scroll bars and draws no focus ring around a text field. */
 .phone-document * {
   scrollbar-width: none;
