@@ -1,0 +1,33 @@
+import { sendActivity } from '@streetglow/api/send-activity';
+import { HOUR_MS } from '@streetglow/core/clock';
+import { buildStraightRoute } from '@streetglow/dev/simulation/routes.ts';
+import { expect, it } from 'vitest';
+import { buildTestActivity, TEST_ORIGIN } from '../../../test/test-activities.ts';
+import { startTestServer } from '../../../test/test-server.ts';
+import { createTestUser } from '../../../test/test-users.ts';
+
+const server = await startTestServer({ settings: { maxRequestsPerMinute: 2000 } });
+const { api } = await createTestUser(server);
+
+it('accepts a 48-hour activity with one point a second', async () => {
+  const route = buildStraightRoute({ start: TEST_ORIGIN, lengthMeters: 250_000 });
+  const { upload, points } = buildTestActivity({ route, type: 'walk', startedAt: Date.parse('2027-01-05T07:00:00Z') });
+
+  const activity = await sendActivity(api, upload, points);
+
+  expect(activity.endedAt - activity.startedAt).toBeGreaterThanOrEqual(48 * HOUR_MS);
+  expect(activity.pointCount).toBeGreaterThanOrEqual(172_800);
+});
+
+it('accepts the largest metadata within the body limit', async () => {
+  const visibleRanges = Array(20_000).fill({ startIndex: 499_998, endIndex: 499_999 });
+  const { upload } = buildTestActivity({ pointCount: 500_000, visibleRanges });
+
+  expect((await api.activities.upsertActivity(upload)).missingBatchIndexes).toHaveLength(1000);
+});
+
+it('refuses 500,001 points before any is sent', async () => {
+  const { upload } = buildTestActivity({ pointCount: 500_001 });
+
+  await expect(api.activities.upsertActivity(upload)).rejects.toThrow(/pointCount .*at most 500000/);
+});
