@@ -18,6 +18,7 @@ import {
   toActivity,
   type ActivityRow,
 } from './activity-queries.ts';
+import { assertActivityQuota } from './activity-quota.ts';
 import { validateActivityTimes, validateBatchSize, validateTrackPoints } from './activity-validation.ts';
 import { findMissingBatchIndexes, insertTrackPointBatch, loadTrackPoints } from './track-points.ts';
 
@@ -35,6 +36,7 @@ export async function upsertActivity(
     }
 
     const existingActivity = await findActivity(transaction, upload.id);
+    if (!existingActivity) await assertActivityQuota(transaction, userId, upload.pointCount);
     const activity = existingActivity ?? (await insertActivity(transaction, userId, upload, 'recorded'));
     if (activity.userId !== userId) {
       throw new ORPCError('FORBIDDEN', { message: `activity id ${upload.id} belongs to another user` });

@@ -1,23 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import type { ActivityUpload } from '@streetglow/api/contracts/activities';
 import type { Database } from '../../infrastructure/database.ts';
+import { canStoreActivity } from '../activities/activity-quota.ts';
 import { createActivity } from '../activities/activity-uploads.ts';
 import { findDuplicateActivityId } from './duplicates.ts';
 import type { ImportRow } from './import-queries.ts';
 import type { SourceActivity } from './own-export.ts';
 import { resolveTimeZone } from './time-zones.ts';
 
+type StorageResult = { status: 'imported' | 'duplicate'; activityId: string } | { status: 'failed'; message: string };
+
 /** Adds `source` unless the user already has it. The caller holds the user's lock, which serializes that check. */
 export async function storeActivity(
   transaction: Database,
   importRow: ImportRow,
   source: SourceActivity,
-): Promise<{ status: 'imported' | 'duplicate'; activityId: string }> {
+): Promise<StorageResult> {
   const { userId } = importRow;
   // The activities of this app's own export are distinct even where they overlap.
   const excludedImportId = source.exportedRanges ? importRow.id : null;
   const duplicateId = await findDuplicateActivityId(transaction, { userId, excludedImportId }, source);
   if (duplicateId) return { status: 'duplicate', activityId: duplicateId };
+  if (!(await canStoreActivity(transaction, userId, source.points.length))) {
+    return { status: 'failed', message: 'Your history is full. Delete some activities first.' };
+  }
 
   const upload = buildActivityUpload(importRow, source);
   const activity = await createActivity(transaction, userId, {
