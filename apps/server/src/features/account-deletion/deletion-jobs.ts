@@ -8,6 +8,7 @@ import type { Job } from '../../infrastructure/jobs.ts';
  */
 export const purgeDeletedAccountsJob: Job = {
   name: 'purgeDeletedAccounts',
+  isLongRunning: true,
   cronSchedule: '30 2 * * *',
   async run(context) {
     const { database } = context;

@@ -18,6 +18,7 @@ export async function scheduleRetrim(transaction: Database, userId: string): Pro
 
 export const retrimActivitiesJob: Job<{ userId: string }> = {
   name: 'retrimActivities',
+  isLongRunning: true,
   async run({ database }, { userId }) {
     const staleActivities = await database
       .selectFrom('activities')

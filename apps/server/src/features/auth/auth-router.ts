@@ -1,3 +1,4 @@
+import { getClientAddress } from '../../infrastructure/client-address.ts';
 import { publicProcedures } from '../../infrastructure/procedures.ts';
 import { verifyToken } from '../../infrastructure/tokens.ts';
 import { findOrCreateUser } from '../account/users.ts';
@@ -9,7 +10,7 @@ const procedures = publicProcedures.auth;
 
 export const authRouter = {
   sendCode: procedures.sendCode.handler(({ context, input }) =>
-    sendSignInCode(context, input.email, context.request.ip),
+    sendSignInCode(context, input.email, getClientAddress(context.request)),
   ),
 
   verifyCode: procedures.verifyCode.handler(async ({ context, input, errors }) => {

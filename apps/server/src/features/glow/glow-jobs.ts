@@ -22,6 +22,7 @@ export const updateGlowContributionJob: Job<{ activityId: string }> = {
 /** Follows a street import. The recompute replaces the glow that was derived or matched without the new streets. */
 export const rematchGlowTilesJob: Job<{ tileIds: number[] }> = {
   name: 'rematchGlowTiles',
+  isLongRunning: true,
   async run(context, { tileIds }) {
     for (const activityId of await listActivityIdsInTiles(context.database, tileIds)) {
       await matchActivity(context, activityId);
@@ -35,6 +36,7 @@ export const rematchGlowTilesJob: Job<{ tileIds: number[] }> = {
 /** Applies changed counts, expiry and removals together, so that none can be attributed to one activity. */
 export const recomputeGlowJob: Job = {
   name: 'recomputeGlow',
+  isLongRunning: true,
   cronSchedule: '0 3 * * *',
   async run(context) {
     await deleteExpiredContributions(context);

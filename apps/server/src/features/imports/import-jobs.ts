@@ -12,6 +12,7 @@ const IMPORT_LIFETIME_MS = 7 * DAY_MS;
 
 const processImportUploadJob: Job<{ uploadId: string }> = {
   name: 'processImportUpload',
+  isLongRunning: true,
   priority: 10,
   async run(context, { uploadId }) {
     const hasRemainingFiles = await processUpload(context, uploadId, TIME_SLICE_MS);
@@ -23,7 +24,7 @@ export function scheduleUploadProcessing(database: Database, uploadId: string): 
   return enqueueJob(database, processImportUploadJob, { uploadId }, { deduplicationKey: uploadId });
 }
 
-/** The queue keeps the job of a killed worker locked for four hours, so this enqueues a replacement. */
+/** Enqueues a job for each upload without progress, such as one that a suspension of its user interrupted. */
 export const resumeImportsJob: Job = {
   name: 'resumeImports',
   cronSchedule: '* * * * *',

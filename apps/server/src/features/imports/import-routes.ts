@@ -1,7 +1,7 @@
 import { ORPCError } from '@orpc/server';
 import { MAX_FILE_NAME_CHARACTERS, MAX_IMPORT_UPLOAD_BYTES } from '@streetglow/api/contracts/imports';
 import { createTextSchema, idSchema, type } from '@streetglow/api/schema';
-import { MINUTE_MS } from '@streetglow/core/clock';
+import { HOUR_MS } from '@streetglow/core/clock';
 import type { FastifyInstance } from 'fastify';
 import { authenticateRequest } from '../../infrastructure/authentication.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
@@ -10,7 +10,8 @@ import { timeZoneSchema } from './time-zones.ts';
 
 type UploadRoute = { Params: { importId: string }; Querystring: Record<string, unknown> };
 
-const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Allows for the largest upload at 2 Mbit/s. */
+const UPLOAD_OPTIONS = { config: { bodyTimeoutMs: 12 * HOUR_MS } };
 const CLIENT_DISCONNECT_CODES = new Set<unknown>(['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE']);
 
 const uploadSchema = type({
@@ -30,7 +31,7 @@ function registerUploadRoute(app: FastifyInstance, context: ServerContext): void
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
 
-  app.post<UploadRoute>('/imports/:importId/files', async (request, reply) => {
+  app.post<UploadRoute>('/imports/:importId/files', UPLOAD_OPTIONS, async (request, reply) => {
     const { userId } = await authenticateRequest(context, request);
     const upload = uploadSchema({
       ...request.query,
@@ -47,7 +48,6 @@ function registerUploadRoute(app: FastifyInstance, context: ServerContext): void
       throw new ORPCError('PAYLOAD_TOO_LARGE', { message });
     }
 
-    request.socket.setTimeout(IDLE_TIMEOUT_MS);
     try {
       await receiveUpload(context, userId, { ...upload, sizeBytes }, request.raw);
     } catch (error) {

@@ -3,6 +3,7 @@ import { DELETION_CONFIRMATION, isDeletionConfirmed } from '@streetglow/api/cont
 import { emailSchema } from '@streetglow/api/contracts/auth';
 import { type } from '@streetglow/api/schema';
 import type { FastifyRequest } from 'fastify';
+import { getClientAddress } from '../../infrastructure/client-address.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import { consumePoint } from '../../infrastructure/rate-limit.ts';
 import { deleteAccountByEmail } from '../account-deletion/account-deletion.ts';
@@ -41,9 +42,9 @@ export async function submitDeletionForm(context: ServerContext, request: Fastif
 
   const form = { ...fields, email };
   try {
-    await consumePoint(context.requestLimiter, request.ip);
+    await consumePoint(context.requestLimiter, getClientAddress(request));
     if (form.step === 'confirm') return await confirmDeletion(context, form);
-    await sendSignInCode(context, email, request.ip, 'accountDeletion');
+    await sendSignInCode(context, email, getClientAddress(request), 'accountDeletion');
     return { status: 200, page: renderConfirmationPage(form) };
   } catch (error) {
     const { status, message } = toFormFailure(context, error);

@@ -1,12 +1,18 @@
 import { ORPCError } from '@orpc/server';
 import { MAX_PHOTO_BYTES, MEDIA_PATH, mediaDownloadSchema } from '@streetglow/api/contracts/media';
 import { type } from '@streetglow/api/schema';
+import { MINUTE_MS } from '@streetglow/core/clock';
 import type { FastifyInstance } from 'fastify';
 import { authenticateRequest } from '../../infrastructure/authentication.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 import { readPhoto, storePhoto } from './media.ts';
 
 type DownloadRoute = { Params: { key: string }; Querystring: { size?: string } };
+
+const PHOTO_UPLOADS: RateLimit = { name: 'photo uploads', maxCount: 100, windowSeconds: 3600 };
+/** The timeout exceeds the app's own of three minutes. */
+const UPLOAD_OPTIONS = { bodyLimit: MAX_PHOTO_BYTES, config: { bodyTimeoutMs: 4 * MINUTE_MS } };
 
 /** Serves the two routes whose bodies are bytes. */
 export async function registerMediaRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
@@ -27,13 +33,15 @@ function registerUploadRoute(app: FastifyInstance, context: ServerContext): void
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
-  // The hook runs before the body is read, so a signed-out client cannot make the server buffer one.
+  // The hook runs before the body is read, so a refused client cannot make the server buffer one.
   app.decorateRequest('uploaderId', '');
   app.addHook('onRequest', async (request) => {
-    request.setDecorator('uploaderId', (await authenticateRequest(context, request)).userId);
+    const { userId } = await authenticateRequest(context, request);
+    await consumeRateLimit(context, PHOTO_UPLOADS, userId);
+    request.setDecorator('uploaderId', userId);
   });
 
-  app.post<{ Body: Buffer | undefined }>(MEDIA_PATH, { bodyLimit: MAX_PHOTO_BYTES }, async (request) => ({
+  app.post<{ Body: Buffer | undefined }>(MEDIA_PATH, UPLOAD_OPTIONS, async (request) => ({
     key: await storePhoto(context, request.getDecorator('uploaderId'), request.body ?? Buffer.alloc(0)),
   }));
 }

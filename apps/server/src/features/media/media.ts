@@ -4,18 +4,17 @@ import { ORPCError } from '@orpc/server';
 import type { MediaSize } from '@streetglow/api/contracts/media';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 import { canSeeMedia } from '../access/access-rules.ts';
 import { lockUser } from '../account/users.ts';
 import { getMediaFilePath, writeMediaFiles } from './media-files.ts';
 import { encodePhoto } from './photo-encoding.ts';
 
-const PHOTO_UPLOADS: RateLimit = { name: 'photo uploads', maxCount: 100, windowSeconds: 3600 };
+const MAX_PHOTO_COUNT = 10_000;
 
 /** Re-encodes and stores a photo, and returns its key. */
 export async function storePhoto(context: ServerContext, uploaderId: string, bytes: Buffer): Promise<string> {
   const { database, settings } = context;
-  await consumeRateLimit(context, PHOTO_UPLOADS, uploaderId);
+  await assertPhotoQuota(database, uploaderId);
   const photo = await encodePhoto(bytes);
   const key = randomUUID();
 
@@ -29,6 +28,17 @@ export async function storePhoto(context: ServerContext, uploaderId: string, byt
     await writeMediaFiles(settings, key, photo);
   });
   return key;
+}
+
+async function assertPhotoQuota(database: Database, uploaderId: string): Promise<void> {
+  const { photoCount } = await database
+    .selectFrom('media')
+    .select(({ fn }) => fn.countAll().as('photoCount'))
+    .where('uploaderId', '=', uploaderId)
+    .executeTakeFirstOrThrow();
+  if (Number(photoCount) >= MAX_PHOTO_COUNT) {
+    throw new ORPCError('FORBIDDEN', { message: `a user has at most ${MAX_PHOTO_COUNT} photos` });
+  }
 }
 
 export async function readPhoto(

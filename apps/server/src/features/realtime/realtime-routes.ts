@@ -1,6 +1,7 @@
 import websocketPlugin from '@fastify/websocket';
 import { HEARTBEAT_INTERVAL_MS, REALTIME_PATH } from '@streetglow/api/realtime';
 import type { FastifyInstance } from 'fastify';
+import { getClientAddress } from '../../infrastructure/client-address.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import { consumePoint } from '../../infrastructure/rate-limit.ts';
 import { renewConnections } from '../presence/presence.ts';
@@ -35,7 +36,7 @@ export async function registerRealtimeRoutes(app: FastifyInstance, context: Serv
 
   app.get(
     REALTIME_PATH,
-    { websocket: true, onRequest: (request) => consumePoint(context.requestLimiter, request.ip) },
+    { websocket: true, onRequest: (request) => consumePoint(context.requestLimiter, getClientAddress(request)) },
     (socket) => {
       const socketHandler = handleSocket(context, registry, socket)
         .catch((error: unknown) => context.logger.warn({ err: error }, 'recording a disconnection failed'))
