@@ -45,7 +45,7 @@ function NearbyContent(): ReactNode {
     return (
       <NearbyFeed center={center} position={position}>
         {isLocationOff && (
-          <Banner tone="neutral" message="Location is off. Using the map’s centre." action={locationAction} />
+          <Banner tone="neutral" message="No location. Using the map’s centre." action={locationAction} />
         )}
       </NearbyFeed>
     );

@@ -10,6 +10,7 @@ import { formatAge, getDateContext } from '../../ui/date-format.ts';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
 import { Photo } from '../media/Photo.tsx';
 import { UserAvatar } from '../media/UserAvatar.tsx';
@@ -25,12 +26,13 @@ const AVATAR_SIZE = 32;
 export function PinCard({ pin, position }: { pin: Pin; position: Coordinate | null }): ReactNode {
   const { platform } = useServices();
   const unitSystem = useUnitSystem();
+  const isSmallScreen = useIsSmallScreen();
   const photoSource = usePhotoSource(pin, 'medium');
   const text = pin.text.trim();
   const details = [ACTIVITY_TYPE_LABELS[pin.activityType], formatAge(pin.createdAt, getDateContext(platform))];
   if (position) {
-    const distance = formatShortDistance(computeDistanceMeters(position, pin), unitSystem);
-    details.push(`${joinMeasurement(distance)} away`.replaceAll(' ', '\u00A0'));
+    const distanceText = joinMeasurement(formatShortDistance(computeDistanceMeters(position, pin), unitSystem));
+    details.push(isSmallScreen ? distanceText : `${distanceText} away`);
   }
 
   return (

@@ -23,7 +23,7 @@ export function PinHero({ pin }: { pin: Pin }): ReactNode {
   return (
     <>
       <Touchable aria-label="View photo" onPress={() => setIsViewerVisible(true)}>
-        <Photo source={source} failureText="Couldn’t load the photo. Tap to try again." style={{ height }} />
+        <Photo source={source} failureText="Couldn’t load the photo" style={{ height }} />
       </Touchable>
       <PhotoViewer isVisible={isViewerVisible} source={source} onClose={() => setIsViewerVisible(false)} />
     </>

@@ -2,22 +2,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useUserServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Header } from '../../ui/Header.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
-import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { radii, spacing } from '../../ui/tokens.ts';
+import { radii } from '../../ui/tokens.ts';
 import { getFirstName } from '../friends/first-name.ts';
-import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
 import { openComposer } from './composer/open-composer.ts';
 import { OtherPinMenu } from './OtherPinMenu.tsx';
 import { OwnPinMenu } from './OwnPinMenu.tsx';
 import { PinAuthorRow } from './PinAuthorRow.tsx';
-import { PinHero } from './PinHero.tsx';
+import { PinLayout } from './PinLayout.tsx';
 import { PinMap } from './PinMap.tsx';
 import { PinNotice } from './PinNotice.tsx';
 import { PinPlaceholder } from './PinPlaceholder.tsx';
@@ -45,24 +42,17 @@ export function PinScreen(): ReactNode {
     <OtherPinMenu pin={pin} onBlocked={leaveScreen} />
   );
   return (
-    <View style={styles.screen}>
-      <Header isFloating trailing={menu} />
-      <ScrollScreen isFullBleed>
-        <PinHero pin={pin} />
-        <View style={styles.content}>
-          <PinAuthorRow pin={pin} />
-          <PinNotice pin={pin} />
-          {text ? (
-            <Text selectable style={styles.text}>
-              {text}
-            </Text>
-          ) : null}
-          {hasPhoto(pin) && <PinMap position={pin} spanMeters={MAP_SPAN_METERS} style={styles.map} />}
-          <PinAction pin={pin} />
-        </View>
-      </ScrollScreen>
-      <StatusBarScrim />
-    </View>
+    <PinLayout pin={pin} menu={menu}>
+      <PinAuthorRow pin={pin} />
+      <PinNotice pin={pin} />
+      {text ? (
+        <Text selectable style={styles.text}>
+          {text}
+        </Text>
+      ) : null}
+      {hasPhoto(pin) && <PinMap position={pin} spanMeters={MAP_SPAN_METERS} style={styles.map} />}
+      <PinAction pin={pin} />
+    </PinLayout>
   );
 }
 
@@ -82,8 +72,6 @@ function PinAction({ pin: { author, draft, syncState } }: { pin: Pin }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xl, paddingHorizontal: spacing.screenMargin },
   text: { fontSize: 18, lineHeight: 26 },
   map: { height: 140, borderRadius: radii.card },
   action: { marginTop: 'auto' },

@@ -9,7 +9,7 @@ import { isHiddenFromAudience, type Pin } from './pins.ts';
 export function PinStatusBadge({ pin }: { pin: Pin }): ReactNode {
   if (pin.syncState !== 'synced') return <Badge {...SYNC_BADGES[pin.syncState]} style={styles.badge} />;
   if (!isHiddenFromAudience(pin)) return null;
-  return <Badge label="Hidden from others" tone="warning" icon={EyeOff} style={styles.badge} />;
+  return <Badge label="Hidden spot" tone="warning" icon={EyeOff} style={styles.badge} />;
 }
 
 const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start' } });

@@ -12,6 +12,7 @@ import { useUserServices } from '../../../data/services.ts';
 import type { MapPolyline } from '../../../platform/map.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
 import { navigateBack } from '../../../ui/navigate-back.ts';
 import { ScreenFooter } from '../../../ui/ScreenFooter.tsx';
 import { SliderRow } from '../../../ui/SliderRow.tsx';
@@ -100,11 +101,9 @@ function CurrentLocationButton({
   const lastFix = recording?.activityId === draft.activityId ? recording.lastFix : null;
   if (!lastFix || getGpsStatus(lastFix, clock.getTimeMs()) !== 'ready') return null;
   return (
-    <Button
+    <IconButton
       label="Use current location"
       icon={LocateFixed}
-      variant="secondary"
-      size="small"
       onPress={() => onPress(lastFix)}
       style={styles.locateButton}
     />
@@ -114,5 +113,5 @@ function CurrentLocationButton({
 const styles = StyleSheet.create({
   map: { flex: 1, backgroundColor: mapColors.land },
   banner: { position: 'absolute', top: spacing.md, alignSelf: 'center' },
-  locateButton: { position: 'absolute', right: spacing.md, bottom: spacing.xl },
+  locateButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });
