@@ -8,7 +8,7 @@ import { useLocalData } from '../../data/local-data.ts';
 import { useServices } from '../../data/services.ts';
 import type { MapCircle, MapHandle, MapRegion } from '../../platform/map.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { spacing, traceStyles } from '../../ui/tokens.ts';
+import { sizes, spacing, traceStyles } from '../../ui/tokens.ts';
 import { useGlowOverlays } from '../glow/use-glow-overlays.ts';
 import { findInitialRegion, WORLD_REGION } from '../map/initial-region.ts';
 import { createPositionMarker } from '../map/map-markers.tsx';
@@ -80,7 +80,7 @@ export function RecordMap({ type, position, line, isRecording, paddingBottom, ch
         <MapView
           ref={mapRef}
           initialRegion={cameraRegion ?? WORLD_REGION}
-          padding={{ top: insets.top, right: 0, bottom: paddingBottom, left: 0 }}
+          padding={{ top: insets.top + sizes.touchTarget, right: 0, bottom: paddingBottom, left: 0 }}
           isInteractive
           circles={NO_CIRCLES}
           polylines={polylines}

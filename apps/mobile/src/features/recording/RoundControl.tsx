@@ -18,6 +18,7 @@ type RoundControlProps = Omit<ComponentProps<typeof Touchable>, 'children' | 'st
   children?: ReactNode;
 };
 
+const ICON_COLOR_BY_VARIANT = { primary: 'textOnAccent', secondary: 'text', selected: 'accent' } as const;
 const ICON_TO_DIAMETER_RATIO = 0.36;
 
 /** A round button with a caption. */
@@ -31,7 +32,7 @@ export function RoundControl({
   ...touchableProps
 }: RoundControlProps): ReactNode {
   const diameter = useControlDiameters()[variant === 'primary' ? 'primary' : 'secondary'];
-  const color = variant === 'secondary' ? 'text' : 'textOnAccent';
+  const color = ICON_COLOR_BY_VARIANT[variant];
   return (
     <Touchable aria-label={label} aria-busy={isPending} style={styles.control} {...touchableProps}>
       <View style={[styles.circle, styles[variant], { width: diameter, height: diameter }]}>
@@ -54,5 +55,5 @@ const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surfaceRaised },
-  selected: { backgroundColor: colors.text },
+  selected: { backgroundColor: colors.accentSurface, borderWidth: 1.5, borderColor: colors.accent },
 });
