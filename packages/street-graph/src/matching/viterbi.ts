@@ -6,29 +6,31 @@ import { findRoutes, listRouteSegmentIndexes, startRoute, type RouteStep } from 
 import { SAMPLE_SPACING_METERS } from './trace-sampling.ts';
 
 // A hidden Markov model whose states are the segments' end nodes and "off the network". Costs are negative log
-// probabilities, scaled so that a metre of route costs 1. A transition cost that is linear in the route's length lets
-// one Dijkstra search per sample serve every pair of states.
+// probabilities in metres of detour: a transition costs its route's length minus its progress in the trace's direction.
+// Progress depends only on a route's ends, so one Dijkstra search per sample serves every pair of states.
 
 /**
- * A sample this far from its node costs as much as the route to the next sample. It is well above the GPS error,
- * because that error persists over several samples, which are therefore not independent evidence of a detour.
+ * A sample 10 m from its node costs 0.8 m of detour. That is little, because GPS error persists over several samples:
+ * the shape of a trace is better evidence than its position.
  */
-const EMISSION_SCALE_METERS = 32;
+const EMISSION_COST_PER_SQUARE_METER = 0.008;
 const MAX_JOINING_METERS = 40;
 const MAX_TRANSITION_METERS = 80;
 
-/** Per sample: a trace that stays farther than 35 m from every way is better explained by an unmapped trail. */
-const OFF_NETWORK_SAMPLE_COST = SAMPLE_SPACING_METERS + computeEmissionCost(35);
+/** Per sample: a trace that stays farther than 40 m from every way is better explained by an unmapped trail. */
+const OFF_NETWORK_SAMPLE_COST = computeEmissionCost(40);
 /** The cost of leaving or joining the network, which keeps a short GPS excursion on its street. */
-const NETWORK_SWITCH_COST = 55;
+const NETWORK_SWITCH_COST = 30;
 /** States that cost this much more than the previous best are dropped. It must leave room for joining the network. */
-const BEAM_WIDTH = NETWORK_SWITCH_COST + 35;
+const BEAM_WIDTH = NETWORK_SWITCH_COST + 15;
 
 type OffNetworkState = { nodeIndex: null; cost: number; previousState: State | null };
 type NodeState = { nodeIndex: number; cost: number; route: RouteStep<State> };
 type State = NodeState | OffNetworkState;
 
-export type MatchedPath = {
+type NodeFunction = (nodeIndex: number) => number;
+
+type MatchedPath = {
   /** The segments that the path travels from end to end. */
   segmentIndexes: number[];
   /** In ascending order. */
@@ -36,25 +38,33 @@ export type MatchedPath = {
 };
 
 function computeEmissionCost(distanceMeters: number): number {
-  return SAMPLE_SPACING_METERS * (distanceMeters / EMISSION_SCALE_METERS) ** 2;
+  return EMISSION_COST_PER_SQUARE_METER * distanceMeters ** 2;
+}
+
+/** Returns a function that gives a node's distance from `start` in the direction of `end`. */
+function createProgressFunction(graph: SegmentGraph, start: PlanarPoint, end: PlanarPoint): NodeFunction {
+  // A shorter move, as at a turning point, has a less certain direction and earns proportionally less progress.
+  const moveMeters = Math.max(SAMPLE_SPACING_METERS, computePlanarDistance(start, end));
+  return (nodeIndex) => {
+    const { x, y } = getNodePoint(graph, nodeIndex);
+    return ((x - start.x) * (end.x - start.x) + (y - start.y) * (end.y - start.y)) / moveMeters;
+  };
 }
 
 function listNodeStates(
   graph: SegmentGraph,
   firstSteps: RouteStep<State>[],
-  sample: PlanarPoint,
+  getArrivalCost: NodeFunction,
   maxCost: number,
 ): NodeState[] {
-  const getEmissionCost = (nodeIndex: number): number =>
-    computeEmissionCost(computePlanarDistance(sample, getNodePoint(graph, nodeIndex)));
   const routeByNode = findRoutes(graph, firstSteps, {
     maxLengthMeters: MAX_TRANSITION_METERS,
-    getMaxCost: (nodeIndex) => maxCost - getEmissionCost(nodeIndex),
+    getMaxCost: (nodeIndex) => maxCost - getArrivalCost(nodeIndex),
   });
 
   const states: NodeState[] = [];
   for (const route of routeByNode.values()) {
-    const cost = route.cost + getEmissionCost(route.nodeIndex);
+    const cost = route.cost + getArrivalCost(route.nodeIndex);
     if (cost <= maxCost) states.push({ nodeIndex: route.nodeIndex, cost, route });
   }
   return states;
@@ -89,14 +99,20 @@ export function findMostLikelyPath(graph: SegmentGraph, samples: readonly Planar
     const bestState = findCheapestState(offNetworkState, nodeStates);
     const maxCost = bestState.cost + BEAM_WIDTH;
 
-    const firstSteps = nodeStates.map((state) => startRoute<State>(state, state.nodeIndex, state.cost));
+    const getProgress = createProgressFunction(graph, samples[sampleIndex - 1] ?? sample, sample);
+    const getArrivalCost: NodeFunction = (nodeIndex) =>
+      computeEmissionCost(computePlanarDistance(sample, getNodePoint(graph, nodeIndex))) - getProgress(nodeIndex);
+
+    const firstSteps = nodeStates.map((state) =>
+      startRoute<State>(state, state.nodeIndex, state.cost + getProgress(state.nodeIndex)),
+    );
     const joiningCost = offNetworkState.cost + (sampleIndex === 0 ? 0 : NETWORK_SWITCH_COST);
     if (joiningCost < maxCost) {
       for (const nodeIndex of nodeTree.within(sample.x, sample.y, MAX_JOINING_METERS)) {
-        firstSteps.push(startRoute(offNetworkState, nodeIndex, joiningCost));
+        firstSteps.push(startRoute(offNetworkState, nodeIndex, joiningCost + getProgress(nodeIndex)));
       }
     }
-    nodeStates = listNodeStates(graph, firstSteps, sample, maxCost);
+    nodeStates = listNodeStates(graph, firstSteps, getArrivalCost, maxCost);
 
     const leavingCost: number = bestState.cost + NETWORK_SWITCH_COST;
     offNetworkState = {

@@ -78,6 +78,14 @@ describe('on streets', () => {
     expect(computeGlowMeters(segments.filter((segment) => segment.name === 'Road'))).toBeGreaterThan(840);
   });
 
+  it('lights a dead end that the users run out and back', () => {
+    const ways = [createWay(ORIGIN, '0,0 500,0 1000,0'), createWay(ORIGIN, '500,0 500,200', { name: 'Pier' })];
+
+    const segments = computeGlow(createTileLoader(ways), simulateThreeUsers(ORIGIN, '0,0 500,0 500,200 500,0 1000,0'));
+
+    expect(computeGlowMeters(segments.filter((segment) => segment.name === 'Pier'))).toBeGreaterThan(170);
+  });
+
   it('lights an unmapped trail between two streets', () => {
     const ways = [
       createWay(ORIGIN, '0,0 500,0', { name: 'South' }),
@@ -104,6 +112,17 @@ describe('without street data', () => {
     const points = listGlowPoints(computeGlow(loadEmptyTile, createParallelTraces([0, 0, 0, 0, 6, 24])));
 
     expect(new Set(points.map(({ y }) => 2 * Math.round(y / 2)))).toEqual(new Set([10]));
+  });
+
+  it('lights a running track once, however many laps are run', () => {
+    const lap = '0,0 90,0 125,35 90,70 0,70 -35,35';
+
+    const glowMeters = computeGlowMeters(
+      computeGlow(loadEmptyTile, simulateThreeUsers(ORIGIN, `-100,-40 ${lap} ${lap} ${lap} -100,-40`)),
+    );
+
+    expect(glowMeters).toBeGreaterThan(340);
+    expect(glowMeters).toBeLessThan(480);
   });
 
   it('does not add up the users of trails that are 60 m apart', () => {
