@@ -7,6 +7,7 @@ const DETOUR_METERS = 150;
 
 /** Follows the selected loop of the Loops screen, and returns its line from the Record screen's map. */
 export async function followSelectedLoop(phone: Phone): Promise<Coordinate[]> {
+  await expect(phone.page.getByRole('radiogroup', { name: 'Loops' })).toBeVisible();
   await phone.page.getByRole('button', { name: 'Follow this loop' }).click();
   await expect(phone.page.getByRole('button', { name: /^Route, / })).toBeVisible();
   const findRouteLine = async () => (await phone.getMap()).polylines.find(({ id }) => id === 'route:line:0');

@@ -25,7 +25,7 @@ const HEADINGS = BEARINGS_DEGREES.map((bearingDegrees) => ({ bearingDegrees, isC
 const EXTRA_HEADINGS = BEARINGS_DEGREES.map((degrees) => ({ bearingDegrees: degrees + 22.5, isClockwise: false }));
 
 /** The work limit of a query. The heading that exceeds it is the last one. */
-const MAX_SETTLED_NODE_COUNT = 1_500_000;
+const MAX_SETTLED_NODE_COUNT = 1_000_000;
 
 /** Intensity is relative to the busiest street in the tiles this near to the start. */
 const INTENSITY_RADIUS_METERS = 1500;

@@ -32,7 +32,7 @@ const WAYPOINT_RADIUS_FRACTION = 0.15;
 /** To pass an obstacle, a leg moves at most this far away from its waypoint. */
 const MAX_DETOUR_FRACTION = 0.35;
 /** The detour limit only saves work, so it starts after enough nodes to leave a gated estate or a long dead end. */
-const UNLIMITED_DETOUR_NODE_COUNT = 1000;
+const UNLIMITED_DETOUR_NODE_COUNT = 300;
 
 /** Between the brightest street's cost and a dark one's, so the search stays narrow and still detours to glow. */
 const HEURISTIC_COST_PER_METER = 2.5;

@@ -69,7 +69,7 @@ function SearchError({ error, onRetry }: { error: unknown; onRetry: () => void }
         icon={CloudOff}
         tone="warning"
         title="You’re offline"
-        message="Finding a loop needs a connection. Following one doesn’t."
+        message="Finding a loop needs a connection. The search runs once you’re back online."
         action={action}
       />
     );

@@ -1,4 +1,4 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { encodePolyline } from '@streetglow/core/polyline';
 import { buildLoopRoute } from '@streetglow/dev/simulation/routes.ts';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -54,6 +54,7 @@ describe('results', () => {
   it('report a loop that a full disk cannot store', async () => {
     const app = await renderLoops();
     await pressRadio(/^Loop 1/);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     app.platform.database.setReadOnly(true);
     await pressButton('Follow this loop');
     await screen.findByText(/couldn’t store this change/);

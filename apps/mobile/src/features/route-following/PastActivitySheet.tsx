@@ -76,7 +76,7 @@ function PastActivityRow({ activity, onPress }: { activity: Activity; onPress: (
     <ListRow
       title={getActivityTitle(activity)}
       subtitle={formatDay(activity.startedAt, dateContext)}
-      numberOfLines={1}
+      numberOfLines={2}
       leading={<RouteThumbnail lines={lines} size={54} />}
       trailing={<Numeral size="sm" {...formatDistance(activity.statistics.distanceMeters, unitSystem, 1)} />}
       hasChevron={false}
