@@ -8,16 +8,23 @@ import { verifyToken } from './tokens.ts';
 export type Session = { userId: string; sessionId: string };
 
 export function authenticateRequest(context: ServerContext, request: FastifyRequest): Promise<Session> {
-  const sessionToken = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
-  return authenticateToken(context, sessionToken);
+  return authenticateToken(context, readBearerToken(request));
+}
+
+export function readBearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+}
+
+/** Checks the signature and the expiry, but not revocation. */
+export async function verifySessionToken(context: ServerContext, sessionToken: string): Promise<Session> {
+  const claims = await verifyToken(context, 'session', sessionToken);
+  if (!claims) throw new ORPCError('UNAUTHORIZED', { message: 'session token is missing, invalid or expired' });
+  return claims;
 }
 
 /** Throws UNAUTHORIZED unless the token's session exists. Sign-out, suspension and account deletion delete sessions. */
 export async function authenticateToken(context: ServerContext, sessionToken: string): Promise<Session> {
-  const claims = await verifyToken(context, 'session', sessionToken);
-  if (!claims) throw new ORPCError('UNAUTHORIZED', { message: 'session token is missing, invalid or expired' });
-
-  const { userId, sessionId } = claims;
+  const { userId, sessionId } = await verifySessionToken(context, sessionToken);
   await consumePoint(context.requestLimiter, userId);
   await assertSessionExists(context.database, sessionId);
   return { userId, sessionId };

@@ -24,13 +24,34 @@ describe('system routes', () => {
 describe('refusals', () => {
   it.each([
     ['malformed JSON', '/auth/send-code', '{"email":', 400, 'BAD_REQUEST'],
-    ['a body over 1 MiB', '/auth/send-code', JSON.stringify('x'.repeat(1_048_577)), 413, 'PAYLOAD_TOO_LARGE'],
+    ['a sign-in body over 32 KiB', '/auth/send-code', 'x'.repeat(32_769), 413, 'PAYLOAD_TOO_LARGE'],
+    ['a large signed-out body, without parsing it,', '/reports', 'x'.repeat(32_769), 401, 'UNAUTHORIZED'],
     ['an unknown path', '/unknown', '{}', 404, 'NOT_FOUND'],
   ])('answers %s with an error code', async (_description, path, body, expectedStatus, expectedCode) => {
     const response = await postJson(path, body);
 
     expect([response.status, (await response.json()).code]).toEqual([expectedStatus, expectedCode]);
   });
+
+  it('names the limit that a body exceeds', async () => {
+    const user = await createTestUser(server);
+    const headers = { 'content-type': 'application/json' };
+
+    const response = await user.sendRequest('/reports', { method: 'POST', headers, body: 'x'.repeat(1_048_577) });
+
+    expect(await response.json()).toMatchObject({ message: 'request body must be at most 1048576 bytes' });
+  });
+
+  it.each(['application/octet-stream', 'multipart/form-data; boundary=x'])(
+    'refuses a body of type %s',
+    async (type) => {
+      const headers = { 'content-type': type };
+
+      const response = await fetch(`${server.url}/auth/send-code`, { method: 'POST', headers, body: 'x' });
+
+      expect(response.status).toBe(415);
+    },
+  );
 
   it('refuses requests beyond the limit per minute', async () => {
     const { api } = await createTestUser(server);

@@ -3,13 +3,16 @@ import { SmartCoercionHandlerPlugin } from '@orpc/json-schema';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, ValidationError, type Router } from '@orpc/server';
 import { MINUTE_MS } from '@streetglow/core/clock';
-import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
+import { readBearerToken, verifySessionToken } from './authentication.ts';
 import { startBodyTimeout } from './body-timeout.ts';
 import type { ServerContext } from './context.ts';
 import type { RequestContext } from './procedures.ts';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+/** A body is parsed before its procedure authenticates the request, so this bounds the cost of a signed-out one. */
+const MAX_SIGNED_OUT_BODY_BYTES = 32 * 1024;
 /** Closes a connection without traffic, such as one whose client stopped reading an export. */
 const IDLE_CONNECTION_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_REPORTED_ISSUE_COUNT = 5;
@@ -37,8 +40,8 @@ export function createHttpApp({ settings, logger }: ServerContext): FastifyInsta
     if (!app.server.listening) app.server.closeIdleConnections();
   });
 
-  app.setErrorHandler<FastifyError>((error, _request, reply) => {
-    const apiError = toClientError(error) ?? toApiError(error, logger);
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const apiError = toClientError(error, request) ?? toApiError(error, logger);
     return reply.status(STATUS_BY_ERROR_CODE[apiError.code] ?? 500).send(apiError.toJSON());
   });
   return app;
@@ -56,15 +59,31 @@ export function registerRouter(app: FastifyInstance, context: ServerContext, rou
     ],
   });
 
-  app.all('/*', async (request, reply) => {
+  async function handleRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const { matched } = await handler.handle(request, reply, { context: { ...context, request } });
     if (!matched) throw new ORPCError('NOT_FOUND', { message: `no ${request.method} route matches the path` });
-  });
+  }
+
+  async function requireTokenForLargeBody(request: FastifyRequest): Promise<void> {
+    const { headers } = request;
+    const mayBeLarge = 'transfer-encoding' in headers || Number(headers['content-length']) > MAX_SIGNED_OUT_BODY_BYTES;
+    if (mayBeLarge) await verifySessionToken(context, readBearerToken(request));
+  }
+
+  app.all('/auth/*', { bodyLimit: MAX_SIGNED_OUT_BODY_BYTES }, handleRequest);
+  app.all('/*', { onRequest: requireTokenForLargeBody }, handleRequest);
 }
 
 /** Converts Fastify's own refusals, such as of a malformed or oversized body. */
-function toClientError({ statusCode = 500, message }: FastifyError): ORPCError<string, unknown> | null {
+function toClientError(
+  { statusCode = 500, message }: FastifyError,
+  request: FastifyRequest,
+): ORPCError<string, unknown> | null {
   if (statusCode >= 500) return null;
+  if (statusCode === 413) {
+    const { bodyLimit } = request.routeOptions;
+    return new ORPCError('PAYLOAD_TOO_LARGE', { message: `request body must be at most ${bodyLimit} bytes` });
+  }
   const code = Object.keys(STATUS_BY_ERROR_CODE).find((errorCode) => STATUS_BY_ERROR_CODE[errorCode] === statusCode);
   return new ORPCError(code ?? 'BAD_REQUEST', { message });
 }
