@@ -61,7 +61,7 @@ it('suggests e-mail when the sheet fails', async () => {
 
   await userEvent.press(await findAppleButton());
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Apple couldn’t sign you in/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Apple sign-in failed/);
 });
 
 it('explains a server without Apple settings before opening the sheet', async () => {

@@ -8,7 +8,7 @@ import { ErrorText } from '../../ui/ErrorText.tsx';
 import { sizes } from '../../ui/tokens.ts';
 import { signInWithApple } from './sign-in-with-apple.ts';
 
-const FAILURE_MESSAGE = 'Apple couldn’t sign you in. Try again, or use your e-mail address.';
+const FAILURE_MESSAGE = 'Apple sign-in failed. Use e-mail or try again.';
 
 const ERROR_MESSAGES = {
   UNKNOWN: FAILURE_MESSAGE,
