@@ -18,11 +18,11 @@ export function ImportHeader(): ReactNode {
   return (
     <>
       <Header title="Import activities" />
-      {!isOnline && <Banner icon={WifiOff} message="You’re offline. Connect to continue." style={styles.banner} />}
+      {!isOnline && <Banner icon={WifiOff} message="You’re offline. Connect to import." style={styles.banner} />}
       {isOnline && isError && (
         <Banner
           icon={CloudAlert}
-          message="Can’t check your imports"
+          message="Can’t check imports"
           action={{ label: 'Retry', onPress: () => void refetch() }}
           style={styles.banner}
         />

@@ -93,7 +93,7 @@ function ResultsFallback({ query }: { query: UseInfiniteQueryResult }): ReactNod
     <Notice
       icon={CloudAlert}
       tone="warning"
-      title="Couldn’t load the list of files"
+      title="Couldn’t load the results"
       message={getErrorMessage(query.error)}
       action={{ label: 'Retry', onPress: () => void query.refetch() }}
       style={styles.fallback}
