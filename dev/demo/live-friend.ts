@@ -8,24 +8,21 @@ import { extractCoordinates } from '@streetglow/core/route-lines';
 import { signInUser } from '@streetglow/server/features/auth/sessions';
 import type { ServerContext } from '@streetglow/server/infrastructure/context';
 import { simulateTrackPoints } from '../simulation/track-points.ts';
-import { RAMBLA } from './city/landmarks.ts';
-import { getStreetCostFactor } from './city/street-popularity.ts';
-import { getCityRouteGenerator } from './city/street-routes.ts';
 import { DEMO_FRIENDS, getDemoUserId } from './demo-people.ts';
 
 const UPDATE_INTERVAL_MS = 10 * SECOND_MS;
 
-const LOOP_WAYPOINTS = [
-  RAMBLA.trouville,
-  RAMBLA.puntaCarretas,
-  RAMBLA.golfCourse,
-  RAMBLA.puntaCarretas,
-  RAMBLA.trouville,
+/** From Trouville to Punta Carretas. Building the city's route graph would block the running server for seconds. */
+const RAMBLA_LINE: Coordinate[] = [
+  { lat: -34.92049, lon: -56.14926 },
+  { lat: -34.92097, lon: -56.14956 },
+  { lat: -34.92598, lon: -56.15649 },
+  { lat: -34.92883, lon: -56.16011 },
 ];
 
 /** Returns one position per second of a run that ends where it starts. */
 function simulateLoop(): Coordinate[] {
-  const route = getCityRouteGenerator().findRoute(LOOP_WAYPOINTS, getStreetCostFactor);
+  const route = [...RAMBLA_LINE, ...RAMBLA_LINE.toReversed().slice(1)];
   return extractCoordinates(simulateTrackPoints({ route, movement: 'run', startedAt: 0 }).points);
 }
 
