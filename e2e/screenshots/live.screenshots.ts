@@ -27,11 +27,11 @@ test('live: sharing a run', async ({ user, openPhone, captureScreen }) => {
   await expect(getLiveShareStatus(phone, 'Sharing live')).toBeVisible();
   await captureScreen('record', 'live');
   await phone.setOnline(false);
-  await expect(getLiveShareStatus(phone, 'Live · no connection')).toBeVisible();
+  await expect(getLiveShareStatus(phone, 'Live · offline')).toBeVisible();
   await captureScreen('record', 'live-offline');
   await phone.updateSettings({ isOnline: true, hasGpsSignal: false });
   await phone.standStill(40_000);
-  await expect(getLiveShareStatus(phone, 'Live · no GPS')).toBeVisible();
+  await expect(getLiveShareStatus(phone, 'Live · waiting')).toBeVisible();
   await captureScreen('record', 'live-no-gps');
 
   await page.getByRole('button', { name: 'Minimize' }).click();

@@ -90,7 +90,7 @@ export function createRealtimeClient(services: Services, tokenManager: TokenMana
     }
     emitEvent(message);
     const isJoinAnswer = message.type === 'joined' || message.type === 'refused';
-    if (isJoinAnswer && unansweredRejoins.delete(message.channel)) resyncOnceRejoined();
+    if (isJoinAnswer && unansweredRejoins.delete(message.channel)) emitResyncOnceRejoined();
   }
 
   function rejoinChannels(): void {
@@ -99,11 +99,11 @@ export function createRealtimeClient(services: Services, tokenManager: TokenMana
       unansweredRejoins.add(channel);
       socket?.sendMessage({ type: 'join', channel });
     }
-    resyncOnceRejoined();
+    emitResyncOnceRejoined();
   }
 
   /** An event between a fetch and a later join would reach the app through neither. */
-  function resyncOnceRejoined(): void {
+  function emitResyncOnceRejoined(): void {
     if (unansweredRejoins.size > 0) return;
     failureCount = 0;
     setReconnecting(false);

@@ -68,14 +68,14 @@ describe('during a recording', () => {
     const app = await createSharingApp();
     await renderApp(app, '/record');
     await act(() => app.platform.connectivity.setOnline(false));
-    expect(await findStatus('Live · no connection')).toBeOnTheScreen();
+    expect(await findStatus('Live · offline')).toBeOnTheScreen();
   });
 
   it('the status reports a lost GPS signal', async () => {
     const app = await createSharingApp();
     app.platform.clock.advanceTime(31_000);
     await renderApp(app, '/record');
-    expect(await findStatus('Live · no GPS')).toBeOnTheScreen();
+    expect(await findStatus('Live · waiting')).toBeOnTheScreen();
   });
 
   it('switching on shares the position at once', async () => {

@@ -36,7 +36,7 @@ export function LiveShareControl({ activityId, gpsStatus }: LiveShareControlProp
   const color = share ? tones[tone].color : 'text';
   const borderColor = share ? colors[color] : colors.border;
 
-  function switchLiveShare(isOn: boolean): void {
+  function handleSwitchChange(isOn: boolean): void {
     if (isOn) beginLiveShare(services, activityId);
     else endLiveShare(services);
     sendLiveUpdate(services).catch(logBackgroundError);
@@ -54,11 +54,9 @@ export function LiveShareControl({ activityId, gpsStatus }: LiveShareControlProp
         </View>
       </Touchable>
       <Sheet isVisible={isSheetVisible} title="Live location" onClose={() => setIsSheetVisible(false)}>
-        <LiveShareSwitch isOn={share !== null} onChange={switchLiveShare} />
+        <LiveShareSwitch isOn={share !== null} onChange={handleSwitchChange} />
         <View role="status" style={[styles.description, { backgroundColor }]}>
-          <Text variant="callout" color={tones[tone].color}>
-            {description}
-          </Text>
+          <Text variant="callout">{description}</Text>
         </View>
       </Sheet>
     </>

@@ -19,12 +19,12 @@ const STATUSES = {
       'Friends know you’re out, but not where. They’ll see you once you’re away from your start and your privacy zones.',
   },
   noGps: {
-    label: 'Live · no GPS',
+    label: 'Live · waiting',
     tone: 'warning',
     description: 'Friends aren’t getting updates. Sharing carries on when GPS is back.',
   },
   noConnection: {
-    label: 'Live · no connection',
+    label: 'Live · offline',
     tone: 'warning',
     description: 'Friends aren’t getting updates. Sharing carries on when the connection is back.',
   },

@@ -34,7 +34,7 @@ async function startShare() {
   return { phone, listRows: () => listLiveLocationRows(server, sender) };
 }
 
-function switchOffOnFullDisk(phone: TestPhone) {
+function endShareOnFullDisk(phone: TestPhone) {
   phone.platform.database.setReadOnly(true);
   endLiveShare(phone);
 }
@@ -49,7 +49,7 @@ describe('the sharing phone', () => {
     ['Finish, before Save', finishRecording],
     ['Discard', discardRecording],
     ['switching off', endLiveShare],
-    ['switching off on a full disk', switchOffOnFullDisk],
+    ['switching off on a full disk', endShareOnFullDisk],
     ['sign-out', endSession],
   ])('removes the row at %s', async (_description, stopSharing) => {
     const { phone, listRows } = await startShare();
