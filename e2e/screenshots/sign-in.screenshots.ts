@@ -47,7 +47,7 @@ test('Sign in with Apple', async ({ openPhone, server, captureScreen }) => {
 
 test('expired session', async ({ user, openPhone, server, captureScreen }) => {
   const phone = await openPhone(user, { path: '/account', isOnline: false });
-  await server.context.database.deleteFrom('sessions').execute();
+  await server.context.database.deleteFrom('sessions').where('userId', '=', user.id).execute();
   await phone.setOnline(true);
   await expect(phone.page.getByText('Please sign in again')).toBeVisible();
   await captureScreen('sign-in', 'session-expired');
