@@ -58,7 +58,7 @@ const OLD_TOWN_RUN: Workout = {
 const HALF_MARATHON: Workout = {
   type: 'run',
   speedMetersPerSecond: 3.05,
-  waypoints: [plazaIndependencia, ciudadVieja, barrioSur, golfCourse, puntaCarretas, trouville, kibon, malvin],
+  waypoints: [barrioSur, golfCourse, puntaCarretas, trouville, kibon, malvin],
   titles: ['First half marathon!'],
 };
 
