@@ -16,7 +16,7 @@ it.each([
       <SliderRow label="Radius" unit="m" value={value} {...range} onChange={jest.fn()} onChangeEnd={onChangeEnd} />,
     );
 
-    await fireEvent(screen.getByRole('slider', { name: 'Radius' }), 'accessibilityAction', {
+    await fireEvent(screen.getByRole('adjustable', { name: 'Radius' }), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
 

@@ -44,7 +44,8 @@ export function SliderRow({
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" sets no trait on iOS, so VoiceOver would not offer its adjustment gesture.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={`${formatValue(value)} ${unit}`}
       aria-disabled={isDisabled}

@@ -4,9 +4,8 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserServices } from '../../data/services.ts';
 import { cancelUpload, retryUpload } from '../../data/uploads.ts';
-import { LOCAL_WRITE_ERROR_MESSAGE, useLocalWrite } from '../../data/use-local-write.ts';
+import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
-import { useShowToast } from '../../ui/toast.ts';
 import { spacing } from '../../ui/tokens.ts';
 import { getFirstName } from '../friends/first-name.ts';
 import { LoadMoreButton, loadNextPage } from '../friends/LoadMoreButton.tsx';
@@ -30,14 +29,12 @@ const ESTIMATED_ROW_HEIGHT = 60;
 export function MessageList({ conversation, otherUser, isRequest, ref }: MessageListProps): ReactNode {
   const { items, messagesQuery } = conversation;
   const services = useUserServices();
-  const showToast = useShowToast();
-  const { runWrite } = useLocalWrite();
+  const runWrite = useLocalWriteWithToast();
   const [details, setDetails] = useState<{ item: MessageItem; isVisible: boolean } | null>(null);
   const [messageIdToDelete, setMessageIdToDelete] = useState<string | null>(null);
 
   function updateOutbox(operation: typeof retryUpload, messageId: string): void {
-    const isWritten = runWrite(() => operation(services, messageUploadHandler, messageId));
-    if (!isWritten) showToast({ message: LOCAL_WRITE_ERROR_MESSAGE, tone: 'danger' });
+    runWrite(() => operation(services, messageUploadHandler, messageId));
   }
 
   function deleteMessage(): void {

@@ -33,7 +33,7 @@ export function RootLayout(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={stage === 'onboarding'}>
           <Stack.Screen name="onboarding/index" />
-          <Stack.Screen name="onboarding/zone" />
+          <Stack.Screen name="onboarding/zone" options={{ fullScreenGestureEnabled: false }} />
         </Stack.Protected>
       </Stack>
       <ToastHost />

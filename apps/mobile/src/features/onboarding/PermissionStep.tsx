@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { logBackgroundError } from '../../data/errors.ts';
-import { useServices } from '../../data/services.ts';
+import { useSettingsAction } from '../../data/device-hooks.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -27,7 +26,7 @@ export function PermissionStep({
   artworkOverlay,
   ...contentProps
 }: PermissionStepProps): ReactNode {
-  const { permissions } = useServices().platform;
+  const settingsAction = useSettingsAction();
   const request = useMutation({ mutationFn: requestAccess });
   const hasRequested = request.isSuccess || request.isError;
   const visibleWarning = hasRequested ? warning : null;
@@ -43,7 +42,7 @@ export function PermissionStep({
   // Apple's guidelines require a neutral label on the button that precedes a system prompt.
   const footer = visibleWarning ? (
     <>
-      <Button label="Open Settings" onPress={() => permissions.openSettings().catch(logBackgroundError)} />
+      <Button {...settingsAction} />
       <Button label="Continue anyway" variant="secondary" onPress={onComplete} />
     </>
   ) : (

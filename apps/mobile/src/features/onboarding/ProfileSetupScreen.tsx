@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useUserServices } from '../../data/services.ts';
 import { endSession } from '../../data/session.ts';
+import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
@@ -12,6 +13,7 @@ import { useProfileForm } from '../account/use-profile-form.ts';
 /** Saving the profile ends this session stage, and the root layout then opens Onboarding. */
 export function ProfileSetupScreen(): ReactNode {
   const services = useUserServices();
+  const runWrite = useLocalWriteWithToast();
   const form = useProfileForm();
   const footer = (
     <>
@@ -20,7 +22,7 @@ export function ProfileSetupScreen(): ReactNode {
     </>
   );
   return (
-    <ScrollScreen header={<Header onLeadingPress={() => endSession(services)} />} footer={footer}>
+    <ScrollScreen header={<Header onLeadingPress={() => runWrite(() => endSession(services))} />} footer={footer}>
       <Text role="heading" variant="title">
         Who’s running?
       </Text>

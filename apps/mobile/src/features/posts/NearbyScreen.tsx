@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
-import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
+import { requestPermission, usePermissionStatus, useSettingsAction } from '../../data/device-hooks.ts';
 import { logBackgroundError } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -10,7 +10,7 @@ import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { findInitialRegion } from '../map/initial-region.ts';
 import { parseLinkedPoint, type MapLinkParameters } from '../map/map-link.ts';
-import { useCurrentPosition } from '../map/use-current-position.ts';
+import { isLocationPermitted, useCurrentPosition } from '../map/use-current-position.ts';
 import { NearbyFeed } from './NearbyFeed.tsx';
 import { NearbySkeleton } from './NearbySkeleton.tsx';
 
@@ -32,15 +32,13 @@ function NearbyContent(): ReactNode {
   const isLocationOff = permissionStatus === 'undetermined' || permissionStatus === 'denied' || (hasError && !position);
   const center = position ?? mapCenter;
 
-  async function enableLocation(): Promise<void> {
-    if (permissionStatus === 'undetermined') await requestPermission(services, 'location');
-    else await services.platform.permissions.openSettings();
-  }
-
-  const locationAction = {
-    label: permissionStatus === 'undetermined' ? 'Allow location' : 'Open Settings',
-    onPress: () => enableLocation().catch(logBackgroundError),
+  const settingsAction = useSettingsAction(isLocationPermitted(permissionStatus) ? 'locationService' : 'app');
+  const requestAction = {
+    label: 'Allow location',
+    onPress: () => requestPermission(services, 'location').catch(logBackgroundError),
   };
+  const locationAction = permissionStatus === 'undetermined' ? requestAction : settingsAction;
+
   if (center) {
     return (
       <NearbyFeed center={center} position={position}>

@@ -1,14 +1,12 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { usePermissionStatus } from '../../data/device-hooks.ts';
-import { logBackgroundError } from '../../data/errors.ts';
-import { useServices } from '../../data/services.ts';
+import { usePermissionStatus, useSettingsAction } from '../../data/device-hooks.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import type { LocateResult } from './locate-device.ts';
 
 /** Renders nothing unless the last attempt to locate the device failed. */
 export function LocateErrorBanner({ status }: { status: LocateResult['status'] | undefined }): ReactNode {
-  const { permissions } = useServices().platform;
+  const settingsAction = useSettingsAction();
   const permissionStatus = usePermissionStatus('location');
 
   if (status === 'unavailable') {
@@ -19,7 +17,7 @@ export function LocateErrorBanner({ status }: { status: LocateResult['status'] |
     <Banner
       icon={LocateOff}
       message={permissionStatus === 'approximate' ? 'Precise location is off' : 'Location is off'}
-      action={{ label: 'Open Settings', onPress: () => permissions.openSettings().catch(logBackgroundError) }}
+      action={settingsAction}
     />
   );
 }

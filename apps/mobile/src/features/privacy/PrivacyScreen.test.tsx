@@ -18,13 +18,13 @@ it('disables the trim distance when start and finish hiding is switched off', as
 
   await userEvent.press(getHideEndsSwitch());
 
-  expect(screen.getByRole('slider', { name: 'Trim distance' })).toBeDisabled();
+  expect(screen.getByRole('adjustable', { name: 'Trim distance' })).toBeDisabled();
 });
 
 it('stores a new trim distance', async () => {
   const app = await renderPrivacyScreen();
 
-  await fireEvent(screen.getByRole('slider', { name: 'Trim distance' }), 'accessibilityAction', {
+  await fireEvent(screen.getByRole('adjustable', { name: 'Trim distance' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

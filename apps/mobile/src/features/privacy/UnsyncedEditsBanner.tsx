@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { accountEditHandler } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
 import { retryUpload, type Upload } from '../../data/uploads.ts';
+import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 import { Banner } from '../../ui/Banner.tsx';
 
 /** The server trims earlier routes, so an edit protects them only after its upload. */
 export function UnsyncedEditsBanner({ edits }: { edits: readonly Upload<unknown>[] }): ReactNode {
   const services = useUserServices();
+  const runWrite = useLocalWriteWithToast();
   const failedEdits = edits.filter((edit) => edit.state === 'failed');
 
   function retryFailedEdits(): void {
@@ -23,7 +25,7 @@ export function UnsyncedEditsBanner({ edits }: { edits: readonly Upload<unknown>
       icon={CloudAlert}
       tone="danger"
       message="Upload failed. Earlier routes aren’t updated yet."
-      action={{ label: 'Retry', onPress: retryFailedEdits }}
+      action={{ label: 'Retry', onPress: () => runWrite(retryFailedEdits) }}
     />
   );
 }

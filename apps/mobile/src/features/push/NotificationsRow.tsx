@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
+import { requestPermission, usePermissionStatus, useSettingsAction } from '../../data/device-hooks.ts';
 import { logBackgroundError } from '../../data/errors.ts';
 import { useServices } from '../../data/services.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -10,11 +10,12 @@ import { ListRow } from '../../ui/ListRow.tsx';
 export function NotificationsRow(): ReactNode {
   const services = useServices();
   const status = usePermissionStatus('notifications');
+  const settingsAction = useSettingsAction();
   const isOff = status === 'undetermined' || status === 'denied';
 
   async function changePermission(): Promise<void> {
     if (status === 'undetermined') await requestPermission(services, 'notifications');
-    else await services.platform.permissions.openSettings();
+    else settingsAction.onPress();
   }
 
   return (

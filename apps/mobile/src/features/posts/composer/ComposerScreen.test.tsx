@@ -102,7 +102,7 @@ describe('on the visible route', () => {
       const { lat, lon } = buildFix(app, distanceMeters);
       await setNoteText();
       await pressButton(/^Current location/);
-      await screen.findByRole('slider');
+      await screen.findByRole('adjustable');
       await act(() => app.platform.map.getProps().onPress?.({ lat: lat + 0.005, lon }));
       await pressButton('Use this point');
     }

@@ -112,6 +112,6 @@ function CurrentLocationButton({
 
 const styles = StyleSheet.create({
   map: { flex: 1, backgroundColor: mapColors.land },
-  banner: { position: 'absolute', top: spacing.md, alignSelf: 'center' },
+  banner: { position: 'absolute', top: spacing.md, left: spacing.screenMargin, right: spacing.screenMargin },
   locateButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });
