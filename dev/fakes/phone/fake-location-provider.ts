@@ -79,6 +79,7 @@ export function createFakeLocationProvider(clock: Clock, permissions: FakePermis
       };
     },
     isLocationServiceEnabled: async () => isServiceEnabled,
+    openServiceSettings: () => permissions.openSettings(),
     isBatteryOptimizationEnabled: async () => isBatteryOptimizationEnabled,
 
     setRecordingHandler(handler) {
