@@ -78,9 +78,11 @@ describe('totals', () => {
     storeTestActivity(app, { startedAt: Date.parse('2027-01-02T08:00:00Z'), statistics: FIVE_KILOMETERS });
     await renderList();
 
-    await fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Last week: 5.0 km' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Last week: 5.0 km' });
   });
 
   it('opens the run of a personal best', async () => {

@@ -35,7 +35,8 @@ export function WeeklyChart({ weeks, selectedIndex, valueText, languageTag, onSe
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" sets no trait on iOS, so VoiceOver would not offer its adjustment gesture.
+      accessibilityRole="adjustable"
       aria-label={`Distance in the last ${weeks.length} weeks`}
       aria-valuetext={valueText}
       accessibilityActions={ADJUST_ACTIONS}

@@ -1,8 +1,7 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { logBackgroundError } from '../../data/errors.ts';
-import { useServices } from '../../data/services.ts';
+import { useSettingsAction } from '../../data/device-hooks.ts';
 import type { LocationIssue } from '../map/use-map-location.ts';
 import { LoopsMessage } from './LoopsMessage.tsx';
 
@@ -16,14 +15,11 @@ const TEXT_BY_ISSUE: Record<LocationIssue, { title: string; advice: string }> = 
 
 /** Explains why the loops cannot start at the user's position. */
 export function LocationMessage({ issue, onRetry }: { issue: LocationIssue; onRetry: () => void }): ReactNode {
-  const { permissions } = useServices().platform;
+  const settingsAction = useSettingsAction(issue === 'serviceDisabled' ? 'locationService' : 'app');
   const { title, advice } = TEXT_BY_ISSUE[issue];
   const message = `${advice} You can also move the map and pick a start.`;
   if (issue === 'awaitingFix') return <LoopsMessage icon={Locate} title={title} message={message} />;
 
-  const action =
-    issue === 'permissionDenied' || issue === 'approximate'
-      ? { label: 'Open Settings', onPress: () => void permissions.openSettings().catch(logBackgroundError) }
-      : { label: 'Retry', onPress: onRetry };
+  const action = issue === 'unavailable' ? { label: 'Retry', onPress: onRetry } : settingsAction;
   return <LoopsMessage icon={LocateOff} tone="warning" title={title} message={message} action={action} />;
 }

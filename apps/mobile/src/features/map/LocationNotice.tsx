@@ -1,8 +1,7 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { logBackgroundError } from '../../data/errors.ts';
-import { useServices } from '../../data/services.ts';
+import { useSettingsAction } from '../../data/device-hooks.ts';
 import { MapNotice } from './MapNotice.tsx';
 import type { LocationIssue } from './use-map-location.ts';
 
@@ -24,19 +23,14 @@ const TEXT_BY_ISSUE: Record<LocationIssue, { title: string; message: string }> =
 };
 
 export function LocationNotice({ issue, onDismiss }: { issue: LocationIssue; onDismiss: () => void }): ReactNode {
-  const { permissions } = useServices().platform;
-  const isPermissionIssue = issue === 'permissionDenied' || issue === 'approximate';
+  const settingsAction = useSettingsAction(issue === 'serviceDisabled' ? 'locationService' : 'app');
   const isAwaitingFix = issue === 'awaitingFix';
-  const settingsAction = {
-    label: 'Open Settings',
-    onPress: () => void permissions.openSettings().catch(logBackgroundError),
-  };
   return (
     <MapNotice
       {...TEXT_BY_ISSUE[issue]}
       icon={isAwaitingFix ? Locate : LocateOff}
       iconColor={isAwaitingFix ? 'ownTrace' : 'warning'}
-      action={isPermissionIssue ? settingsAction : undefined}
+      action={isAwaitingFix || issue === 'unavailable' ? undefined : settingsAction}
       onDismiss={onDismiss}
     />
   );

@@ -42,6 +42,15 @@ describe('before Start', () => {
     expect(app.platform.permissions.getSettingsOpenCount()).toBe(1);
   });
 
+  it('leads to the location settings while the system switch is off', async () => {
+    const app = await createTestApp();
+    app.platform.location.setLocationServiceEnabled(false);
+    const openServiceSettings = jest.spyOn(app.platform.location, 'openServiceSettings');
+    await renderApp(app, '/record');
+    await pressButton('Open Settings');
+    expect(openServiceSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('offers no Start while the system switch is off', async () => {
     const app = await createTestApp();
     app.platform.location.setLocationServiceEnabled(false);

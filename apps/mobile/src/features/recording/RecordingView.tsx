@@ -18,7 +18,8 @@ export function RecordingView({ recording }: { recording: Recording }): ReactNod
   const isCountingDown = nowMs < recording.startedAt;
   return (
     <>
-      <View aria-hidden={isCountingDown} style={styles.content}>
+      {/* Flattening this view when aria-hidden turns false would detach and reattach the native map. */}
+      <View collapsable={false} aria-hidden={isCountingDown} style={styles.content}>
         <RecordMap
           type={recording.type}
           position={recording.lastFix}

@@ -17,8 +17,8 @@ export type RecordingWarning = {
   message: string;
   /** A critical warning cannot be dismissed. */
   isCritical: boolean;
-  /** The permission to request, or the system settings. */
-  remedy: 'location' | 'backgroundLocation' | 'motion' | 'settings' | null;
+  /** The permission to request, the app's settings or the system-wide location switch. */
+  remedy: 'location' | 'backgroundLocation' | 'motion' | 'settings' | 'locationService' | null;
 };
 
 /** Long enough to show the effect of a permission that was refused at Start. */
@@ -29,7 +29,7 @@ const WARNINGS = {
     title: 'Location is switched off',
     message: 'Turn on location in your phone’s settings so Streetglow can record your route.',
     isCritical: true,
-    remedy: 'settings',
+    remedy: 'locationService',
   },
   undetermined: {
     title: 'Allow location to record',

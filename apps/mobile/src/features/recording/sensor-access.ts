@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@streetglow/core/clock';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
+import { createSettingsAction, requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
 import { logBackgroundError } from '../../data/errors.ts';
 import { useServices, type Services } from '../../data/services.ts';
 import type { PermissionName } from '../../platform/permissions.ts';
@@ -40,10 +40,8 @@ export function createRemedyAction(
   { remedy }: RecordingWarning,
 ): ButtonProps | null {
   if (remedy === null) return null;
-  if (remedy === 'settings' || access[remedy] !== 'undetermined') {
-    const { openSettings } = services.platform.permissions;
-    return { label: 'Open Settings', onPress: () => void openSettings().catch(logBackgroundError) };
-  }
+  if (remedy === 'locationService') return createSettingsAction(services, 'locationService');
+  if (remedy === 'settings' || access[remedy] !== 'undetermined') return createSettingsAction(services);
   return { label: 'Continue', onPress: () => void requestAccess(services, remedy).catch(logBackgroundError) };
 }
 

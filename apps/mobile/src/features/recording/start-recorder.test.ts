@@ -61,6 +61,25 @@ describe('after a kill', () => {
   );
 });
 
+it('pauses an interrupted recording when the user opens a process that launched headless', async () => {
+  const phone = await createRecordingPhone();
+  phone.platform.clock.advanceTime(HOUR_MS);
+  phone.platform.appLifecycle.setInForeground(false);
+  const restartedPhone = restartProcess(phone);
+  startRecorder(restartedPhone);
+  phone.platform.appLifecycle.setInForeground(true);
+  expect(getRecording(restartedPhone)?.pauseReason).toBe('interrupted');
+});
+
+it('keeps recording on a return to the foreground after an hour without fixes', async () => {
+  const phone = await createRecordingPhone();
+  startRecorder(phone);
+  phone.platform.appLifecycle.setInForeground(false);
+  phone.platform.clock.advanceTime(HOUR_MS);
+  phone.platform.appLifecycle.setInForeground(true);
+  expect(getRecording(phone)?.pauseReason).toBeNull();
+});
+
 it('stops a location task that is registered at launch without a recording', async () => {
   const phone = await createOfflinePhone();
   await phone.platform.location.startRecordingUpdates();

@@ -10,19 +10,26 @@ import { reconcileSensors } from './recording-sensors.ts';
  */
 export function startRecorder(services: Services): Unsubscribe {
   const { store, platform } = services;
+  let hasEnteredForeground = false;
+
   function runReconciliation(): void {
     reconcileSensors(services).catch(logBackgroundError);
   }
 
-  const userServices = store.get(userServicesAtom);
-  // A headless launch can deliver delayed fixes, which a pause would exclude.
-  if (userServices && platform.appLifecycle.isInForeground()) pauseInterruptedRecording(userServices);
+  // The pause waits for the first foreground, because it would exclude the delayed fixes of a headless launch.
+  function handleForeground(): void {
+    const userServices = store.get(userServicesAtom);
+    if (userServices && !hasEnteredForeground) pauseInterruptedRecording(userServices);
+    hasEnteredForeground = true;
+    runReconciliation();
+  }
 
   const unsubscribeFromUser = store.sub(userServicesAtom, runReconciliation);
   const unsubscribeFromLifecycle = platform.appLifecycle.subscribeToChanges(() => {
-    if (platform.appLifecycle.isInForeground()) runReconciliation();
+    if (platform.appLifecycle.isInForeground()) handleForeground();
   });
-  runReconciliation();
+  if (platform.appLifecycle.isInForeground()) handleForeground();
+  else runReconciliation();
   return () => {
     unsubscribeFromUser();
     unsubscribeFromLifecycle();

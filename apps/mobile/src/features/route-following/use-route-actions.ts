@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { getErrorMessage } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
-import { LOCAL_WRITE_ERROR_MESSAGE, useLocalWrite } from '../../data/use-local-write.ts';
+import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 import { useShowToast } from '../../ui/toast.ts';
 import { selectedActivityTypeAtom } from '../recording/selected-activity-type.ts';
 import { loadActivityGeometry } from './activity-geometry.ts';
@@ -23,20 +23,14 @@ export function useRouteActions(): RouteActions {
   const services = useUserServices();
   const pathname = usePathname();
   const showToast = useShowToast();
-  const { runWrite } = useLocalWrite();
+  const runWrite = useLocalWriteWithToast();
   const geometryRequest = useMutation({
     mutationFn: (activity: Activity) => loadActivityGeometry(services, activity),
     onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
   });
 
-  function runReportedWrite(write: () => void): boolean {
-    const isStored = runWrite(write);
-    if (!isStored) showToast({ message: LOCAL_WRITE_ERROR_MESSAGE, tone: 'danger' });
-    return isStored;
-  }
-
   function followRoute(geometry: string, type: ActivityType): void {
-    if (!runReportedWrite(() => setFollowedRoute(services, geometry))) return;
+    if (!runWrite(() => setFollowedRoute(services, geometry))) return;
     services.store.set(selectedActivityTypeAtom, type);
     if (pathname !== '/record') router.dismissTo('/record');
   }
@@ -46,6 +40,6 @@ export function useRouteActions(): RouteActions {
     followActivity: (activity) =>
       geometryRequest.mutate(activity, { onSuccess: (geometry) => followRoute(geometry, activity.type) }),
     isLoadingActivity: geometryRequest.isPending,
-    clearRoute: () => runReportedWrite(() => clearFollowedRoute(services)),
+    clearRoute: () => runWrite(() => clearFollowedRoute(services)),
   };
 }

@@ -2,7 +2,7 @@ import type { Activity } from '@streetglow/api/contracts/activities';
 import type { UnverifiedReason } from '@streetglow/core/activity';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
+import { createSettingsAction, requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
 import { useUserServices } from '../../data/services.ts';
 import type { ButtonProps } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -30,8 +30,5 @@ function useMotionAccessAction(): ButtonProps | undefined {
   if (status === 'undetermined') {
     return { label: 'Allow motion access', onPress: () => void requestPermission(services, 'motion') };
   }
-  if (status === 'denied') {
-    return { label: 'Open Settings', onPress: () => void services.platform.permissions.openSettings() };
-  }
-  return undefined;
+  return status === 'denied' ? createSettingsAction(services) : undefined;
 }

@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { useUserServices } from '../../data/services.ts';
 import { retryUpload } from '../../data/uploads.ts';
+import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { activityUploadHandler } from '../activities/activity-sync.ts';
 import { useSyncStatus } from '../activities/use-activity.ts';
@@ -14,6 +15,7 @@ const REASON_BY_ERROR_CODE: Record<string, string> = {
 
 export function UploadFailureNotice({ activityId }: { activityId: string }): ReactNode {
   const services = useUserServices();
+  const runWrite = useLocalWriteWithToast();
   const { errorCode } = useSyncStatus(activityId);
   if (errorCode === null) return null;
   return (
@@ -25,7 +27,7 @@ export function UploadFailureNotice({ activityId }: { activityId: string }): Rea
       action={{
         label: 'Retry',
         accessibilityLabel: 'Retry upload',
-        onPress: () => retryUpload(services, activityUploadHandler, activityId),
+        onPress: () => runWrite(() => retryUpload(services, activityUploadHandler, activityId)),
       }}
     />
   );
