@@ -20,6 +20,8 @@ create table users (
   offset_secret text not null,
   -- Increases with each change that may hide more. A trace trimmed at a lower version is not shared.
   trim_version integer not null default 0,
+  -- The zones and trim distances that not every trace has been trimmed with yet, including those removed since.
+  pending_trim jsonb,
   last_activity_change_number integer not null default 0
 );
 
@@ -55,3 +57,9 @@ create table sessions (
   refreshed_at timestamptz not null
 );
 create index on sessions (user_id);
+
+-- Tombstones, which tell a phone with a leftover refresh token to delete its copy of the account.
+create table deleted_accounts (
+  user_id_hash text primary key,
+  expires_at timestamptz not null
+);

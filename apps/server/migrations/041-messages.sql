@@ -17,7 +17,8 @@ create table messages (
   thread_id uuid not null references threads on delete cascade,
   sequence_number integer not null,
   sender_id uuid not null references users on delete cascade,
-  body text not null,
+  -- Null once a moderator has removed the message. The row stays, so sequence numbers have no gaps.
+  body text,
   sent_at timestamptz not null,
   read_at timestamptz,
   unique (thread_id, sequence_number)

@@ -19,6 +19,3 @@ create table reports (
 );
 create index on reports (reported_user_id);
 create index on reports (photo_key);
-
--- A removed message keeps its row without a body, so sequence numbers have no gaps.
-alter table messages alter body drop not null;

@@ -10,9 +10,3 @@ create table apple_nonces (
   nonce text primary key,
   expires_at timestamptz not null
 );
-
--- Tombstones, which tell a phone with a leftover refresh token to delete its copy of the account.
-create table deleted_accounts (
-  user_id_hash text primary key,
-  expires_at timestamptz not null
-);

@@ -18,8 +18,8 @@ const GRID_CELL_METERS = 500;
 /** Less continuous movement than this before a discontinuity can be a cluster of wrong fixes. */
 const MIN_CONFIRMED_LINE_METERS = 100;
 
-/** An activity analysis, or the track accumulator of a recording in progress. */
-type Route = { routePoints: readonly RoutePoint[]; lastPosition?: Coordinate | null };
+/** An activity analysis, a track, or the track accumulator of a recording in progress. */
+export type Route = { routePoints: readonly RoutePoint[]; lastPosition?: Coordinate | null };
 
 function computeGridCellKey({ lat, lon }: Coordinate): string {
   const row = Math.floor((lat * METERS_PER_LATITUDE_DEGREE) / GRID_CELL_METERS);

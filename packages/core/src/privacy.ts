@@ -14,10 +14,9 @@ export const DEFAULT_HIDDEN_RADIUS_METERS = 400;
 export type PrivacyZone = Coordinate & { id: string; kind: PrivacyZoneKind; radiusMeters: number };
 
 /** The settings that decide which parts of a user's routes are hidden. */
-export type TrimSettings = {
-  zones: readonly PrivacyZone[];
-  hideEnds: boolean;
-  endTrimMeters: number;
+export type TrimAreas = { zones: readonly PrivacyZone[]; hideEnds: boolean; endTrimMeters: number };
+
+export type TrimSettings = TrimAreas & {
   /** The hex-encoded HMAC key that displaces this user's hidden circles. */
   offsetSecret: string;
 };

@@ -1,6 +1,7 @@
 import type { ActivityStatistics, PointRange } from '@streetglow/core/activity';
+import type { TrimAreas } from '@streetglow/core/privacy';
 import type { JSONColumnType } from 'kysely';
-import type { Activities, DB, TrackPointBatches } from './database-types.ts';
+import type { Activities, DB, TrackPointBatches, Users } from './database-types.ts';
 
 type Override<Base, Replacements> = Omit<Base, keyof Replacements> & Replacements;
 
@@ -29,5 +30,6 @@ export type Tables = Override<
         cumulativeStepCount: NullableNumbers;
       }
     >;
+    users: Override<Users, { pendingTrim: JSONColumnType<TrimAreas | null, undefined, string | null> }>;
   }
 >;

@@ -19,14 +19,22 @@ export async function findOrCreateUser(context: ServerContext, email: string | n
   return user.id;
 }
 
-/** Serializes the transactions that change one user's data, and refuses a deleted or suspended user. */
-export async function lockUser(transaction: Database, userId: string): Promise<void> {
-  const user = await transaction
+/** Serializes the transactions that change one user's data. */
+export function lockUserRow(
+  transaction: Database,
+  userId: string,
+): Promise<{ deletedAt: Date | null; suspendedAt: Date | null } | undefined> {
+  return transaction
     .selectFrom('users')
     .select(['deletedAt', 'suspendedAt'])
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirst();
+}
+
+/** Like `lockUserRow`, and refuses a deleted or suspended user. */
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
+  const user = await lockUserRow(transaction, userId);
   if (!user || user.deletedAt) throw new ORPCError('UNAUTHORIZED', { message: 'account was deleted' });
   if (user.suspendedAt) throw new ORPCError('FORBIDDEN', { message: 'account is suspended' });
 }

@@ -1,10 +1,12 @@
 import { sendActivity } from '@streetglow/api/send-activity';
 import { HOUR_MS } from '@streetglow/core/clock';
+import { offsetCoordinate } from '@streetglow/core/geometry';
 import { buildStraightRoute } from '@streetglow/dev/simulation/routes.ts';
 import { expect, it } from 'vitest';
-import { buildTestActivity, TEST_ORIGIN } from '../../../test/test-activities.ts';
+import { buildTestActivity, TEST_ORIGIN, uploadTestActivity } from '../../../test/test-activities.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { createTestUser } from '../../../test/test-users.ts';
+import { buildZoneEdit } from '../../../test/test-zones.ts';
 
 const server = await startTestServer({ settings: { maxRequestsPerMinute: 2000 } });
 const { api } = await createTestUser(server);
@@ -24,6 +26,21 @@ it('accepts the largest metadata within the body limit', async () => {
   const { upload } = buildTestActivity({ pointCount: 500_000, visibleRanges });
 
   expect((await api.activities.upsertActivity(upload)).missingBatchIndexes).toHaveLength(1000);
+});
+
+it('keeps 20,000 visible ranges when a zone splits one of them', async () => {
+  const user = await createTestUser(server);
+  await user.api.account.savePrivacyZone(buildZoneEdit(offsetCoordinate(TEST_ORIGIN, 2000, 0)));
+  const route = buildStraightRoute({ start: TEST_ORIGIN, lengthMeters: 40_000 });
+  const pointRanges = Array.from({ length: 19_999 }, (_, index) => ({
+    startIndex: 3001 + index,
+    endIndex: 3001 + index,
+  }));
+  const visibleRanges = [{ startIndex: 0, endIndex: 3000 }, ...pointRanges];
+
+  const activity = await uploadTestActivity(user, { route, type: 'walk', visibleRanges });
+
+  expect(activity.visibleRanges).toHaveLength(20_000);
 });
 
 it('refuses 500,001 points before any is sent', async () => {

@@ -1,13 +1,14 @@
+import { MAX_VISIBLE_RANGE_COUNT } from '@streetglow/api/contracts/activities';
 import type { PointRange, TrackPoint } from '@streetglow/core/activity';
-import { analyzeActivity, type ActivityAnalysis } from '@streetglow/core/activity-analysis';
-import { computeHiddenCircles } from '@streetglow/core/hidden-circles';
+import { analyzeActivity } from '@streetglow/core/activity-analysis';
+import { computeHiddenCircles, type Route } from '@streetglow/core/hidden-circles';
 import { intersectRanges } from '@streetglow/core/point-ranges';
 import { computeLineLengthMeters, encodePolyline } from '@streetglow/core/polyline';
 import { buildRoutePreview } from '@streetglow/core/route-preview';
 import { buildTraceLines, computeVisibleRanges, simplifyTraceLines } from '@streetglow/core/trimming';
 import type { Database } from '../../infrastructure/database.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
-import { getTrimSettings } from '../account/users.ts';
+import { getTrimSettings, type VersionedTrimSettings } from '../account/users.ts';
 import { updateGlowContributionJob } from '../glow/glow-jobs.ts';
 import { hidePostsInCircles } from '../posts/hidden-posts.ts';
 import { incrementChangeNumber, type ActivityRow } from './activity-queries.ts';
@@ -22,7 +23,8 @@ export async function processActivity(
   points: TrackPoint[],
 ): Promise<ActivityRow> {
   const analysis = analyzeActivity({ type: activity.type, points, stepCount: activity.stepCount });
-  const visibleRanges = await savePublicTrace(transaction, activity, analysis);
+  const settings = await getTrimSettings(transaction, activity.userId);
+  const visibleRanges = await savePublicTrace(transaction, activity, analysis, settings);
   await scheduleGlowUpdate(transaction, activity.id);
   return transaction
     .updateTable('activities')
@@ -38,18 +40,20 @@ export async function processActivity(
 }
 
 /**
- * Trims with the owner's current settings, which also hides the activity's posts inside its hidden circles.
+ * Trims with `settings`, and also hides the activity's posts inside its hidden circles.
  * Returns the part of `activity.visibleRanges` that stays visible.
  */
 export async function savePublicTrace(
   transaction: Database,
   activity: ActivityRow,
-  analysis: ActivityAnalysis,
+  route: Route,
+  settings: VersionedTrimSettings,
 ): Promise<PointRange[]> {
-  const settings = await getTrimSettings(transaction, activity.userId);
-  const hiddenCircles = computeHiddenCircles(analysis, settings);
-  const visibleRanges = intersectRanges(activity.visibleRanges, computeVisibleRanges(analysis, hiddenCircles));
-  const visibleLines = buildTraceLines(analysis, visibleRanges);
+  const hiddenCircles = computeHiddenCircles(route, settings);
+  const narrowedRanges = intersectRanges(activity.visibleRanges, computeVisibleRanges(route, hiddenCircles));
+  // A circle can split a range, and a response with more ranges than the limit would fail validation.
+  const visibleRanges = narrowedRanges.slice(0, MAX_VISIBLE_RANGE_COUNT);
+  const visibleLines = buildTraceLines(route, visibleRanges);
   const trace = {
     encodedLines: simplifyTraceLines(visibleLines, PUBLIC_TRACE_TOLERANCE_METERS, hiddenCircles).map((line) =>
       encodePolyline(line),

@@ -1,25 +1,25 @@
-import { randomUUID } from 'node:crypto';
-import { computeDistanceMeters, offsetCoordinate } from '@streetglow/core/geometry';
+import { computeDistanceMeters, offsetCoordinate, type Coordinate } from '@streetglow/core/geometry';
 import { decodePolyline } from '@streetglow/core/polyline';
 import { buildStraightRoute } from '@streetglow/dev/simulation/routes.ts';
 import { describe, expect, it } from 'vitest';
 import { TEST_ORIGIN, uploadTestActivity } from '../../../test/test-activities.ts';
 import { startTestServer } from '../../../test/test-server.ts';
-import { createTestUser } from '../../../test/test-users.ts';
+import { createTestUser, type TestUser } from '../../../test/test-users.ts';
+import { buildZoneEdit } from '../../../test/test-zones.ts';
 import { loadGlowSource } from './glow-source.ts';
 
 const server = await startTestServer();
 
 const route = buildStraightRoute({ start: TEST_ORIGIN, lengthMeters: 5000 });
 const midpoint = offsetCoordinate(TEST_ORIGIN, 2500, 0);
-const midpointZone = { ...midpoint, id: randomUUID(), kind: 'work', radiusMeters: 400, editedAt: 1 };
+const midpointZone = buildZoneEdit(midpoint);
 
-async function getPublicLines(user, activity) {
+async function getPublicLines(user: TestUser, activity: { id: string }) {
   const { encodedLines } = await user.api.activities.getPublicTrace({ id: activity.id });
   return encodedLines.map((line) => decodePolyline(line));
 }
 
-function computeMinDistanceMeters(lines, target) {
+function computeMinDistanceMeters(lines: Coordinate[][], target: Coordinate) {
   return Math.min(...lines.flat().map((coordinate) => computeDistanceMeters(coordinate, target)));
 }
 
@@ -62,6 +62,44 @@ describe('public trace', () => {
     await server.runDueJobs();
 
     expect(await getPublicLines(user, activity)).toHaveLength(2);
+  });
+
+  it('is split by a zone that is removed before the retrim job has run', async () => {
+    const user = await createTestUser(server);
+    const activity = await uploadTestActivity(user, { route });
+
+    await user.api.account.savePrivacyZone(midpointZone);
+    await user.api.account.deletePrivacyZone({ id: midpointZone.id, editedAt: 2 });
+    await server.runDueJobs();
+
+    expect(await getPublicLines(user, activity)).toHaveLength(2);
+  });
+
+  it.each([{ endTrimMeters: 200 }, { hideEnds: false }])(
+    'keeps a longer trim that %j follows before the retrim job has run',
+    async (settings) => {
+      const user = await createTestUser(server);
+      const activity = await uploadTestActivity(user, { route });
+
+      await user.api.account.updateSettings({ settings: { endTrimMeters: 1000 }, editedAt: 1 });
+      await user.api.account.updateSettings({ settings, editedAt: 2 });
+      await server.runDueJobs();
+
+      expect(computeMinDistanceMeters(await getPublicLines(user, activity), TEST_ORIGIN)).toBeGreaterThan(1000);
+    },
+  );
+
+  it('is not split by a zone that was applied and removed before the upload', async () => {
+    const user = await createTestUser(server);
+    await user.api.account.savePrivacyZone(midpointZone);
+    await server.runDueJobs();
+    await user.api.account.deletePrivacyZone({ id: midpointZone.id, editedAt: 2 });
+    const activity = await uploadTestActivity(user, { route });
+
+    await user.api.account.updateSettings({ settings: { endTrimMeters: 500 }, editedAt: 3 });
+    await server.runDueJobs();
+
+    expect(await getPublicLines(user, activity)).toHaveLength(1);
   });
 });
 

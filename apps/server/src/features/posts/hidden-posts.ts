@@ -1,6 +1,6 @@
-import { analyzeActivity } from '@streetglow/core/activity-analysis';
 import { computeHiddenCircles, computeZoneCircles, isInsideHiddenCircle } from '@streetglow/core/hidden-circles';
 import type { HiddenCircle } from '@streetglow/core/privacy';
+import { accumulateTrack } from '@streetglow/core/track-accumulator';
 import type { Database } from '../../infrastructure/database.ts';
 import { getTrimSettings } from '../account/users.ts';
 import { findActivity } from '../activities/activity-queries.ts';
@@ -19,10 +19,7 @@ export async function loadHiddenCircles(
   if (activity?.userId !== authorId || !activity.statistics) return computeZoneCircles(settings);
 
   const points = await loadTrackPoints(database, activity.id);
-  return computeHiddenCircles(
-    analyzeActivity({ type: activity.type, points, stepCount: activity.stepCount }),
-    settings,
-  );
+  return computeHiddenCircles(accumulateTrack(activity.type, points), settings);
 }
 
 export async function hidePostsInZones(transaction: Database, authorId: string): Promise<void> {

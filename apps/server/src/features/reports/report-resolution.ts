@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Database } from '../../infrastructure/database.ts';
+import { lockUserRow } from '../account/users.ts';
 import { publishUserVisibilityChange } from '../friends/relationship-changes.ts';
 import { removeMessage } from '../messages/messages.ts';
 import { replacePostWithTombstone } from '../posts/post-deletion.ts';
@@ -15,13 +16,7 @@ export async function dismissReport(database: Database, report: Report): Promise
 
 export async function removeReportedContent(database: Database, report: Report): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    // Excludes the user's concurrent edits, as `lockUser` does, but accepts a suspended user.
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', report.reportedUserId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockUserRow(transaction, report.reportedUserId);
     await removeTarget(transaction, report);
     await closeTargetReports(transaction, report);
   });
