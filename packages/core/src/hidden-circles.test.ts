@@ -11,7 +11,12 @@ import {
   overridePoints,
 } from '../test/tracks.ts';
 import { computeDistanceMeters, type Coordinate } from './geometry.ts';
-import { computeHiddenCircles, computeZoneCircles, isInsideHiddenCircle } from './hidden-circles.ts';
+import {
+  computeHiddenCircles,
+  computeRecordingCircles,
+  computeZoneCircles,
+  isInsideHiddenCircle,
+} from './hidden-circles.ts';
 import type { PrivacyZone } from './privacy.ts';
 
 function createZone(center: Coordinate, overrides: Partial<PrivacyZone> = {}): PrivacyZone {
@@ -78,5 +83,20 @@ describe('computeHiddenCircles', () => {
     const points = overridePoints(createRun(1500), createNorthOffset(900), 0, 1).toSpliced(1, 299);
     const circles = computeHiddenCircles(analyzeTrack(points), createTrimSettings());
     expect(isInsideHiddenCircle(getPosition(1250), circles)).toBe(true);
+  });
+});
+
+describe('computeRecordingCircles', () => {
+  it.each([
+    { name: 'is empty', points: [] },
+    { name: 'has only wrong fixes', points: overridePoints(createRun(10), createNorthOffset(5000)) },
+  ])('hides the latest fix while the route $name', ({ points }) => {
+    const circles = computeRecordingCircles({ ...analyzeTrack(points), lastPosition: ORIGIN }, createTrimSettings());
+    expect(isInsideHiddenCircle(ORIGIN, circles)).toBe(true);
+  });
+
+  it('returns only the circle of the start after 200 m', () => {
+    const circles = computeRecordingCircles(analyzeTrack(createRun(70)), createTrimSettings());
+    expect(circles).toEqual([computeZoneCircle(createZone(ORIGIN))]);
   });
 });

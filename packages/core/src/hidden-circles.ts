@@ -8,9 +8,9 @@ import {
   RADIANS_PER_DEGREE,
   type Coordinate,
 } from './geometry.ts';
-import type { HiddenCircle, TrimSettings } from './privacy.ts';
+import { MIN_HIDDEN_RADIUS_METERS, type HiddenCircle, type TrimSettings } from './privacy.ts';
 import type { RoutePoint } from './route-builder.ts';
-import { selectContinuousLines } from './route-lines.ts';
+import { selectContinuousLines, sumOverLines } from './route-lines.ts';
 
 /** A circle's centre moves by up to this distance, and its radius grows by it. */
 export const MAX_CIRCLE_OFFSET_METERS = 200;
@@ -74,21 +74,30 @@ export function computeZoneCircles(settings: TrimSettings): HiddenCircle[] {
   return settings.zones.map((zone) => createHiddenCircle(zone, zone.radiusMeters, settings.offsetSecret));
 }
 
-/** Returns the circles of the zones and, with `hideEnds`, of the start and finish. */
-export function computeHiddenCircles(route: Route, settings: TrimSettings): HiddenCircle[] {
-  const endPoints = settings.hideEnds ? findEndPoints(route) : [];
+/** Returns each point that can be the real start of a recording in progress. */
+function findStartPoints({ routePoints, lastPosition }: Route): Coordinate[] {
+  const lines = selectContinuousLines(routePoints);
+  const startPoints = new Set<Coordinate>([...routePoints.slice(0, 1), ...findLineStartPoints(lines)]);
+  // A shorter route can be empty or consist of wrong first fixes, so the user may still be at the start.
+  const isStartConfirmed = sumOverLines(lines, 'distanceMeters') >= MIN_HIDDEN_RADIUS_METERS;
+  if (lastPosition && !isStartConfirmed) startPoints.add(lastPosition);
+  return [...startPoints];
+}
+
+function createCircles(endPoints: readonly Coordinate[], settings: TrimSettings): HiddenCircle[] {
+  if (!settings.hideEnds) return computeZoneCircles(settings);
   const endCircles = endPoints.map((point) => createHiddenCircle(point, settings.endTrimMeters, settings.offsetSecret));
   return [...computeZoneCircles(settings), ...endCircles];
 }
 
-/** Returns the circles that are known during a recording: those of `computeHiddenCircles` without the finish. */
-export function computeRecordingCircles({ routePoints }: Route, settings: TrimSettings): HiddenCircle[] {
-  if (!settings.hideEnds) return computeZoneCircles(settings);
-  const startPoints = new Set([...routePoints.slice(0, 1), ...findLineStartPoints(selectContinuousLines(routePoints))]);
-  const startCircles = Array.from(startPoints, (point) =>
-    createHiddenCircle(point, settings.endTrimMeters, settings.offsetSecret),
-  );
-  return [...computeZoneCircles(settings), ...startCircles];
+/** Returns the circles of the zones and, with `hideEnds`, of the start and finish. */
+export function computeHiddenCircles(route: Route, settings: TrimSettings): HiddenCircle[] {
+  return createCircles(findEndPoints(route), settings);
+}
+
+/** Returns the circles of a recording in progress, whose finish is unknown. `route.lastPosition` is its latest fix. */
+export function computeRecordingCircles(route: Route, settings: TrimSettings): HiddenCircle[] {
+  return createCircles(findStartPoints(route), settings);
 }
 
 export function isInsideHiddenCircle(coordinate: Coordinate, circles: readonly HiddenCircle[]): boolean {

@@ -1,13 +1,11 @@
 import type { PointRange } from './activity.ts';
 import { findNearestPointOnSegment, METERS_PER_LATITUDE_DEGREE, type Coordinate } from './geometry.ts';
+import type { Route } from './hidden-circles.ts';
 import { getPointRange, groupPointsByRange } from './point-ranges.ts';
 import { simplifyLine } from './polyline.ts';
 import type { HiddenCircle } from './privacy.ts';
 import type { RoutePoint } from './route-builder.ts';
 import { extractCoordinates, selectContinuousLines, selectLines } from './route-lines.ts';
-
-/** An activity analysis or a track accumulator. */
-type Route = { routePoints: readonly RoutePoint[] };
 
 /** Keeps a line outside a circle after polyline encoding has rounded its vertices. */
 const CLEARANCE_METERS = 1;
