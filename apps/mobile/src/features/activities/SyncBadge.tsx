@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ComponentProps, ReactNode } from 'react';
 import { Badge } from '../../ui/Badge.tsx';
-import type { SyncState } from './use-activity.ts';
+import type { SyncState } from './use-sync-status.ts';
 
 export const SYNC_BADGES: Record<SyncState, ComponentProps<typeof Badge>> = {
   queued: { label: 'Saved on device', tone: 'warning', icon: CloudOff },

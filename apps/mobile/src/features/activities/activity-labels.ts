@@ -1,8 +1,12 @@
-import type { ActivityType } from '@streetglow/core/activity';
+import { ACTIVITY_TYPES, type ActivityType } from '@streetglow/core/activity';
 import { formatPace, formatSpeed, type Measurement, type UnitSystem } from '@streetglow/core/units';
 import { convertToLocalTime } from '../../ui/date-format.ts';
 
 export const ACTIVITY_TYPE_LABELS: Record<ActivityType, string> = { run: 'Run', walk: 'Walk', ride: 'Ride' };
+
+export const ACTIVITY_TYPE_OPTIONS = ACTIVITY_TYPES.map((type) => ({ value: type, label: ACTIVITY_TYPE_LABELS[type] }));
+
+export const ACTIVITY_FILTER_OPTIONS = [{ value: 'all' as const, label: 'All' }, ...ACTIVITY_TYPE_OPTIONS];
 
 type TitleSource = { title: string | null; type: ActivityType; startedAt: number; timeZone: string };
 

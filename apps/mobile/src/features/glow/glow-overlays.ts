@@ -6,8 +6,8 @@ import { glowStyles } from '../../ui/tokens.ts';
 
 /** Native maps slow down beyond about 400 overlays, and traces need the remainder. */
 const MAX_GLOW_OVERLAY_COUNT = 370;
-/** The alpha channel of a #RRGGBBAA colour: 40%. */
-const DIMMED_ALPHA_HEX = '66';
+/** Indexed by level. The highest level stays amber, because its translucent white would look like a grey road. */
+const DIMMED_COLORS = ['#8F341880', '#E2571E73', '#FFA63D73', '#FFB85CA6'] as const;
 
 type GlowLine = { segmentId: string; level: GlowLevel; coordinates: Coordinate[]; lengthMeters: number };
 
@@ -40,18 +40,10 @@ export function buildGlowOverlays(polylines: readonly GlowPolyline[]): MapPolyli
 
 /** Returns translucent lines without halos, as the background of a route. */
 export function buildDimmedGlowOverlays(polylines: readonly GlowPolyline[]): MapPolyline[] {
-  return decodeGlowLines(polylines).map(({ segmentId, level, coordinates }) => {
-    const { color, width } = glowStyles[level].line;
-    return { id: `glow:${segmentId}`, coordinates, color: `${color}${DIMMED_ALPHA_HEX}`, width };
-  });
-}
-
-/** Orders `overlays` above the dim glow and below the levels that have a halo, so popular streets stay visible. */
-export function insertBelowBrightGlow(
-  glowOverlays: readonly MapPolyline[],
-  overlays: readonly MapPolyline[],
-): MapPolyline[] {
-  const isBright = ({ color }: MapPolyline): boolean =>
-    glowStyles.some(({ line, halo }) => halo && line.color === color);
-  return [...glowOverlays.filter((overlay) => !isBright(overlay)), ...overlays, ...glowOverlays.filter(isBright)];
+  return decodeGlowLines(polylines).map(({ segmentId, level, coordinates }) => ({
+    id: `glow:${segmentId}`,
+    coordinates,
+    color: DIMMED_COLORS[level],
+    width: glowStyles[level].line.width,
+  }));
 }

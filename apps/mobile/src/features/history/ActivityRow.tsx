@@ -20,7 +20,8 @@ import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
 import { formatPaceOrSpeed, getActivityTitle } from '../activities/activity-labels.ts';
 import { SYNC_BADGES, SyncBadge } from '../activities/SyncBadge.tsx';
-import { useActivity, useSyncStatus } from '../activities/use-activity.ts';
+import { useActivity } from '../activities/use-activity.ts';
+import { useSyncStatus } from '../activities/use-sync-status.ts';
 
 type ActivityRowProps = { activityId: string; localStartTime: LocalTime; onOpenMenu: (activity: Activity) => void };
 

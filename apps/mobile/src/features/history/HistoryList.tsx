@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { Activity } from '@streetglow/api/contracts/activities';
-import { ACTIVITY_TYPES, type ActivityType } from '@streetglow/core/activity';
+import type { ActivityType } from '@streetglow/core/activity';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalData } from '../../data/local-data.ts';
@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { ACTIVITY_TYPE_ICONS } from '../activities/activity-icons.ts';
-import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
+import { ACTIVITY_FILTER_OPTIONS } from '../activities/activity-labels.ts';
 import { ActivityMenu } from './ActivityMenu.tsx';
 import { ActivityRow } from './ActivityRow.tsx';
 import { DownloadBanner } from './DownloadBanner.tsx';
@@ -23,10 +23,6 @@ import { WeeklyCard } from './WeeklyCard.tsx';
 
 const PAGE_SIZE = 100;
 const ESTIMATED_ROW_HEIGHT = 92;
-const FILTER_OPTIONS = [
-  { value: 'all' as const, label: 'All' },
-  ...ACTIVITY_TYPES.map((type) => ({ value: type, label: ACTIVITY_TYPE_LABELS[type] })),
-];
 
 export function HistoryList({ download }: { download: HistoryDownload }): ReactNode {
   const paddingBottom = useBottomPadding();
@@ -59,7 +55,12 @@ export function HistoryList({ download }: { download: HistoryDownload }): ReactN
   const header = (
     <View style={styles.header}>
       <DownloadBanner download={download} />
-      <SegmentedControl label="Activity type" options={FILTER_OPTIONS} value={type ?? 'all'} onChange={changeFilter} />
+      <SegmentedControl
+        label="Activity type"
+        options={ACTIVITY_FILTER_OPTIONS}
+        value={type ?? 'all'}
+        onChange={changeFilter}
+      />
       <WeeklyCard type={type} />
       {(type === null || type === 'run') && <PersonalBestsCard />}
     </View>

@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MAX_FONT_SCALE, spacing } from '../../ui/tokens.ts';
 import { useFriendLists } from '../friends/friend-queries.ts';
-import { PanelTitle } from '../map/PanelTitle.tsx';
+import { PanelTitle } from '../map/panel/PanelTitle.tsx';
 import { UserAvatar } from '../media/UserAvatar.tsx';
 import { describeLiveFriend } from './live-friends.ts';
 import { useFriendLocations, useLiveFriends } from './use-live-friends.ts';

@@ -2,7 +2,7 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { useSettingsAction } from '../../data/device-hooks.ts';
-import type { LocationIssue } from '../map/use-map-location.ts';
+import type { LocationIssue } from '../map/location-issues.ts';
 import { LoopsMessage } from './LoopsMessage.tsx';
 
 const TEXT_BY_ISSUE: Record<LocationIssue, { title: string; advice: string }> = {

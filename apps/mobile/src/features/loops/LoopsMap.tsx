@@ -7,7 +7,7 @@ import { useUserServices } from '../../data/services.ts';
 import type { MapCircle, MapHandle, MapMarker, MapRegion } from '../../platform/map.ts';
 import { sizes, spacing, traceStyles } from '../../ui/tokens.ts';
 import { useGlowOverlays } from '../glow/use-glow-overlays.ts';
-import { findInitialRegion, NEIGHBORHOOD_SPAN_METERS, WORLD_REGION } from '../map/initial-region.ts';
+import { findInitialRegion, NEIGHBORHOOD_SPAN_METERS, GLOBAL_REGION } from '../map/initial-region.ts';
 import { createPositionMarker, createSelectionMarker } from '../map/map-markers.tsx';
 import { createRegionAround, fitRegionToLines } from '../map/map-region.ts';
 import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
@@ -36,7 +36,7 @@ export function LoopsMap({ type, start, line }: LoopsMapProps): ReactNode {
     () => start.point && createRegionAround(start.point, NEIGHBORHOOD_SPAN_METERS),
     [start.point],
   );
-  const [initialRegion] = useState(() => startRegion ?? findInitialRegion(services) ?? WORLD_REGION);
+  const [initialRegion] = useState(() => startRegion ?? findInitialRegion(services) ?? GLOBAL_REGION);
   const [region, setRegion] = useState<MapRegion | null>(null);
   // The camera frames each new loop or start, which ends the effect of an earlier drag.
   const framedContent = line ?? start.point;

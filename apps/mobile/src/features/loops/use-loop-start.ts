@@ -4,8 +4,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../data/services.ts';
 import type { LocationFix } from '../../platform/location-provider.ts';
+import type { LocationIssue } from '../map/location-issues.ts';
 import { parseLinkedPoint, type MapLinkParameters } from '../map/map-link.ts';
-import { useMapLocation, type LocationIssue } from '../map/use-map-location.ts';
+import { useMapLocation } from '../map/use-map-location.ts';
 
 export type LoopStart = {
   /** Null while the loops should start at the user's position and it is unknown. */

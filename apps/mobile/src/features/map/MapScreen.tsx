@@ -1,9 +1,10 @@
 import type { Coordinate } from '@streetglow/core/geometry';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../data/place-search.ts';
 import { useServices } from '../../data/services.ts';
-import type { MapCircle, MapHandle, MapMarker } from '../../platform/map.ts';
+import type { MapHandle, MapMarker } from '../../platform/map.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { mapColors } from '../../ui/tokens.ts';
 import { FriendDetails } from '../live/FriendDetails.tsx';
@@ -15,28 +16,31 @@ import type { PlaceSearchHandle } from '../places/PlaceSearchField.tsx';
 import { FailedPinBanner } from '../posts/FailedPinBanner.tsx';
 import { PinListSheet } from '../posts/PinListSheet.tsx';
 import { useMapPins } from '../posts/use-map-pins.ts';
-import { LocationNotice } from './LocationNotice.tsx';
+import { GlowStatusBanner } from './header/GlowStatusBanner.tsx';
+import { MAP_HEADER_HEIGHT, MapHeader } from './header/MapHeader.tsx';
 import { createPositionMarker, createSelectionMarker } from './map-markers.tsx';
 import { findStreetSelection, getSelectionLabel, type MapSelection } from './map-selection.ts';
-import { MapActions } from './MapActions.tsx';
-import { MapHeader } from './MapHeader.tsx';
-import { MapPanel } from './MapPanel.tsx';
-import { MapStatus } from './MapStatus.tsx';
-import { PlaceDetails } from './PlaceDetails.tsx';
+import { offsetFromPosition } from './marker-displacement.ts';
+import { LocationNotice } from './panel/LocationNotice.tsx';
+import { MapActions } from './panel/MapActions.tsx';
+import { MAP_PANEL_HEIGHT, MapPanel } from './panel/MapPanel.tsx';
+import { NoGlowNotice } from './panel/NoGlowNotice.tsx';
+import { PlaceDetails } from './panel/PlaceDetails.tsx';
+import { StreetDetails } from './panel/StreetDetails.tsx';
 import { StatusBarScrim } from './StatusBarScrim.tsx';
-import { StreetDetails } from './StreetDetails.tsx';
 import { STREET_SPAN_METERS, useMapCamera } from './use-map-camera.ts';
 import { useMapFrame } from './use-map-frame.ts';
 import { useMapLocation } from './use-map-location.ts';
 import { useMapPolylines } from './use-map-polylines.ts';
 import { useMapSettings, type MapSettings } from './use-map-settings.ts';
+import { NO_CIRCLES } from './zone-overlays.tsx';
 
 const CITY_SPAN_METERS = 7000;
-const MIN_WORLD_VIEW_LON_DELTA = 30;
-const NO_CIRCLES: MapCircle[] = [];
+const MIN_GLOBAL_VIEW_LON_DELTA = 30;
 
 export function MapScreen(): ReactNode {
   const { MapView } = useServices().platform;
+  const insets = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const searchRef = useRef<PlaceSearchHandle>(null);
   const [settings, updateSettings] = useMapSettings();
@@ -44,21 +48,25 @@ export function MapScreen(): ReactNode {
   const [isHintDismissed, setIsHintDismissed] = useState(false);
   const { position, issue: locationIssue, requestLocation, dismissIssue } = useMapLocation();
   const camera = useMapCamera(mapRef, position);
-  const frame = useMapFrame(camera.region);
+  const frame = useMapFrame(camera.region, { top: insets.top + MAP_HEADER_HEIGHT, bottom: MAP_PANEL_HEIGHT });
   const { polylines, glow } = useMapPolylines(frame.visibleRegion, settings);
   const pins = useMapPins(frame, camera, settings);
   const selectedFriendId = selection?.kind === 'friend' ? selection.friendId : null;
   const selectFriend = useCallback((friendId: string) => setSelection({ kind: 'friend', friendId }), []);
   const friendMarkers = useFriendMarkers(selectedFriendId, selectFriend);
   useFriendLink(camera, selectedFriendId, selectFriend);
-  const isWorldView = camera.region.lonDelta > MIN_WORLD_VIEW_LON_DELTA;
+  const isGlobalView = camera.region.lonDelta > MIN_GLOBAL_VIEW_LON_DELTA;
   const hasGlow = Boolean(glow?.overlays.length);
+  const hasNoGlowHint = glow?.snapshot?.polylines.length === 0 && !isHintDismissed && !locationIssue && !isGlobalView;
 
   // A marker intercepts presses, so the position dot forwards them to the street under it.
   const markers: MapMarker[] = position
     ? [{ ...createPositionMarker(position), onPress: () => handleMapPress(position) }]
     : [];
-  markers.push(...pins.markers, ...friendMarkers);
+  for (const marker of pins.markers) {
+    markers.push(position && !isGlobalView ? offsetFromPosition(marker, position, frame.metersPerPoint) : marker);
+  }
+  markers.push(...friendMarkers);
   if (selection && selection.kind !== 'friend') {
     markers.push(createSelectionMarker(selection.target, getSelectionLabel(selection)));
   }
@@ -120,19 +128,14 @@ export function MapScreen(): ReactNode {
         onSelectPlace={showPlace}
       >
         <LiveConnectionBanner />
-        <MapStatus
-          glow={glow}
-          canShowHint={!isHintDismissed && !locationIssue && !isWorldView}
-          onDismissHint={() => setIsHintDismissed(true)}
-        />
-        {isWorldView && !position && !locationIssue && (
+        <GlowStatusBanner glow={glow} />
+        {isGlobalView && !position && !locationIssue && (
           <Banner
             tone="neutral"
             message="Find routes near you."
             action={{ label: 'Use my location', onPress: showPosition }}
           />
         )}
-        {locationIssue && <LocationNotice issue={locationIssue} onDismiss={dismissIssue} />}
         <FailedPinBanner />
       </MapHeader>
       <MapPanel hasLegend={hasGlow && !selection} onLocate={showPosition}>
@@ -141,7 +144,13 @@ export function MapScreen(): ReactNode {
         )}
         {selection?.kind === 'place' && <PlaceDetails place={selection.target} onClose={clearSelection} />}
         {selection?.kind === 'friend' && <FriendDetails friendId={selection.friendId} onClose={clearSelection} />}
-        {!selection && <MapActions position={position} region={camera.region} />}
+        {!selection && (
+          <>
+            {locationIssue && <LocationNotice issue={locationIssue} onDismiss={dismissIssue} />}
+            {hasNoGlowHint && <NoGlowNotice filter={settings.filter} onDismiss={() => setIsHintDismissed(true)} />}
+            <MapActions position={position} region={camera.region} />
+          </>
+        )}
       </MapPanel>
       <PinListSheet pins={pins.listedPins} onClose={pins.closeList} />
     </View>

@@ -8,7 +8,7 @@ import { listTraceExtents } from './own-traces.ts';
 
 export const NEIGHBORHOOD_SPAN_METERS = 3000;
 
-export const WORLD_REGION: MapRegion = { lat: 25, lon: 0, latDelta: 100, lonDelta: 140 };
+export const GLOBAL_REGION: MapRegion = { lat: 25, lon: 0, latDelta: 100, lonDelta: 140 };
 
 /** A wider region is not stored, so that the world view never takes precedence over a later activity or home. */
 const MAX_STORED_LON_DELTA = 10;

@@ -50,10 +50,10 @@ export function computeRegionWidthMeters({ lat, lonDelta }: MapRegion): number {
 }
 
 export function isInsideRegion(coordinate: Coordinate, region: MapRegion): boolean {
-  return areRegionsOverlapping({ ...coordinate, latDelta: 0, lonDelta: 0 }, region);
+  return hasRegionOverlap({ ...coordinate, latDelta: 0, lonDelta: 0 }, region);
 }
 
-export function areRegionsOverlapping(first: MapRegion, second: MapRegion): boolean {
+export function hasRegionOverlap(first: MapRegion, second: MapRegion): boolean {
   return (
     Math.abs(first.lat - second.lat) <= (first.latDelta + second.latDelta) / 2 &&
     Math.abs(wrapLongitude(first.lon - second.lon)) <= (first.lonDelta + second.lonDelta) / 2

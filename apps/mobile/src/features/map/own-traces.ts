@@ -5,7 +5,7 @@ import type { UserServices } from '../../data/services.ts';
 import type { MapPolyline, MapRegion } from '../../platform/map.ts';
 import { colors, type LineStyle } from '../../ui/tokens.ts';
 import { findActivity } from '../activities/local-activities.ts';
-import { areRegionsOverlapping, fitRegionToCircle, fitRegionToLines } from './map-region.ts';
+import { hasRegionOverlap, fitRegionToCircle, fitRegionToLines } from './map-region.ts';
 import { buildLineOverlays } from './trace-overlays.ts';
 
 /** Locates a route without decoding it: an unpaused route stays within `distanceMeters` of its start. */
@@ -18,8 +18,8 @@ const MAX_OVERLAY_COUNT = 30;
 /** The first coordinate of an encoded polyline is never longer. */
 const ENCODED_COORDINATE_LENGTH = 12;
 
-/** Thinner than a single activity's trace, so that several routes do not dominate the glow. */
-const LINE_STYLE: LineStyle = { color: colors.ownTrace, width: 2 };
+/** Thinner than every glow line and translucent, so that the glow under a route stays visible. */
+const LINE_STYLE: LineStyle = { color: `${colors.ownTrace}B3`, width: 1.25 };
 
 /** Returns the extents of the newest `limit` saved activities that have a route. */
 export function listTraceExtents({ platform, userId }: UserServices, limit = MAX_EXTENT_COUNT): TraceExtent[] {
@@ -40,7 +40,7 @@ export function buildOwnTraceOverlays(
   region: MapRegion,
 ): MapPolyline[] {
   const nearbyExtents = extents
-    .filter(({ start, distanceMeters }) => areRegionsOverlapping(fitRegionToCircle(start, distanceMeters), region))
+    .filter(({ start, distanceMeters }) => hasRegionOverlap(fitRegionToCircle(start, distanceMeters), region))
     .slice(0, MAX_DECODED_TRACE_COUNT);
 
   const traces: MapPolyline[][] = [];
@@ -48,7 +48,7 @@ export function buildOwnTraceOverlays(
     if (traces.length === MAX_TRACE_COUNT) break;
     const lines = findActivity(services, activityId)?.routePreview.map(decodePolyline) ?? [];
     const traceRegion = fitRegionToLines(lines);
-    if (traceRegion && areRegionsOverlapping(traceRegion, region)) {
+    if (traceRegion && hasRegionOverlap(traceRegion, region)) {
       traces.push(buildLineOverlays(`own-trace:${activityId}`, lines, LINE_STYLE));
     }
   }

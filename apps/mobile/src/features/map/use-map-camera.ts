@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } fro
 import { subscribeToLocalChanges } from '../../data/local-data.ts';
 import { useUserServices } from '../../data/services.ts';
 import type { MapHandle, MapRegion } from '../../platform/map.ts';
-import { findInitialRegion, NEIGHBORHOOD_SPAN_METERS, storeLastRegion, WORLD_REGION } from './initial-region.ts';
+import { findInitialRegion, NEIGHBORHOOD_SPAN_METERS, storeLastRegion, GLOBAL_REGION } from './initial-region.ts';
 import { parseLinkedPoint, type MapLinkParameters } from './map-link.ts';
 import { createRegionAround } from './map-region.ts';
 
@@ -28,7 +28,7 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>, position: Coor
   const { lat, lon } = useLocalSearchParams<MapLinkParameters>();
   const linkedPoint = useMemo(() => parseLinkedPoint({ lat, lon }), [lat, lon]);
   const [initialRegion] = useState(() =>
-    linkedPoint ? createRegionAround(linkedPoint, STREET_SPAN_METERS) : (findInitialRegion(services) ?? WORLD_REGION),
+    linkedPoint ? createRegionAround(linkedPoint, STREET_SPAN_METERS) : (findInitialRegion(services) ?? GLOBAL_REGION),
   );
   const [region, setRegion] = useState(initialRegion);
   const isAutoCenteringRef = useRef(linkedPoint === null);
@@ -57,7 +57,7 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>, position: Coor
 
   // On a new phone, the activities arrive after the map has opened on the world.
   useEffect(() => {
-    if (initialRegion !== WORLD_REGION) return undefined;
+    if (initialRegion !== GLOBAL_REGION) return undefined;
     return subscribeToLocalChanges(services, 'activities', () => {
       const restoredRegion = isAutoCenteringRef.current && findInitialRegion(services);
       if (restoredRegion) mapRef.current?.animateToRegion(restoredRegion);

@@ -2,9 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
 import { useServices } from '../../data/services.ts';
 import type { LocationFix } from '../../platform/location-provider.ts';
+import type { LocationIssue } from './location-issues.ts';
 import { useCurrentPosition } from './use-current-position.ts';
-
-export type LocationIssue = 'permissionDenied' | 'serviceDisabled' | 'approximate' | 'unavailable' | 'awaitingFix';
 
 export type MapLocation = {
   position: LocationFix | null;

@@ -2,7 +2,6 @@ import { useEffect, useMemo } from 'react';
 import { useLocalData } from '../../data/local-data.ts';
 import { useUserServices } from '../../data/services.ts';
 import type { MapPolyline, MapRegion } from '../../platform/map.ts';
-import { insertBelowBrightGlow } from '../glow/glow-overlays.ts';
 import { getGlowStorageKey } from '../glow/glow-queries.ts';
 import { useGlowOverlays, type GlowLayer } from '../glow/use-glow-overlays.ts';
 import { storeMapValue } from './map-storage.ts';
@@ -41,9 +40,6 @@ export function useMapPolylines(
   const glow = useGlowLayer(region, settings);
   const glowOverlays = glow?.overlays;
   const traceOverlays = useOwnTraceOverlays(region, settings);
-  const polylines = useMemo(
-    () => insertBelowBrightGlow(glowOverlays ?? [], traceOverlays),
-    [glowOverlays, traceOverlays],
-  );
+  const polylines = useMemo(() => [...(glowOverlays ?? []), ...traceOverlays], [glowOverlays, traceOverlays]);
   return { polylines, glow };
 }

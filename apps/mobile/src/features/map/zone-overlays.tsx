@@ -7,6 +7,8 @@ import type { MapCircle, MapMarker } from '../../platform/map.ts';
 import { mapColors } from '../../ui/tokens.ts';
 import { MapIconBadge } from './MapIconBadge.tsx';
 
+export const NO_CIRCLES: readonly MapCircle[] = [];
+
 export const ZONE_ICONS: Record<PrivacyZoneKind, LucideIcon> = { home: House, work: Briefcase, other: MapPin };
 
 const ZONE_MARKER_LABELS: Record<PrivacyZoneKind, string> = {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../ui/tokens.ts';
-import { ReadyView } from './ReadyView.tsx';
+import { RecordingView } from './in-progress/RecordingView.tsx';
+import { ReadyView } from './ready/ReadyView.tsx';
 import { useRecording } from './recording-state.ts';
-import { RecordingView } from './RecordingView.tsx';
 
 export function RecordScreen(): ReactNode {
   const recording = useRecording();

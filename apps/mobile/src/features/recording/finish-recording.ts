@@ -10,6 +10,7 @@ import { logBackgroundError } from '../../data/errors.ts';
 import { notifyLocalChange } from '../../data/local-data.ts';
 import type { UserServices } from '../../data/services.ts';
 import type { StepSample } from '../../platform/step-counter.ts';
+import { CHUNK_POINT_COUNT, yieldToEventLoop } from '../activities/yield-to-event-loop.ts';
 import { sortByTime } from './live-track.ts';
 import { recordStepSamples } from './record-fixes.ts';
 import { reconcileSensors } from './recording-sensors.ts';
@@ -27,7 +28,11 @@ export async function finishRecording(services: UserServices): Promise<void> {
     pauseReason: 'finishing',
   }));
   const finalSamples = await stopStepCounter(services);
-  // Read after the await, to include the late fixes that arrived during it.
+  // Measuring and rewriting a long track blocks the thread, so the screen first renders the finishing state.
+  const pointCount = getRecording(services)?.track.points.length ?? 0;
+  if (pointCount > CHUNK_POINT_COUNT) await yieldToEventLoop();
+
+  // Read after the awaits, to include the late fixes that arrived during them.
   const recording = getRecording(services);
   if (!recording) return;
 

@@ -2,7 +2,7 @@ import { formatDistance, joinMeasurement } from '@streetglow/core/units';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactNode } from 'react';
 import { useUnitSystem } from '../../data/account.ts';
-import { RoundControl } from '../recording/RoundControl.tsx';
+import { RoundControl } from '../recording/controls/RoundControl.tsx';
 import { useFollowedRoute } from './followed-route.ts';
 import { RouteMenu } from './RouteMenu.tsx';
 import { useRouteActions } from './use-route-actions.ts';

@@ -7,15 +7,17 @@ import { useUserServices } from '../../data/services.ts';
 import { Text } from '../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, radii, spacing, traceStyles } from '../../ui/tokens.ts';
 import { fitRegionToLines } from '../map/map-region.ts';
+import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
 import { buildLineOverlays, buildTraceOverlays } from '../map/trace-overlays.ts';
+import { NO_CIRCLES } from '../map/zone-overlays.tsx';
 import { useActivityPinMarkers } from '../posts/use-pin-markers.tsx';
+import { createEndpointMarkers } from './endpoint-markers.tsx';
 import { useRouteDetails } from './use-route-details.ts';
 
 type RouteMapProps = { activity: Activity; isInteractive: boolean; legendBottom: number };
 
 /** Translucent, because the preview does not tell visible parts from hidden ones. */
 const PREVIEW_STYLE = { color: `${colors.ownTrace}80`, width: traceStyles.own.width };
-const NO_CIRCLES = [] as const;
 
 /** The owner's view of a route. It fills its parent. */
 export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProps): ReactNode {
@@ -30,7 +32,7 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
         : buildLineOverlays('preview', previewLines, PREVIEW_STYLE),
     [routeDetails, previewLines],
   );
-  const markers = useActivityPinMarkers(activity.id);
+  const pinMarkers = useActivityPinMarkers(activity.id);
   const region = fitRegionToLines(previewLines);
   if (!region) return null;
 
@@ -43,8 +45,9 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
         isInteractive={isInteractive}
         polylines={polylines}
         circles={NO_CIRCLES}
-        markers={markers}
+        markers={[...createEndpointMarkers(previewLines), ...pinMarkers]}
       />
+      <StatusBarScrim />
       {hasHiddenParts && (
         <View style={[styles.legend, { bottom: legendBottom }]}>
           <View style={styles.legendLine} />
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    height: 28,
+    minHeight: 28,
     paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     borderWidth: 1,

@@ -4,9 +4,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge.tsx';
-import { SyncBadge } from '../activities/SyncBadge.tsx';
-import { useSyncStatus } from '../activities/use-activity.ts';
 import { hasRoute } from '../activities/activity-route.ts';
+import { SyncBadge } from '../activities/SyncBadge.tsx';
+import { useSyncStatus } from '../activities/use-sync-status.ts';
 
 export function SummaryBadges({ activity, isSaved }: { activity: Activity; isSaved: boolean }): ReactNode {
   const syncState = useSyncStatus(activity.id).state;

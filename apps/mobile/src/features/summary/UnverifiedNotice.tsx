@@ -3,6 +3,7 @@ import type { UnverifiedReason } from '@streetglow/core/activity';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { createSettingsAction, requestPermission, usePermissionStatus } from '../../data/device-hooks.ts';
+import { logBackgroundError } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
 import type { ButtonProps } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -28,7 +29,10 @@ function useMotionAccessAction(): ButtonProps | undefined {
   const services = useUserServices();
   const status = usePermissionStatus('motion');
   if (status === 'undetermined') {
-    return { label: 'Allow motion access', onPress: () => void requestPermission(services, 'motion') };
+    return {
+      label: 'Allow motion access',
+      onPress: () => void requestPermission(services, 'motion').catch(logBackgroundError),
+    };
   }
   return status === 'denied' ? createSettingsAction(services) : undefined;
 }

@@ -5,7 +5,7 @@ import { retryUpload } from '../../data/uploads.ts';
 import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { activityUploadHandler } from '../activities/activity-sync.ts';
-import { useSyncStatus } from '../activities/use-activity.ts';
+import { useSyncStatus } from '../activities/use-sync-status.ts';
 
 const REASON_BY_ERROR_CODE: Record<string, string> = {
   FORBIDDEN: 'Not allowed',

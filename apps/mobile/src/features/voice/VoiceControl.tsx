@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
 import { useUpdateSetting } from '../account/use-update-setting.ts';
-import { RoundControl } from '../recording/RoundControl.tsx';
+import { RoundControl } from '../recording/controls/RoundControl.tsx';
 import { speakCue } from './speak-cue.ts';
 
 export function VoiceControl(): ReactNode {

@@ -1,0 +1,47 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { colors, radii, sizes, spacing } from '../../../ui/tokens.ts';
+import { GlowLegend } from '../../glow/GlowLegend.tsx';
+
+type MapPanelProps = { hasLegend: boolean; onLocate: () => void; children: ReactNode };
+
+const MIN_SHEET_HEIGHT = 80;
+
+/** The height with nothing selected. The map's padding stays at it, because a change would move the camera. */
+export const MAP_PANEL_HEIGHT = MIN_SHEET_HEIGHT + spacing.md + sizes.touchTarget;
+
+/** The bottom sheet, with the legend and the locate button floating above it. */
+export function MapPanel({ hasLegend, onLocate, children }: MapPanelProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View style={styles.floatingRow}>
+        {hasLegend && <GlowLegend />}
+        <IconButton icon={LocateFixed} label="Show my location" onPress={onLocate} style={styles.locateButton} />
+      </View>
+      <View style={styles.sheet}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0, gap: spacing.md, pointerEvents: 'box-none' },
+  floatingRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  locateButton: { marginLeft: 'auto' },
+  sheet: {
+    minHeight: MIN_SHEET_HEIGHT,
+    paddingHorizontal: spacing.screenMargin,
+    paddingVertical: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  },
+});

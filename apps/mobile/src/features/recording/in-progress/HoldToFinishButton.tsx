@@ -1,0 +1,69 @@
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { durationsMs } from '../../../ui/tokens.ts';
+import { RoundControl } from '../controls/RoundControl.tsx';
+import { useControlDiameters } from '../controls/use-control-diameters.ts';
+import { ProgressRing } from './ProgressRing.tsx';
+
+type HoldToFinishButtonProps = {
+  isPending: boolean;
+  onHoldComplete: () => void;
+  /** Called for a tap, which is also how screen readers and switch controls activate the button. */
+  onTap: () => void;
+};
+
+const HOLD_DURATION_MS = 1200;
+/** A longer press is a hold, and releasing it early does nothing. */
+const MAX_TAP_DURATION_MS = 300;
+/** The ring surrounds the button, so that a thumb does not cover it. */
+const RING_OUTSET = 7;
+// The ring shows the remaining hold time, so it also animates with Reduce Motion.
+const FILL_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+
+export function HoldToFinishButton({ isPending, onHoldComplete, onTap }: HoldToFinishButtonProps): ReactNode {
+  const diameter = useControlDiameters().secondary;
+  const fraction = useSharedValue(0);
+  const [isHeld, setIsHeld] = useState(false);
+
+  function resetHold(): void {
+    setIsHeld(false);
+    fraction.set(withTiming(0, { duration: durationsMs.short }));
+  }
+
+  const completeHold = useEffectEvent(() => {
+    resetHold();
+    onHoldComplete();
+  });
+
+  useEffect(() => {
+    if (!isHeld) return undefined;
+    const timer = setTimeout(() => completeHold(), HOLD_DURATION_MS - MAX_TAP_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isHeld]);
+
+  return (
+    <RoundControl
+      icon={Square}
+      isFilled
+      label="Hold to finish"
+      accessibilityHint="Asks you to confirm, without holding"
+      isPending={isPending}
+      disabled={isPending}
+      delayLongPress={MAX_TAP_DURATION_MS}
+      onPressIn={() => fraction.set(withTiming(1, FILL_TIMING))}
+      onLongPress={() => setIsHeld(true)}
+      onPressOut={resetHold}
+      onPress={() => onTap()}
+    >
+      <View style={styles.ring}>
+        <ProgressRing diameter={diameter + 2 * RING_OUTSET} strokeWidth={5} fraction={fraction} />
+      </View>
+    </RoundControl>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { position: 'absolute', top: -RING_OUTSET, right: -RING_OUTSET, bottom: -RING_OUTSET, left: -RING_OUTSET },
+});
