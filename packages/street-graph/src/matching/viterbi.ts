@@ -17,8 +17,8 @@ const EMISSION_COST_PER_SQUARE_METER = 0.008;
 const MAX_JOINING_METERS = 40;
 const MAX_TRANSITION_METERS = 80;
 
-/** Per sample: a trace that stays farther than 40 m from every way is better explained by an unmapped trail. */
-const OFF_NETWORK_SAMPLE_COST = computeEmissionCost(40);
+/** Per sample: a trace that stays farther than 35 m from every way is better explained by an unmapped trail. */
+const OFF_NETWORK_SAMPLE_COST = computeEmissionCost(35);
 /** The cost of leaving or joining the network, which keeps a short GPS excursion on its street. */
 const NETWORK_SWITCH_COST = 30;
 /** States that cost this much more than the previous best are dropped. It must leave room for joining the network. */

@@ -86,6 +86,14 @@ describe('on streets', () => {
     expect(computeGlowMeters(segments.filter((segment) => segment.name === 'Pier'))).toBeGreaterThan(170);
   });
 
+  it('lights a road in a cutting rather than the street next to it', () => {
+    const ways = [createWay(ORIGIN, '0,0 1000,0', { name: 'Cutting', layer: '-1' }), createWay(ORIGIN, '0,30 1000,30')];
+
+    const segments = computeGlow(createTileLoader(ways), simulateThreeUsers(ORIGIN, '0,0 1000,0'));
+
+    expect(collectNames(segments)).toEqual(new Set(['Cutting']));
+  });
+
   it('lights an unmapped trail between two streets', () => {
     const ways = [
       createWay(ORIGIN, '0,0 500,0', { name: 'South' }),

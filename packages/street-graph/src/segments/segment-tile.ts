@@ -16,8 +16,8 @@ export type SegmentTile = { graph: SegmentGraph; shapes: SegmentShape[] };
 /** Exceeds a trace's overlap into neighbouring tiles by the matching radius. */
 const MARGIN_METERS = 150;
 
-/** A phone rarely has a fix underground, so a trace above a tunnel most likely follows the street. */
-const UNDERGROUND_COST_FACTOR = 2;
+/** Prefers a street to the tunnel beneath it. Only slightly, because open cuttings have a negative layer too. */
+const UNDERGROUND_COST_FACTOR = 1.05;
 
 type SegmentDraft = Chord & {
   edge: StreetEdge;
