@@ -8,7 +8,7 @@ test('deleting the account', async ({ user, openPhone, captureScreen }) => {
   const { page } = phone;
   const releaseCounts = await phone.holdRequests('/me/content-counts');
   await page.getByRole('button', { name: 'Delete account' }).click();
-  await expect(page.getByText('Any pins and photos')).toBeVisible();
+  await expect(page.getByText('Pins and photos')).toBeVisible();
   await captureScreen('delete-account', 'loading');
 
   releaseCounts();
@@ -19,7 +19,7 @@ test('deleting the account', async ({ user, openPhone, captureScreen }) => {
   await captureScreen('delete-account', 'confirmed');
 
   await phone.setOnline(false);
-  await expect(page.getByText('Go online to delete')).toBeVisible();
+  await expect(page.getByText('Connect to delete')).toBeVisible();
   await captureScreen('delete-account', 'offline');
 
   await phone.setOnline(true);

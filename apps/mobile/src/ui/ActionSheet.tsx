@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ListRow } from './ListRow.tsx';
 import { RowGroup } from './RowGroup.tsx';
 import { Sheet } from './Sheet.tsx';
@@ -40,7 +39,7 @@ export function ActionSheet({ isVisible, title, message, actions, onClose }: Act
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose} onHidden={runSelectedAction}>
       {message ? <Text color="textSecondary">{message}</Text> : null}
-      <RowGroup style={styles.rows}>
+      <RowGroup isFlush>
         {actions.map((action) => (
           <ListRow
             key={action.label}
@@ -57,5 +56,3 @@ export function ActionSheet({ isVisible, title, message, actions, onClose }: Act
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { paddingHorizontal: 0, borderRadius: 0 } });

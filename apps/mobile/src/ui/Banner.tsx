@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { colors, sizes, spacing, tones, type Tone } from './tokens.ts';
+import { colors, MAX_FONT_SCALE, sizes, spacing, tones, type Tone } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
 type BannerProps = {
@@ -22,7 +22,7 @@ export function Banner({ message, tone = 'warning', icon, action, style }: Banne
   return (
     <View role="status" style={[styles.banner, action && styles.withAction, style]}>
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text variant="control" color={color} style={styles.message}>
+      <Text variant="control" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={styles.message}>
         {message}
       </Text>
       {action && <Button variant="plain" size="small" {...action} />}

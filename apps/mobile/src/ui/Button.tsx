@@ -17,6 +17,9 @@ const VARIANT_COLORS = {
   plain: { backgroundColor: 'transparent', color: 'text' },
 } as const satisfies Record<string, ButtonColors>;
 
+/** Replaces a coloured fill, on which the dimmed label would be illegible. */
+const DISABLED_COLORS: ButtonColors = { backgroundColor: colors.track, color: 'text' };
+
 export type ButtonProps = {
   label: string;
   onPress: () => void;
@@ -42,7 +45,8 @@ export function Button({
   isDisabled = false,
   style,
 }: ButtonProps): ReactNode {
-  const { backgroundColor, color } = VARIANT_COLORS[variant];
+  const isColored = variant === 'primary' || variant === 'destructive';
+  const { backgroundColor, color } = isColored && isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const isSmall = size === 'small';
   return (
     <Touchable

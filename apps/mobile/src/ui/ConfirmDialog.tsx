@@ -4,7 +4,7 @@ import { ErrorText } from './ErrorText.tsx';
 import { Sheet } from './Sheet.tsx';
 import { Text } from './Text.tsx';
 
-type ConfirmDialogProps = {
+export type ConfirmDialogProps = {
   isVisible: boolean;
   title: string;
   message: string;

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { colors, radii, spacing, type ColorName } from './tokens.ts';
+import { useIsSmallScreen } from './use-is-small-screen.ts';
 
 type EmptyStateProps = {
   icon: LucideIcon;
@@ -23,11 +24,12 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  const isSmallScreen = useIsSmallScreen();
   return (
     <View style={styles.container}>
       <View style={styles.topSpacer} />
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} color={iconColor} size={36} />
+      <View style={[styles.iconCircle, isSmallScreen && styles.smallIconCircle]}>
+        <Icon icon={icon} color={iconColor} size={isSmallScreen ? 28 : 36} />
       </View>
       <Text role="heading" variant="heading" align="center">
         {title}
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  smallIconCircle: { width: 64, height: 64, marginBottom: spacing.xs },
   message: { maxWidth: 290 },
   action: { marginTop: spacing.lg, minWidth: 160, maxWidth: '100%' },
 });

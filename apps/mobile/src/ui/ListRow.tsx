@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { RowContent, type RowContentProps } from './RowContent.tsx';
 import { Text } from './Text.tsx';
-import { spacing } from './tokens.ts';
+import { MAX_FONT_SCALE, spacing } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 type ListRowProps = RowContentProps & {
@@ -30,7 +30,13 @@ export function ListRow({
   const content = (
     <RowContent {...contentProps}>
       {value ? (
-        <Text variant="callout" color="textSecondary" align="right" style={styles.value}>
+        <Text
+          variant="callout"
+          color="textSecondary"
+          align="right"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          style={styles.value}
+        >
           {value}
         </Text>
       ) : null}

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { OptionRow } from './OptionRow.tsx';
 import { RowGroup } from './RowGroup.tsx';
 import { Sheet } from './Sheet.tsx';
@@ -36,7 +35,7 @@ export function OptionSheet<Value>({
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       {message ? <Text color="textSecondary">{message}</Text> : null}
-      <RowGroup role="radiogroup" style={styles.rows}>
+      <RowGroup role="radiogroup" isFlush>
         {options.map((option) => (
           <OptionRow
             key={option.label}
@@ -51,5 +50,3 @@ export function OptionSheet<Value>({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { paddingHorizontal: 0, borderRadius: 0 } });

@@ -17,14 +17,15 @@ type ProgressPanelProps = {
 /** The main content of a screen that waits for one long task. It fills the free height. */
 export function ProgressPanel({ title, detail, fraction }: ProgressPanelProps): ReactNode {
   const isSmallScreen = useIsSmallScreen();
-  const percent = Math.floor(100 * (fraction ?? 0));
   useAnnouncement(title);
 
   return (
     <View style={styles.panel}>
-      <View aria-hidden style={styles.percent}>
-        <Numeral value={`${percent}%`} size={isSmallScreen ? 'xl' : 'hero'} />
-      </View>
+      {fraction !== null && (
+        <View aria-hidden style={styles.percent}>
+          <Numeral value={`${Math.floor(100 * fraction)}%`} size={isSmallScreen ? 'xl' : 'hero'} />
+        </View>
+      )}
       <ProgressBar label={title} fraction={fraction} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">

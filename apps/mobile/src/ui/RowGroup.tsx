@@ -3,12 +3,17 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Card } from './Card.tsx';
 import { colors, spacing } from './tokens.ts';
 
+type RowGroupProps = ViewProps & {
+  /** Removes the padding and the corners, for a group inside a sheet. */
+  isFlush?: boolean;
+};
+
 /** A card that separates its child rows with dividers. */
-export function RowGroup({ children, style, ...viewProps }: ViewProps): ReactNode {
+export function RowGroup({ isFlush = false, children, style, ...viewProps }: RowGroupProps): ReactNode {
   // `toArray` removes null and boolean children, so that a conditional row leaves no divider.
   const rows = Children.toArray(children);
   return (
-    <Card hasPadding={false} style={[styles.group, style]} {...viewProps}>
+    <Card hasPadding={false} style={[isFlush ? styles.flush : styles.inset, style]} {...viewProps}>
       {Children.map(rows, (row, index) => (
         <View style={index > 0 && styles.divider}>{row}</View>
       ))}
@@ -17,6 +22,7 @@ export function RowGroup({ children, style, ...viewProps }: ViewProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  group: { paddingHorizontal: spacing.lg },
+  flush: { borderRadius: 0 },
+  inset: { paddingHorizontal: spacing.lg },
   divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
 });

@@ -6,6 +6,7 @@ import type { ScreenProps } from './Screen.tsx';
 import { ScreenFooter } from './ScreenFooter.tsx';
 import { colors, spacing } from './tokens.ts';
 import { useBottomPadding } from './use-bottom-padding.ts';
+import { useOverflow } from './use-overflow.ts';
 
 type ScrollScreenProps = ScreenProps & {
   refreshControl?: ScrollViewProps['refreshControl'];
@@ -30,20 +31,18 @@ export function ScrollScreen({
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+  const { isOverflowing, onViewportLayout, onContentSizeChange } = useOverflow();
 
   return (
     <View style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}>
       {header}
-      <View style={styles.viewport} onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}>
+      <View style={styles.viewport} onLayout={onViewportLayout}>
         <KeyboardAwareScrollView
           bottomOffset={caretClearance + (footer ? footerHeight - insets.bottom : 0)}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
           refreshControl={refreshControl}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onContentSizeChange={onContentSizeChange}
           contentContainerStyle={[
             styles.content,
             !isFullBleed && styles.contentWithMargins,

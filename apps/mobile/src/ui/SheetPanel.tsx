@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView, type PanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -11,6 +11,7 @@ import { SheetHandle } from './SheetHandle.tsx';
 import { Text } from './Text.tsx';
 import { colors, durationsMs, MAX_FONT_SCALE, radii, spacing } from './tokens.ts';
 import { useBottomPadding } from './use-bottom-padding.ts';
+import { useOverflow } from './use-overflow.ts';
 
 export type SheetContentProps = {
   isVisible: boolean;
@@ -44,9 +45,7 @@ export function SheetPanel({
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const visibleFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
+  const { isOverflowing, onViewportLayout, onContentSizeChange } = useOverflow();
 
   useEffect(() => {
     if (isVisible) {
@@ -111,10 +110,10 @@ export function SheetPanel({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"
-            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            onLayout={onViewportLayout}
+            onContentSizeChange={onContentSizeChange}
           >
-            <GestureDetector gesture={createDragGesture().enabled(!isScrollable)}>
+            <GestureDetector gesture={createDragGesture().enabled(!isOverflowing)}>
               <View collapsable={false} style={styles.content}>
                 {children}
               </View>

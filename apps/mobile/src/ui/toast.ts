@@ -4,7 +4,7 @@ export type Toast = { message: string; tone?: 'success' | 'warning' | 'danger' }
 
 export const toastAtom = atom<Toast | null>(null);
 
-/** Returns a function that shows a toast in place of the current one. */
+/** The returned callback shows a toast in place of the current one. */
 export function useShowToast(): (toast: Toast) => void {
   return useSetAtom(toastAtom);
 }

@@ -71,7 +71,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radii = { small: 8, thumbnail: 14, card: 20, sheet: 28, full: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 54, compactControl: 36, icon: 20 } as const;
+export const sizes = { touchTarget: 44, header: 60, button: 54, compactControl: 36, icon: 20 } as const;
 
 export const durationsMs = { short: 200, long: 300 } as const;
 
@@ -107,5 +107,5 @@ export const numeralSizes = { hero: 132, xl: 72, lg: 44, md: 34, sm: 28, xs: 20 
 
 export type NumeralSize = keyof typeof numeralSizes;
 
-/** Limits of the system text size. `compact` applies to display type and to controls that share a row. */
-export const MAX_FONT_SCALE = { text: 2, compact: 1.3 } as const;
+/** Limits of the system text size. `compact` applies to display type, and to whatever shares a row or cannot scroll. */
+export const MAX_FONT_SCALE = { text: 2, heading: 1.6, compact: 1.3 } as const;

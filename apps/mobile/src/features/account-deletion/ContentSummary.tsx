@@ -8,7 +8,7 @@ import { formatActivityCount } from '../activities/activity-labels.ts';
 import { useContentCounts } from './use-content-counts.ts';
 
 function formatPostCount(postCount: number | null): string {
-  if (!postCount) return 'Any pins and photos';
+  if (!postCount) return 'Pins and photos';
   return postCount === 1 ? '1 pin and its photo' : `${postCount} pins and their photos`;
 }
 
@@ -16,7 +16,7 @@ export function ContentSummary(): ReactNode {
   const { activityCount, postCount } = useContentCounts();
   return (
     <RowGroup>
-      <ListRow icon={Route} title={activityCount > 0 ? formatActivityCount(activityCount) : 'Any activities'} />
+      <ListRow icon={Route} title={activityCount > 0 ? formatActivityCount(activityCount) : 'Activities'} />
       <ListRow icon={MapPin} title={formatPostCount(postCount)} />
       <ListRow icon={MessageCircle} title="Friends and messages" />
     </RowGroup>

@@ -62,7 +62,7 @@ it('explains the disabled button while offline', async () => {
 
   await userEvent.paste(getField(), 'DELETE');
 
-  expect(screen.getByText('Go online to delete your account.')).toBeOnTheScreen();
+  expect(screen.getByText('Offline. Connect to delete.')).toBeOnTheScreen();
   expect(getDeleteButton()).toBeDisabled();
 });
 

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Share from 'lucide-react-native/icons/share';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../data/device-hooks.ts';
@@ -13,11 +12,13 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
+import { OfflineBanner } from '../query-status/OfflineBanner.tsx';
 import { useIsRecording } from '../recording/recording-state.ts';
 import { ContentSummary } from './ContentSummary.tsx';
 import { deleteAccount } from './delete-account.ts';
@@ -66,11 +67,9 @@ export function DeleteAccountScreen(): ReactNode {
       footer={footer}
       contentStyle={isSmallScreen && styles.compactContent}
     >
-      {!isOnline && <Banner icon={WifiOff} message="Go online to delete your account." />}
+      <OfflineBanner consequence="Connect to delete." />
       {isRecording && <Banner icon={CircleDot} message="This also erases your recording." />}
-      <Text role="heading" variant={isSmallScreen ? 'heading' : 'title'}>
-        {isSmallScreen ? 'This can’t be undone' : 'This can’t\nbe undone'}
-      </Text>
+      <ScreenTitle>{'This can’t\nbe undone'}</ScreenTitle>
       <Text color="textSecondary">You’ll be signed out at once, and all of this will be erased.</Text>
       <ContentSummary />
       <Button

@@ -3,7 +3,7 @@ import { updateSetting } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
 import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 
-/** Returns a function that stores a setting and reports a failed write in a toast. */
+/** The returned callback stores a setting and reports a failed write in a toast. */
 export function useUpdateSetting(): <Name extends keyof Settings>(name: Name, value: Settings[Name]) => void {
   const services = useUserServices();
   const runWrite = useLocalWriteWithToast();

@@ -4,20 +4,21 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { getErrorMessage } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { formatActivityCount } from '../activities/activity-labels.ts';
+import { formatPinCount } from '../posts/pin-labels.ts';
+import { OfflineBanner } from '../query-status/OfflineBanner.tsx';
 import { SensitiveDataNotice } from './SensitiveDataNotice.tsx';
 
 type ContentsViewProps = { error: unknown; onExport: () => void };
@@ -43,10 +44,8 @@ export function ContentsView({ error, onExport }: ContentsViewProps): ReactNode 
 
   return (
     <ScrollScreen header={<Header title="Export my data" />} footer={footer}>
-      {!isOnline && <Banner icon={WifiOff} message="You’re offline. Connect to export." />}
-      <Text role="heading" variant="title">
-        {'Your data is\nyours to keep'}
-      </Text>
+      <OfflineBanner consequence="Connect to export." />
+      <ScreenTitle>{'Your data is\nyours to keep'}</ScreenTitle>
       <Text color="textSecondary">Get all of it in one ZIP file, to store or to take to another app.</Text>
       <RowGroup>
         <ListRow
@@ -54,16 +53,15 @@ export function ContentsView({ error, onExport }: ContentsViewProps): ReactNode 
           title={activityCount > 0 ? formatActivityCount(activityCount) : 'Activities'}
           subtitle="Every point, as GPX and JSON"
         />
-        <ListRow icon={MapPin} title={formatPinCount(postCount)} subtitle="With their notes and photos" />
+        <ListRow
+          icon={MapPin}
+          title={postCount > 0 ? formatPinCount(postCount) : 'Pins'}
+          subtitle="With their notes and photos"
+        />
         <ListRow icon={MessageCircle} title="Friends and messages" subtitle="Only the messages you sent" />
-        <ListRow icon={ShieldCheck} title="Profile and settings" subtitle="With your privacy zones" />
+        <ListRow icon={ShieldCheck} title="Profile and settings" subtitle="With your hidden zones" />
       </RowGroup>
       <SensitiveDataNotice />
     </ScrollScreen>
   );
-}
-
-function formatPinCount(count: number): string {
-  if (count === 0) return 'Pins';
-  return count === 1 ? '1 pin' : `${count} pins`;
 }

@@ -13,7 +13,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { ConnectionBanner } from './ConnectionBanner.tsx';
+import { ConnectionBanner } from '../query-status/ConnectionBanner.tsx';
 import { useFriendLists } from './friend-queries.ts';
 import { useShareInvitation } from './use-share-invitation.ts';
 import { UserList } from './UserList.tsx';

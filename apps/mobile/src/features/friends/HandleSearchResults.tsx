@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { ConnectionBanner } from './ConnectionBanner.tsx';
+import { ConnectionBanner } from '../query-status/ConnectionBanner.tsx';
 import { useFriendLists, useHandleSearch } from './friend-queries.ts';
 import { mergeSearchResults } from './search-results.ts';
 import { useShareInvitation } from './use-share-invitation.ts';
@@ -42,7 +42,7 @@ export function HandleSearchResults({ text, renderUser }: HandleSearchResultsPro
       query={search}
       subject="results"
       renderUser={renderUser}
-      footer={<ConnectionBanner query={search} offlineMessage="Offline. Showing friends only." />}
+      footer={<ConnectionBanner query={search} offlineConsequence="Showing friends only." />}
       emptyState={
         <EmptyState
           icon={SearchX}

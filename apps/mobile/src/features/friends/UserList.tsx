@@ -4,7 +4,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
-import { ListFallback, type QueryStatus } from './ListFallback.tsx';
+import type { QueryStatus } from '../query-status/query-status.ts';
+import { QueryFallback } from '../query-status/QueryFallback.tsx';
 
 type UserListProps<User> = {
   /** Undefined until `query` has data. */
@@ -31,7 +32,7 @@ export function UserList<User extends UserSummary>({
       data={users}
       keyExtractor={(user) => user.id}
       renderItem={({ item }) => renderUser(item)}
-      ListEmptyComponent={users ? emptyState : <ListFallback query={query} subject={subject} />}
+      ListEmptyComponent={users ? emptyState : <QueryFallback query={query} subject={subject} />}
       ListFooterComponent={users?.length ? footer : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}

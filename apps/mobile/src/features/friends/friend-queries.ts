@@ -7,8 +7,8 @@ import {
 } from '@streetglow/api/contracts/profiles';
 import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useIsOnline } from '../../data/device-hooks.ts';
+import { patchQueries, refreshQueries } from '../../data/query-cache.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
-import { patchQueries, refreshQueries } from './query-cache.ts';
 
 const FRIEND_LISTS_KEY = ['friends', 'lists'];
 const BLOCKED_USERS_KEY = ['friends', 'blocked'];

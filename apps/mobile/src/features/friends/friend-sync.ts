@@ -1,8 +1,9 @@
+import { refreshQueries } from '../../data/query-cache.ts';
 import type { UserServices } from '../../data/services.ts';
 import type { Unsubscribe } from '../../platform/device-state.ts';
 import { refreshFriendLists, storePresence } from './friend-queries.ts';
-import { refreshQueries, USERS_KEY } from './query-cache.ts';
 import { evictUser } from './relationship-changes.ts';
+import { USERS_KEY } from './user-query-keys.ts';
 
 /** Keeps the friend lists, presence and every query about another user current. */
 export function startFriendSync(services: UserServices): Unsubscribe {

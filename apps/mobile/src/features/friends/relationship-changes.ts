@@ -3,7 +3,7 @@ import { getErrorCode, getErrorMessage } from '../../data/errors.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
 import { evictFromInbox } from '../messages/inbox-queries.ts';
 import { evictFromFriendLists } from './friend-queries.ts';
-import { getUserKey } from './query-cache.ts';
+import { getUserKey } from './user-query-keys.ts';
 
 export type RelationshipAction =
   'sendRequest' | 'cancelRequest' | 'acceptRequest' | 'declineRequest' | 'removeFriend' | 'blockUser' | 'unblockUser';

@@ -3,7 +3,7 @@ import { useAccount } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
 import { useShowToast } from '../../ui/toast.ts';
 
-/** Returns a function that opens the system share sheet with the user's handle. */
+/** The returned callback opens the system share sheet with the user's handle. */
 export function useShareInvitation(): () => void {
   const { shareSheet } = useUserServices().platform;
   const { handle } = useAccount();

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -47,9 +48,7 @@ export function GuideView({ onShowResults }: { onShowResults?: () => void }): Re
   return (
     <ScrollScreen header={<ImportHeader />} footer={footer}>
       <FailedUploadNotice />
-      <Text role="heading" variant="title">
-        {'Bring your\nhistory along'}
-      </Text>
+      <ScreenTitle>{'Bring your\nhistory along'}</ScreenTitle>
       <Text color="textSecondary">
         Only you see what you import, until you choose otherwise. Nothing is added twice.
       </Text>

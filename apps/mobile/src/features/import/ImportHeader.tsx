@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../data/device-hooks.ts';
@@ -8,6 +7,7 @@ import { useUserServices } from '../../data/services.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { OfflineBanner } from '../query-status/OfflineBanner.tsx';
 import { getLatestImportQuery } from './import-queries.ts';
 
 /** The header of every view, with a banner while the import's progress cannot be read. */
@@ -18,7 +18,7 @@ export function ImportHeader(): ReactNode {
   return (
     <>
       <Header title="Import activities" />
-      {!isOnline && <Banner icon={WifiOff} message="You’re offline. Connect to import." style={styles.banner} />}
+      <OfflineBanner consequence="Connect to import." style={styles.banner} />
       {isOnline && isError && (
         <Banner
           icon={CloudAlert}

@@ -10,13 +10,12 @@ import { Button } from '../../ui/Button.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { colors, spacing } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
-import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { formatActivityCount } from '../activities/activity-labels.ts';
-import { LoadMoreButton, loadNextPage } from '../friends/LoadMoreButton.tsx';
+import { LoadMoreButton, loadNextPage } from '../query-status/LoadMoreButton.tsx';
 import { FailedUploadNotice } from './FailedUploadNotice.tsx';
 import { useImportResults } from './import-queries.ts';
 import { ImportHeader } from './ImportHeader.tsx';
@@ -30,16 +29,13 @@ const ESTIMATED_ROW_HEIGHT = 64;
 
 export function ResultsView({ summary, onImportMore }: ResultsViewProps): ReactNode {
   const results = useImportResults(summary);
-  const isSmallScreen = useIsSmallScreen();
   const hasNewActivities = summary.resultCounts.imported > 0;
   const title = hasNewActivities ? `${formatActivityCount(summary.resultCounts.imported)} added` : 'Nothing was added';
   useAnnouncement(title);
 
   const listHeader = (
     <View style={styles.listHeader}>
-      <Text role="heading" variant={isSmallScreen ? 'heading' : 'title'}>
-        {title}
-      </Text>
+      <ScreenTitle>{title}</ScreenTitle>
       <FailedUploadNotice />
       <ResultCounts summary={summary} />
       {hasNewActivities && <ImportVisibilityRow summary={summary} />}

@@ -1,7 +1,7 @@
 import type { LiveLocation } from '@streetglow/api/contracts/live';
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { patchQueries, refreshQueries } from '../../data/query-cache.ts';
 import type { UserServices } from '../../data/services.ts';
-import { patchQueries, refreshQueries } from '../friends/query-cache.ts';
 
 /** `updatedAt` is on this phone's clock. */
 export type FriendLocation = Omit<LiveLocation, 'ageMs'> & { updatedAt: number };

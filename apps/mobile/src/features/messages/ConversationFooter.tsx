@@ -43,6 +43,8 @@ export function ConversationFooter({ conversation, otherUser, onSend }: Conversa
 
 function RequestPrompt({ thread }: { thread: Thread }): ReactNode {
   const { mutate, error, isPending, variables: action } = useResolveRequest(thread, navigateBack);
+  const isAccepting = isPending && action === 'acceptThread';
+  const isDeclining = isPending && action === 'declineThread';
   return (
     <Notice
       icon={ShieldCheck}
@@ -54,15 +56,15 @@ function RequestPrompt({ thread }: { thread: Thread }): ReactNode {
         <Button
           label="Decline"
           variant="secondary"
-          isDisabled={isPending}
-          isPending={isPending && action === 'declineThread'}
+          isDisabled={isAccepting}
+          isPending={isDeclining}
           onPress={() => mutate('declineThread')}
           style={styles.button}
         />
         <Button
           label="Accept"
-          isDisabled={isPending}
-          isPending={isPending && action === 'acceptThread'}
+          isDisabled={isDeclining}
+          isPending={isAccepting}
           onPress={() => mutate('acceptThread')}
           style={styles.button}
         />

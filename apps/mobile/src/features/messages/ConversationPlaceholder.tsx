@@ -6,8 +6,8 @@ import { Skeleton } from '../../ui/Skeleton.tsx';
 import { radii, spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { getFirstName } from '../friends/first-name.ts';
-import { ListFallback } from '../friends/ListFallback.tsx';
 import { UserUnavailable } from '../friends/UserUnavailable.tsx';
+import { QueryFallback } from '../query-status/QueryFallback.tsx';
 import type { ConversationState } from './use-conversation.ts';
 
 /** The content of a conversation that has no messages to list. */
@@ -26,7 +26,7 @@ export function ConversationPlaceholder({ conversation }: { conversation: Conver
         />
       );
     }
-    return <ListFallback query={status} subject="this conversation" skeleton={<BubbleSkeletons />} />;
+    return <QueryFallback query={status} subject="this conversation" skeleton={<BubbleSkeletons />} />;
   }
 
   return (

@@ -9,9 +9,9 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { ConnectionBanner } from '../friends/ConnectionBanner.tsx';
 import { LiveShareCard } from '../friends/LiveShareCard.tsx';
 import { UserMenu, type UserMenuState } from '../friends/UserMenu.tsx';
+import { ConnectionBanner } from '../query-status/ConnectionBanner.tsx';
 import { ConversationFooter } from './ConversationFooter.tsx';
 import { ConversationPlaceholder } from './ConversationPlaceholder.tsx';
 import { ConversationTitle } from './ConversationTitle.tsx';
@@ -67,7 +67,7 @@ export function ConversationScreen(): ReactNode {
       {!isUnavailable && (
         <View style={styles.notices}>
           {(hasList || thread === null) && (
-            <ConnectionBanner query={status} offlineMessage="Offline. Messages will send later." />
+            <ConnectionBanner query={status} offlineConsequence="Messages will send later." />
           )}
           <LiveShareCard userId={userId} />
         </View>

@@ -10,9 +10,9 @@ import { useUploads } from '../../data/uploads.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { ConnectionBanner } from '../friends/ConnectionBanner.tsx';
-import { ListFallback } from '../friends/ListFallback.tsx';
-import { LoadMoreButton, loadNextPage } from '../friends/LoadMoreButton.tsx';
+import { ConnectionBanner } from '../query-status/ConnectionBanner.tsx';
+import { LoadMoreButton, loadNextPage } from '../query-status/LoadMoreButton.tsx';
+import { QueryFallback } from '../query-status/QueryFallback.tsx';
 import { buildInboxEntries } from './inbox-entries.ts';
 import { refreshInbox, useStoredThreads, useThreads } from './inbox-queries.ts';
 import { InboxRow } from './InboxRow.tsx';
@@ -70,7 +70,7 @@ export function InboxList({ category }: { category: ThreadCategory }): ReactNode
           {query.data ? (
             <EmptyState {...EMPTY_STATES[category]} />
           ) : (
-            <ListFallback query={query} subject="your messages" />
+            <QueryFallback query={query} subject="your messages" />
           )}
         </ScrollView>
       )}

@@ -24,6 +24,7 @@ export function MessageComposer({ recipient, onSend }: { recipient: UserSummary;
   const body = text.trim();
   const characterCount = countCharacters(body);
   const isTooLong = characterCount > MAX_MESSAGE_CHARACTERS;
+  const canSend = body !== '' && !isTooLong;
   const counter = `${characterCount} / ${MAX_MESSAGE_CHARACTERS}`;
 
   function sendMessage(): void {
@@ -54,9 +55,9 @@ export function MessageComposer({ recipient, onSend }: { recipient: UserSummary;
         <IconButton
           icon={ArrowUp}
           label="Send"
-          variant="primary"
+          variant={canSend ? 'primary' : 'raised'}
           diameter={48}
-          isDisabled={body === '' || isTooLong}
+          isDisabled={!canSend}
           onPress={sendMessage}
         />
       </View>

@@ -1,12 +1,13 @@
 import type { Thread } from '@streetglow/api/contracts/messages';
 import type { Profile } from '@streetglow/api/contracts/profiles';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { refreshQueries } from '../../data/query-cache.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
-import { getUserKey, refreshQueries, USERS_KEY } from '../friends/query-cache.ts';
+import { getUserKey, USERS_KEY } from '../friends/user-query-keys.ts';
 import { refreshInbox } from './inbox-queries.ts';
 
 /** `thread` is null before the first message. */
-type Conversation = { otherUser: Profile; thread: Thread | null };
+export type Conversation = { otherUser: Profile; thread: Thread | null };
 
 const KEY_SUFFIX = 'conversation';
 

@@ -1,9 +1,9 @@
 import type { Thread, ThreadCategory, ThreadPage } from '@streetglow/api/contracts/messages';
 import { useInfiniteQuery, useQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { logBackgroundError } from '../../data/errors.ts';
+import { patchQueries, refreshQueries } from '../../data/query-cache.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
 import { readStoredValue, useStoredValue, writeStoredValue, type StorageKey } from '../../data/stored-values.ts';
-import { patchQueries, refreshQueries } from '../friends/query-cache.ts';
 
 const INBOX_KEY = ['inbox'];
 const THREADS_KEY = [...INBOX_KEY, 'threads'];

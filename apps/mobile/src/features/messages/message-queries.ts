@@ -1,7 +1,8 @@
 import type { Message } from '@streetglow/api/contracts/messages';
 import { skipToken, type InfiniteData, type QueryKey, type UseInfiniteQueryOptions } from '@tanstack/react-query';
+import { patchQueries, refreshQueries } from '../../data/query-cache.ts';
 import type { UserServices } from '../../data/services.ts';
-import { getUserKey, patchQueries, refreshQueries } from '../friends/query-cache.ts';
+import { getUserKey } from '../friends/user-query-keys.ts';
 import { refreshInbox } from './inbox-queries.ts';
 
 /** Pages and their messages are newest first, with consecutive sequence numbers. */

@@ -1,18 +1,19 @@
 import type { Message, Thread } from '@streetglow/api/contracts/messages';
 import type { Profile, UserSummary } from '@streetglow/api/contracts/profiles';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useIsInForeground } from '../../data/device-hooks.ts';
 import { logBackgroundError } from '../../data/errors.ts';
+import { refreshQueries } from '../../data/query-cache.ts';
 import { useUserServices } from '../../data/services.ts';
 import { useUploads } from '../../data/uploads.ts';
 import { getDateContext } from '../../ui/date-format.ts';
 import { useFriendLists } from '../friends/friend-queries.ts';
-import type { QueryStatus } from '../friends/ListFallback.tsx';
-import { getUserKey, refreshQueries } from '../friends/query-cache.ts';
+import { getUserKey } from '../friends/user-query-keys.ts';
 import { isUserUnavailableError } from '../friends/UserUnavailable.tsx';
-import { useConversationQuery } from './conversation-queries.ts';
+import type { QueryStatus } from '../query-status/query-status.ts';
+import { useConversationQuery, type Conversation } from './conversation-queries.ts';
 import { useStoredThreads } from './inbox-queries.ts';
 import { buildMessageItems, type MessageItem } from './message-items.ts';
 import { messageUploadHandler } from './message-outbox.ts';
@@ -34,8 +35,9 @@ export type ConversationState = {
 
 export function useConversation(userId: string): ConversationState {
   const services = useUserServices();
-  const { profile, thread, error } = useThreadWithUser(userId);
-  const isUnavailable = isUserUnavailableError(error);
+  const conversationQuery = useConversationQuery(userId);
+  const { profile, thread } = useKnownConversation(userId, conversationQuery);
+  const isUnavailable = isUserUnavailableError(conversationQuery.error);
   const messagesQuery = useInfiniteQuery(getMessagesQuery(services, userId, thread?.id));
   const outbox = useUploads(messageUploadHandler);
 
@@ -70,21 +72,24 @@ export function useConversation(userId: string): ConversationState {
     items,
     messagesQuery,
     status: {
-      error: error ?? messagesQuery.error,
+      error: conversationQuery.error ?? messagesQuery.error,
+      isFetching: conversationQuery.isFetching || messagesQuery.isFetching,
       refetch: () => refreshQueries(services.queryClient, getUserKey(userId)),
     },
   };
 }
 
 /** Until the server answers, the stored inbox and the friend list supply what they know. */
-function useThreadWithUser(userId: string): { profile?: Profile; thread?: Thread | null; error: Error | null } {
-  const { data, error } = useConversationQuery(userId);
+function useKnownConversation(
+  userId: string,
+  { data, error }: UseQueryResult<Conversation>,
+): { profile?: Profile; thread?: Thread | null } {
   const storedThread = useStoredThreads()?.find(({ otherUser }) => otherUser.id === userId);
   const friend = useFriendLists().data?.friends.find(({ id }) => id === userId);
 
-  if (isUserUnavailableError(error)) return { error };
-  if (data) return { profile: data.otherUser, thread: data.thread, error };
-  return { profile: storedThread?.otherUser ?? friend, thread: storedThread, error };
+  if (isUserUnavailableError(error)) return {};
+  if (data) return { profile: data.otherUser, thread: data.thread };
+  return { profile: storedThread?.otherUser ?? friend, thread: storedThread };
 }
 
 /** Marks `unreadMessage` as read while it is on screen. A failed request is repeated when `fetchedAt` changes. */

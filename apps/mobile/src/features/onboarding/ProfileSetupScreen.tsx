@@ -5,6 +5,7 @@ import { useLocalWriteWithToast } from '../../data/use-local-write.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ProfileFields } from '../account/ProfileFields.tsx';
@@ -23,9 +24,7 @@ export function ProfileSetupScreen(): ReactNode {
   );
   return (
     <ScrollScreen header={<Header onLeadingPress={() => runWrite(() => endSession(services))} />} footer={footer}>
-      <Text role="heading" variant="title">
-        Who’s running?
-      </Text>
+      <ScreenTitle>Who’s running?</ScreenTitle>
       <Text color="textSecondary">Your name shows on your pins and messages, never on the glow.</Text>
       <ProfileFields form={form} />
     </ScrollScreen>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../ui/Artwork.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
-import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 
 export type StepProps = { onComplete: () => void };
 
@@ -26,7 +26,6 @@ export function StepLayout({
   footer,
   children,
 }: StepLayoutProps): ReactNode {
-  const isSmallScreen = useIsSmallScreen();
   useAnnouncement(`${topic}. ${title}`);
   return (
     <ScrollScreen isFullBleed footer={footer}>
@@ -37,9 +36,7 @@ export function StepLayout({
         <Text variant="control" color="accent" style={styles.topic}>
           {topic}
         </Text>
-        <Text role="heading" variant={isSmallScreen ? 'heading' : 'title'}>
-          {title}
-        </Text>
+        <ScreenTitle>{title}</ScreenTitle>
         {children}
       </View>
     </ScrollScreen>

@@ -3,23 +3,19 @@ import { NEARBY_RADIUS_METERS } from '@streetglow/api/contracts/posts';
 import type { Coordinate } from '@streetglow/core/geometry';
 import { formatDistance, joinMeasurement } from '@streetglow/core/units';
 import { router } from 'expo-router';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useUnitSystem } from '../../data/account.ts';
-import { useIsOnline } from '../../data/device-hooks.ts';
-import { getErrorMessage } from '../../data/errors.ts';
-import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { LiveFriendList } from '../live/LiveFriendList.tsx';
+import { ConnectionBanner } from '../query-status/ConnectionBanner.tsx';
+import { LoadMoreButton, loadNextPage } from '../query-status/LoadMoreButton.tsx';
+import { QueryErrorState } from '../query-status/QueryErrorState.tsx';
 import { NearbySkeleton } from './NearbySkeleton.tsx';
 import { PinCard } from './PinCard.tsx';
 import { useNearbyPins, type NearbyQuery } from './use-nearby-pins.ts';
@@ -50,19 +46,11 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
   const header = (
     <View style={styles.header}>
       {children}
-      {!isEmpty && <FeedStatus query={query} />}
+      {!isEmpty && <ConnectionBanner query={query} />}
       <LiveFriendList />
       <Text variant="caption" color="textSecondary">{`Within ${radiusText} · newest first`}</Text>
     </View>
   );
-  const nextPageButton = query.hasNextPage ? (
-    <Button
-      label={query.isFetchNextPageError ? 'Couldn’t load more. Retry' : 'Show older pins'}
-      variant="link"
-      isPending={query.isFetchingNextPage}
-      onPress={fetchNextPage}
-    />
-  ) : null;
   if (isEmpty) {
     return (
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyContent}>
@@ -80,10 +68,10 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
       keyExtractor={({ id }) => id}
       estimatedItemSize={ESTIMATED_CARD_HEIGHT}
       renderItem={({ item }) => <PinCard pin={item} position={position} />}
-      onEndReached={() => canLoadNextPage && fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
-      ListFooterComponent={nextPageButton}
+      ListFooterComponent={<LoadMoreButton query={query} label="Show older pins" />}
       refreshControl={refreshControl}
       style={styles.list}
       contentContainerStyle={{ paddingBottom }}
@@ -91,25 +79,8 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
   );
 }
 
-function FeedStatus({ query }: { query: NearbyQuery }): ReactNode {
-  const isOnline = useIsOnline();
-  if (!isOnline) return <Banner icon={CloudOff} message="You’re offline. Newer pins may be missing." />;
-  if (!query.isError || query.isFetchNextPageError) return null;
-  const retryAction = { label: 'Retry', isPending: query.isFetching, onPress: query.refetch };
-  return <Banner icon={CloudAlert} message="Couldn’t refresh" action={retryAction} />;
-}
-
 function EmptyFeed({ query }: { query: NearbyQuery }): ReactNode {
-  if (query.isError) {
-    return (
-      <ErrorState
-        title="Couldn’t load pins"
-        message={getErrorMessage(query.error)}
-        isRetrying={query.isFetching}
-        onRetry={query.refetch}
-      />
-    );
-  }
+  if (query.isError) return <QueryErrorState query={query} subject="pins" />;
   if (query.isPending || query.isPlaceholderData || query.hasNextPage) return <NearbySkeleton />;
   return (
     <EmptyState

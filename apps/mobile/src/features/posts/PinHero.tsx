@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { Photo } from '../media/Photo.tsx';
 import { PhotoViewer } from '../media/PhotoViewer.tsx';
@@ -16,16 +16,17 @@ export function useHeroHeight(): number {
 
 /** The full-bleed top of Pin Detail: the photo, or the map of a pin without one. */
 export function PinHero({ pin }: { pin: Pin }): ReactNode {
-  const height = useHeroHeight();
   const source = usePhotoSource(pin, 'full');
   const [isViewerVisible, setIsViewerVisible] = useState(false);
-  if (!hasPhoto(pin)) return <PinMap position={pin} spanMeters={MAP_SPAN_METERS} style={{ height }} />;
+  if (!hasPhoto(pin)) return <PinMap position={pin} spanMeters={MAP_SPAN_METERS} style={styles.fill} />;
   return (
     <>
-      <Touchable aria-label="View photo" onPress={() => setIsViewerVisible(true)}>
-        <Photo source={source} failureText="Couldn’t load the photo" style={{ height }} />
+      <Touchable aria-label="View photo" onPress={() => setIsViewerVisible(true)} style={styles.fill}>
+        <Photo source={source} failureText="Couldn’t load the photo" style={styles.fill} />
       </Touchable>
       <PhotoViewer isVisible={isViewerVisible} source={source} onClose={() => setIsViewerVisible(false)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

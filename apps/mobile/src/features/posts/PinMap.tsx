@@ -9,10 +9,9 @@ import { Touchable } from '../../ui/Touchable.tsx';
 import { useGlowOverlays } from '../glow/use-glow-overlays.ts';
 import { createSelectionMarker } from '../map/map-markers.tsx';
 import { createRegionAround } from '../map/map-region.ts';
+import { NO_CIRCLES } from '../map/zone-overlays.tsx';
 
 type PinMapProps = { position: Coordinate; spanMeters: number; style: StyleProp<ViewStyle> };
-
-const NO_CIRCLES = [] as const;
 
 /** A static map of a pin's surroundings, which opens the Map there. */
 export function PinMap({ position: { lat, lon }, spanMeters, style }: PinMapProps): ReactNode {

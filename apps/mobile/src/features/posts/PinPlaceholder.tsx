@@ -2,17 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../data/errors.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
 import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { UnavailableState } from '../../ui/UnavailableState.tsx';
+import { QueryErrorState } from '../query-status/QueryErrorState.tsx';
 import { useHeroHeight } from './PinHero.tsx';
 
 /** Pin Detail without a pin: loading, failed or unavailable. */
@@ -21,13 +19,12 @@ export function PinPlaceholder({ query }: { query: UseQueryResult }): ReactNode 
   return (
     <ScrollScreen header={<Header />}>
       {query.isError ? (
-        <ErrorState title="Couldn’t load this pin" message={getErrorMessage(query.error)} onRetry={query.refetch} />
+        <QueryErrorState query={query} subject="this pin" />
       ) : (
-        <EmptyState
+        <UnavailableState
           icon={MapPinOff}
           title="Pin not available"
           message="It was deleted, or it isn’t shared with you."
-          action={{ label: 'Go back', onPress: navigateBack }}
         />
       )}
     </ScrollScreen>

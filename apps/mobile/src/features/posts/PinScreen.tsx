@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUserServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
+import { HeroScreen } from '../../ui/HeroScreen.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -13,8 +14,9 @@ import { getFirstName } from '../friends/first-name.ts';
 import { openComposer } from './composer/open-composer.ts';
 import { OtherPinMenu } from './OtherPinMenu.tsx';
 import { OwnPinMenu } from './OwnPinMenu.tsx';
+import { getPinTitle } from './pin-labels.ts';
 import { PinAuthorRow } from './PinAuthorRow.tsx';
-import { PinLayout } from './PinLayout.tsx';
+import { PinHero, useHeroHeight } from './PinHero.tsx';
 import { PinMap } from './PinMap.tsx';
 import { PinNotice } from './PinNotice.tsx';
 import { PinPlaceholder } from './PinPlaceholder.tsx';
@@ -26,6 +28,7 @@ const MAP_SPAN_METERS = 600;
 export function PinScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { pin, query } = usePin(id);
+  const heroHeight = useHeroHeight();
   const [isLeaving, setIsLeaving] = useState(false);
 
   function leaveScreen(): void {
@@ -42,7 +45,7 @@ export function PinScreen(): ReactNode {
     <OtherPinMenu pin={pin} onBlocked={leaveScreen} />
   );
   return (
-    <PinLayout pin={pin} menu={menu}>
+    <HeroScreen hero={<PinHero pin={pin} />} heroHeight={heroHeight} title={getPinTitle(pin)} trailing={menu}>
       <PinAuthorRow pin={pin} />
       <PinNotice pin={pin} />
       {text ? (
@@ -52,7 +55,7 @@ export function PinScreen(): ReactNode {
       ) : null}
       {hasPhoto(pin) && <PinMap position={pin} spanMeters={MAP_SPAN_METERS} style={styles.map} />}
       <PinAction pin={pin} />
-    </PinLayout>
+    </HeroScreen>
   );
 }
 
@@ -72,7 +75,7 @@ function PinAction({ pin: { author, draft, syncState } }: { pin: Pin }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  text: { fontSize: 18, lineHeight: 26 },
+  text: { marginVertical: spacing.xs, fontSize: 18, lineHeight: 26 },
   map: { height: 140, borderRadius: radii.card },
   action: { marginTop: 'auto' },
 });

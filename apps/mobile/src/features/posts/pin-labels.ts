@@ -12,6 +12,10 @@ export function getAuthorName({ author, draft }: Pin): string {
   return draft ? 'You' : author.displayName;
 }
 
+export function getPinTitle({ author, draft }: Pin): string {
+  return draft ? 'Your pin' : `Pin by ${author.displayName}`;
+}
+
 export function getUploadErrorMessage(errorCode: string): string {
   return getErrorCodeMessage(errorCode, UPLOAD_ERROR_MESSAGES);
 }

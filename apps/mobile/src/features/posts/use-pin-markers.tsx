@@ -2,15 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { MapMarker } from '../../platform/map.ts';
 import type { PinCluster } from './pin-clusters.ts';
-import { formatPinCount } from './pin-labels.ts';
+import { formatPinCount, getPinTitle } from './pin-labels.ts';
 import { PinMarker } from './PinMarker.tsx';
-import { hasPhoto, type Pin } from './pins.ts';
+import { hasPhoto } from './pins.ts';
 import { useActivityPins } from './post-queries.ts';
-
-function getMarkerLabel({ author, draft }: Pin, pinCount: number): string {
-  if (pinCount > 1) return formatPinCount(pinCount);
-  return draft ? 'Your pin' : `Pin by ${author.displayName}`;
-}
 
 /** A marker of one pin opens it, and a marker of several calls `onPressCluster`. */
 export function useClusterMarkers(clusters: PinCluster[], onPressCluster?: (cluster: PinCluster) => void): MapMarker[] {
@@ -29,7 +24,7 @@ export function useClusterMarkers(clusters: PinCluster[], onPressCluster?: (clus
       coordinate: cluster.center,
       content: <PinMarker pin={pin} pinCount={pinCount} onPhotoSettled={() => incrementLoadCount(pin.id)} />,
       contentKey: [pinCount, pin.syncState, hasPhoto(pin), loadCountsByPinId[pin.id]].join(),
-      accessibilityLabel: getMarkerLabel(pin, pinCount),
+      accessibilityLabel: pinCount > 1 ? formatPinCount(pinCount) : getPinTitle(pin),
       onPress: () => (pinCount > 1 ? onPressCluster?.(cluster) : router.navigate(`/pin/${pin.id}`)),
     };
   });

@@ -3,6 +3,7 @@ import type { Profile } from '@streetglow/api/contracts/profiles';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { refreshQueries } from '../../data/query-cache.ts';
 import { useUserServices } from '../../data/services.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
@@ -10,12 +11,12 @@ import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
-import { ConnectionBanner } from '../friends/ConnectionBanner.tsx';
 import { getFirstName } from '../friends/first-name.ts';
-import { ListFallback } from '../friends/ListFallback.tsx';
 import { LiveShareCard } from '../friends/LiveShareCard.tsx';
-import { LoadMoreButton, loadNextPage } from '../friends/LoadMoreButton.tsx';
-import { getUserKey, refreshQueries } from '../friends/query-cache.ts';
+import { getUserKey } from '../friends/user-query-keys.ts';
+import { ConnectionBanner } from '../query-status/ConnectionBanner.tsx';
+import { LoadMoreButton, loadNextPage } from '../query-status/LoadMoreButton.tsx';
+import { QueryFallback } from '../query-status/QueryFallback.tsx';
 import { useSharedTraces } from './profile-queries.ts';
 import { ProfileActions } from './ProfileActions.tsx';
 import { ProfileIdentity } from './ProfileIdentity.tsx';
@@ -55,7 +56,7 @@ export function FriendProfile({ profile }: { profile: Profile }): ReactNode {
       message={`Routes that ${getFirstName(profile)} shares with friends appear here.`}
     />
   ) : (
-    <ListFallback query={query} subject="shared routes" skeleton={<SkeletonRows leading="thumbnail" />} />
+    <QueryFallback query={query} subject="shared routes" skeleton={<SkeletonRows leading="thumbnail" />} />
   );
   return (
     <LegendList

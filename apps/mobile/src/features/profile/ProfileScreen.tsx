@@ -12,9 +12,9 @@ import { Skeleton } from '../../ui/Skeleton.tsx';
 import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
-import { ListFallback } from '../friends/ListFallback.tsx';
 import { UserMenu, type UserMenuState } from '../friends/UserMenu.tsx';
 import { isUserUnavailableError, UserUnavailable } from '../friends/UserUnavailable.tsx';
+import { QueryFallback } from '../query-status/QueryFallback.tsx';
 import { FriendProfile } from './FriendProfile.tsx';
 import { useProfile } from './profile-queries.ts';
 import { ProfileActions } from './ProfileActions.tsx';
@@ -30,7 +30,7 @@ export function ProfileScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (isUnavailable) return <UserUnavailable />;
-    if (!profile) return <ListFallback query={query} subject="this profile" skeleton={<ProfileSkeleton />} />;
+    if (!profile) return <QueryFallback query={query} subject="this profile" skeleton={<ProfileSkeleton />} />;
     return (
       <>
         <ProfileIdentity user={profile} />

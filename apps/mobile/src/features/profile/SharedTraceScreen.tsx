@@ -9,18 +9,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnitSystem } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
 import { getDateContext } from '../../ui/date-format.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/Header.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Statistic } from '../../ui/Statistic.tsx';
+import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { ListFallback } from '../friends/ListFallback.tsx';
+import { UnavailableState } from '../../ui/UnavailableState.tsx';
 import { fitRegionToLines } from '../map/map-region.ts';
-import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
 import { buildTraceOverlays } from '../map/trace-overlays.ts';
+import { QueryFallback } from '../query-status/QueryFallback.tsx';
 import { useProfile, useSharedTraces } from './profile-queries.ts';
 import { formatSharedTraceDay, getSharedTraceTitle } from './shared-trace-labels.ts';
 
@@ -42,15 +41,13 @@ export function SharedTraceScreen(): ReactNode {
   return (
     <ScrollScreen header={<Header />}>
       {query.data ? (
-        <EmptyState
+        <UnavailableState
           icon={RouteOff}
-          iconColor="textSecondary"
           title="Route not available"
           message="It was deleted, or is no longer shared with you."
-          action={{ label: 'Go back', onPress: navigateBack }}
         />
       ) : (
-        <ListFallback query={query} subject="this route" />
+        <QueryFallback query={query} subject="this route" />
       )}
     </ScrollScreen>
   );

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useUserServices } from '../../data/services.ts';
-import { getUserKey } from '../friends/query-cache.ts';
+import { getUserKey } from '../friends/user-query-keys.ts';
 
 export function useProfile(userId: string): UseQueryResult<Profile> {
   const { api } = useUserServices();

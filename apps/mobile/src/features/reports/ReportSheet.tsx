@@ -42,7 +42,7 @@ export function ReportSheet({ targetKind, targetId, isVisible, onClose }: Report
   const isTooLong = countCharacters(details) > MAX_REPORT_DETAILS_CHARACTERS;
   const sendReport = useMutation({
     mutationFn: (report: NewReport) => api.reports.create(report),
-    onSuccess: () => showToast({ message: 'Report sent. Thank you.', tone: 'success' }),
+    onSuccess: () => showToast({ message: 'Report sent. Thank you.' }),
   });
 
   function closeSheet(): void {
@@ -98,7 +98,7 @@ function ReasonList({ onSelect }: { onSelect: (reason: ReportReason) => void }):
   return (
     <>
       <Text color="textSecondary">What’s wrong? They won’t know who reported it.</Text>
-      <RowGroup style={styles.reasons}>
+      <RowGroup isFlush>
         {REPORT_REASONS.map((reason) => (
           <ListRow key={reason} title={REASON_LABELS[reason]} onPress={() => onSelect(reason)} />
         ))}
@@ -108,6 +108,5 @@ function ReasonList({ onSelect }: { onSelect: (reason: ReportReason) => void }):
 }
 
 const styles = StyleSheet.create({
-  reasons: { paddingHorizontal: 0, borderRadius: 0 },
   details: { minHeight: 96, maxHeight: 140 },
 });

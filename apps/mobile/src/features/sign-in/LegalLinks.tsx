@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services.ts';
 import { Text } from '../../ui/Text.tsx';
-import { useShowToast } from '../../ui/toast.ts';
 import { sizes, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useOpenUrl } from '../../ui/use-open-url.ts';
 
 export function LegalLinks(): ReactNode {
   const { apiUrl } = useServices();
@@ -25,14 +25,10 @@ export function LegalLinks(): ReactNode {
 }
 
 function WebLink({ label, url }: { label: string; url: string }): ReactNode {
-  const showToast = useShowToast();
-
-  function openUrl(): void {
-    Linking.openURL(url).catch(() => showToast({ message: 'Couldn’t open your browser.', tone: 'danger' }));
-  }
+  const openUrl = useOpenUrl();
 
   return (
-    <Touchable role="link" onPress={openUrl} style={styles.link}>
+    <Touchable role="link" onPress={() => openUrl(url)} style={styles.link}>
       <Text variant="footnote" style={styles.label}>
         {label}
       </Text>

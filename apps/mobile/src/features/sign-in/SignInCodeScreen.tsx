@@ -8,6 +8,7 @@ import { useServices } from '../../data/services.ts';
 import { beginSession } from '../../data/session.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Header } from '../../ui/Header.tsx';
+import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useShowToast } from '../../ui/toast.ts';
@@ -58,11 +59,9 @@ function CodeForm({ email }: { email: string }): ReactNode {
   );
   return (
     <ScrollScreen header={<Header />} footer={continueButton}>
-      <Text role="heading" variant="title">
-        Check your e-mail
-      </Text>
+      <ScreenTitle>Check your e-mail</ScreenTitle>
       <Text color="textSecondary">
-        Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
+        Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. It works for 10&nbsp;minutes.
       </Text>
       <CodeField
         code={code}

@@ -20,6 +20,7 @@ import { mapColors, spacing } from '../../../ui/tokens.ts';
 import { createSelectionMarker } from '../../map/map-markers.tsx';
 import { fitRegionToLines } from '../../map/map-region.ts';
 import { buildTraceOverlays } from '../../map/trace-overlays.ts';
+import { NO_CIRCLES } from '../../map/zone-overlays.tsx';
 import { getGpsStatus } from '../../recording/gps-status.ts';
 import { useRecording } from '../../recording/recording-state.ts';
 import type { PostDraft } from '../post-draft.ts';
@@ -28,7 +29,6 @@ import { findNearestPoint, type PostRoute } from './post-route.ts';
 
 const LINE_TOLERANCE_METERS = 3;
 const SLIDER_STEP_COUNT = 200;
-const NO_CIRCLES = [] as const;
 
 function buildRouteOverlays(route: PostRoute): MapPolyline[] {
   const simplifyLines = (lines: Coordinate[][]): Coordinate[][] =>
