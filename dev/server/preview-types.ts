@@ -1,6 +1,6 @@
 export type PreviewConfig = { apiUrl: string };
 
-export type ReceivedCode = { email: string; code: string };
+type ReceivedCode = { email: string; code: string };
 
 export type ReceivedPush = { deviceToken: string; title: string; body: string; routingData: unknown };
 
