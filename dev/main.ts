@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { homedir } from 'node:os';
 import path from 'node:path';
 import { ConfigurationError, runCommand } from '@streetglow/server/infrastructure/command';
 import getPort from 'get-port';
@@ -16,7 +17,8 @@ import { startMetro, type MetroProcess } from './server/metro-process.ts';
 import { buildPreviewBundle, startPreviewMetro } from './server/preview-metro.ts';
 
 const PORTS = { api: 4000, phoneMetro: 8081, preview: 8082 };
-const DATA_DIRECTORY = path.join(import.meta.dirname, '../.data');
+/** Every clone uses the same database, so its photos and its secret are stored outside the clone. */
+const DATA_DIRECTORY = path.join(homedir(), '.streetglow');
 const MEDIA_DIRECTORY = path.join(DATA_DIRECTORY, 'media');
 
 async function checkPortsAreFree(): Promise<void> {
