@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { getCityRouteGenerator } from '@streetglow/dev/demo/city/street-routes.ts';
 import { importDemoCity } from '@streetglow/dev/demo/import-demo-city.ts';
 import { runWithServer } from '@streetglow/dev/demo/seed-target.ts';
 import { createPermissionStatuses, type PermissionStatuses } from '@streetglow/dev/fakes/phone/fake-permissions.ts';
@@ -41,7 +42,7 @@ export const test = baseTest.extend<TestFixtures, { template: Template }>({
       await provideFixture(
         await prepareTemplate({
           name: 'city',
-          inputPatterns: ['dev/demo/city/city-*.ts'],
+          inputPatterns: ['dev/demo/city/city-*.ts', 'dev/demo/{demo-constants,import-demo-city}.ts'],
           seedData: (target) => runWithServer(target, importDemoCity),
         }),
       );
@@ -50,6 +51,8 @@ export const test = baseTest.extend<TestFixtures, { template: Template }>({
   ],
 
   async server({ template, serverSettings, hasBaseMap }, provideFixture) {
+    // The first call blocks this process for seconds, which would time out requests to a running server.
+    getCityRouteGenerator();
     await using server = await startTestServer({ template, settings: serverSettings, hasBaseMap });
     await provideFixture(server);
   },

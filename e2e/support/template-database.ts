@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { globSync, readFileSync } from 'node:fs';
+import { existsSync, globSync, readFileSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { dropDatabase, getDatabaseUrl, hasDatabase, prepareDatabase } from '@streetglow/dev/database.ts';
@@ -39,6 +39,10 @@ function computeInputHash({ inputPatterns, inputValue = '' }: TemplateOptions): 
   return hash.digest('hex').slice(0, 12);
 }
 
+async function hasTemplate({ databaseUrl, mediaDirectory }: Template): Promise<boolean> {
+  return existsSync(mediaDirectory) && (await hasDatabase(databaseUrl));
+}
+
 async function deleteOldTemplates(client: Client, namePrefix: string): Promise<void> {
   const { rows } = await client.query<{ datname: string }>(
     'select datname from pg_database where starts_with(datname, $1) order by oid desc offset $2',
@@ -58,15 +62,16 @@ export async function prepareTemplate(options: TemplateOptions): Promise<Templat
     databaseUrl: getDatabaseUrl(databaseName),
     mediaDirectory: path.join(MEDIA_ROOT_DIRECTORY, databaseName),
   };
-  await mkdir(template.mediaDirectory, { recursive: true });
-  if (await hasDatabase(template.databaseUrl)) return template;
+  if (await hasTemplate(template)) return template;
 
   const client = new Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {
     // Workers and concurrent runs wait here for the one that seeds.
     await client.query('select pg_advisory_lock(hashtext($1))', [namePrefix]);
-    if (await hasDatabase(template.databaseUrl)) return template;
+    if (await hasTemplate(template)) return template;
+    await dropDatabase(template.databaseUrl);
+    await mkdir(template.mediaDirectory, { recursive: true });
 
     // The final name appears only after seeding, so an interrupted run leaves no partial template.
     const pendingName = `${namePrefix}pending`;
