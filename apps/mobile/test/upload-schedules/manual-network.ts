@@ -1,7 +1,13 @@
 import type { TestServer } from '../../../server/test/test-server.ts';
 
 /** `response` is set once the server has processed the request. */
-type Exchange = PromiseWithResolvers<Response> & { url: string; init: RequestInit; response?: Response };
+type Exchange = {
+  url: string;
+  init: RequestInit;
+  response?: Response;
+  resolve(response: Response): void;
+  reject(error: Error): void;
+};
 
 /** A network to the real server on which nothing moves until the test says so. `index` wraps around. */
 export function createManualNetwork({ app }: TestServer) {
@@ -25,9 +31,7 @@ export function createManualNetwork({ app }: TestServer) {
 
   return {
     sendRequest(url: string, init: RequestInit) {
-      const exchange = { url, init, ...Promise.withResolvers<Response>() };
-      pendingExchanges.push(exchange);
-      return exchange.promise;
+      return new Promise<Response>((resolve, reject) => pendingExchanges.push({ url, init, resolve, reject }));
     },
     hasPendingRequests: () => pendingExchanges.length > 0,
     hasDelayedRequests: () => delayedExchanges.length > 0,

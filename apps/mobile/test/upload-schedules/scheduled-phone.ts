@@ -21,12 +21,12 @@ export async function createScheduledPhone(server: TestServer, user: TestUser) {
       network.abandonRequests();
       services = relaunchPhone(server, platform);
     },
-    /** Lets the queue finish without faults. The delayed requests arrive after that, the oldest last. */
+    /** Completes every request and then delivers the delayed ones, in both cases the oldest last. */
     async finishUploads() {
       void services.uploadQueue.processUploads();
       await waitUntilAppIsIdle();
       while (network.hasPendingRequests()) {
-        await network.completeRequest();
+        await network.completeRequest(-1);
         await waitUntilAppIsIdle();
       }
       while (network.hasDelayedRequests()) await network.deliverDelayedRequest(-1);

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@streetglow/core/clock';
 import * as fc from 'fast-check';
 import { logBackgroundError } from '../../src/data/errors.ts';
+import { countUploads } from '../../src/data/uploads.ts';
 import type { TestPhone } from '../test-recording.ts';
 import { waitUntilAppIsIdle, type ScheduledPhone } from './scheduled-phone.ts';
 
@@ -25,7 +26,7 @@ const STEP_WEIGHTS = {
   respondWithBadGateway: 1,
   deliverDelayedRequest: 2,
   restartApp: 1,
-  downloadChanges: 1,
+  startSlowDownload: 1,
   changeClock: 1,
 };
 
@@ -47,15 +48,23 @@ export const scheduleArbitrary = fc
 export async function applyStep(phone: ScheduledPhone, model: UploadModel, { action, choice }: Step) {
   const services = phone.getServices();
   if (action === 'changeData') model.applyChange(services, choice);
-  else if (action === 'downloadChanges') model.downloadChanges?.(services).catch(logBackgroundError);
+  else if (action === 'startSlowDownload') await startSlowDownload(phone, model);
   else if (action === 'changeClock') services.platform.clock.advanceTime((choice - 30) * SECOND_MS);
   else if (action === 'restartApp') phone.restartApp();
   else await phone.network[action](choice);
   await waitUntilAppIsIdle();
 
+  if (phone.network.hasPendingRequests() || countUploads(services) === 0) return;
   // Skips the retry delay, so that the next step has a request to act on.
   void phone.getServices().uploadQueue.processUploads();
   await waitUntilAppIsIdle();
+}
+
+/** The server answers at once, so the response can be stale by the time that a later step delivers it. */
+async function startSlowDownload(phone: ScheduledPhone, model: UploadModel) {
+  model.downloadChanges?.(phone.getServices()).catch(logBackgroundError);
+  await waitUntilAppIsIdle();
+  await phone.network.delayResponse(-1);
 }
 
 export function selectItem<Item>(items: readonly Item[], choice: number) {
