@@ -26,11 +26,11 @@ export function createSpeedGenerator(
   random: RandomGenerator,
   cruisingMetersPerSecond = MOVEMENT_PROFILES[movement].speedMetersPerSecond,
 ): () => number {
-  const nextVariation = createCorrelatedNoise(random, SPEED_VARIATION_RATIO, SPEED_CORRELATION_SECONDS);
+  const sampleVariation = createCorrelatedNoise(random, SPEED_VARIATION_RATIO, SPEED_CORRELATION_SECONDS);
   let elapsedSeconds = 0;
   return () => {
     elapsedSeconds += 1;
-    const speed = cruisingMetersPerSecond * (1 + nextVariation());
+    const speed = cruisingMetersPerSecond * (1 + sampleVariation());
     return movement === 'drive' ? speed * computeDriveSpeedRatio(elapsedSeconds) : speed;
   };
 }

@@ -57,10 +57,10 @@ export function simulateTrackPoints(options: SimulationOptions): { points: Track
     throw new RangeError(`speedMetersPerSecond must be positive, received ${speedMetersPerSecond}`);
   }
   const random = createRandomGenerator(seed);
-  const nextSpeed = createSpeedGenerator(movement, random, speedMetersPerSecond);
-  const nextEastError = createCorrelatedNoise(random, noiseMeters, NOISE_CORRELATION_SECONDS);
-  const nextNorthError = createCorrelatedNoise(random, noiseMeters, NOISE_CORRELATION_SECONDS);
-  const nextElevationError = createCorrelatedNoise(random, noiseMeters, NOISE_CORRELATION_SECONDS);
+  const sampleSpeed = createSpeedGenerator(movement, random, speedMetersPerSecond);
+  const sampleEastError = createCorrelatedNoise(random, noiseMeters, NOISE_CORRELATION_SECONDS);
+  const sampleNorthError = createCorrelatedNoise(random, noiseMeters, NOISE_CORRELATION_SECONDS);
+  const sampleElevationError = createCorrelatedNoise(random, noiseMeters, NOISE_CORRELATION_SECONDS);
   const getPositionAt = createPositionLookup(route);
   const routeMeters = computeLineLengthMeters(route);
 
@@ -69,17 +69,17 @@ export function simulateTrackPoints(options: SimulationOptions): { points: Track
   let stepCount = 0;
   do {
     const elapsedSeconds = points.length;
-    const speed = nextSpeed();
+    const speed = sampleSpeed();
     if (elapsedSeconds > 0) distanceMeters += speed;
     stepCount = Math.round(elapsedSeconds * MOVEMENT_PROFILES[movement].stepsPerSecond);
-    const { lat, lon } = offsetCoordinate(getPositionAt(distanceMeters), nextEastError(), nextNorthError());
+    const { lat, lon } = offsetCoordinate(getPositionAt(distanceMeters), sampleEastError(), sampleNorthError());
     points.push({
       lat,
       lon,
       recordedAt: startedAt + elapsedSeconds * SECOND_MS,
       accuracyMeters: Math.max(MIN_ACCURACY_METERS, ACCURACY_PER_STANDARD_DEVIATION * noiseMeters),
       speedMetersPerSecond: speed,
-      elevationMeters: computeTerrainElevationMeters(distanceMeters) + nextElevationError(),
+      elevationMeters: computeTerrainElevationMeters(distanceMeters) + sampleElevationError(),
       cumulativeStepCount: stepCount,
       recordingIntervalIndex: 0,
     });
