@@ -12,10 +12,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-  __esModule: true,
-}));
 
 // expo-linking reads the URL scheme from the native app manifest.
 jest.mock('expo-linking', () => ({

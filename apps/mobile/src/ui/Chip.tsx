@@ -11,14 +11,13 @@ type ChipProps = {
   isSelected: boolean;
   onPress: () => void;
   icon?: LucideIcon;
-  role?: 'radio' | 'checkbox';
 };
 
-export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, onPress, icon }: ChipProps): ReactNode {
   const color = isSelected ? 'background' : 'text';
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}

@@ -13,7 +13,6 @@ export type ConfirmDialogProps = {
   /** The caller hides the dialog, so it can stay open while the action is pending or after it fails. */
   onConfirm: () => void;
   onCancel: () => void;
-  isDestructive?: boolean;
   isPending?: boolean;
   error?: string | null;
   children?: ReactNode;
@@ -27,7 +26,6 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
-  isDestructive = true,
   isPending,
   error,
   children,
@@ -35,12 +33,7 @@ export function ConfirmDialog({
   const buttons = (
     <>
       <ErrorText message={error} />
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isPending={isPending}
-        onPress={onConfirm}
-      />
+      <Button label={confirmLabel} variant="destructive" isPending={isPending} onPress={onConfirm} />
       <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
     </>
   );

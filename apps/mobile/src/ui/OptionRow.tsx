@@ -10,19 +10,12 @@ type OptionRowProps = RowContentProps & {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
-  isDisabled?: boolean;
 };
 
-export function OptionRow({
-  isSelected,
-  onPress,
-  role = 'radio',
-  isDisabled,
-  ...contentProps
-}: OptionRowProps): ReactNode {
+export function OptionRow({ isSelected, onPress, role = 'radio', ...contentProps }: OptionRowProps): ReactNode {
   const isCheckbox = role === 'checkbox';
   return (
-    <Touchable role={role} aria-checked={isSelected} disabled={isDisabled} onPress={() => onPress()}>
+    <Touchable role={role} aria-checked={isSelected} onPress={() => onPress()}>
       <RowContent {...contentProps}>
         <View style={[styles.indicator, isCheckbox && (isSelected ? styles.checked : styles.unchecked)]}>
           {isSelected && (

@@ -7,7 +7,6 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from './IconButton.tsx';
-import { SheetHandle } from './SheetHandle.tsx';
 import { Text } from './Text.tsx';
 import { colors, durationsMs, MAX_FONT_SCALE, radii, spacing } from './tokens.ts';
 import { useBottomPadding } from './use-bottom-padding.ts';
@@ -92,7 +91,7 @@ export function SheetPanel({
         >
           <GestureDetector gesture={createDragGesture()}>
             <View collapsable={false}>
-              <SheetHandle />
+              <View style={styles.handle} />
               <View style={styles.titleRow}>
                 <Text
                   role="heading"
@@ -136,6 +135,15 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.track,
   },
   titleRow: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { Image, type ImageSource } from 'expo-image';
+import { Image, type ImageLoadEventData, type ImageSource } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -10,20 +10,27 @@ import { colors, spacing } from '../../ui/tokens.ts';
 type PhotoProps = {
   /** Null shows the placeholder. */
   source: ImageSource | null;
-  contentFit?: 'cover' | 'contain';
+  /** Shows the whole image at its full resolution, instead of filling the frame. */
+  isZoomable?: boolean;
   /** Shown below the icon of a failed image, where there is room for it. */
   failureText?: string;
   style?: StyleProp<ViewStyle>;
   /** Called after the image has loaded or failed. */
   onSettled?: () => void;
+  onLoad?: (size: { width: number; height: number }) => void;
 };
 
 /** A failed image is loaded again when its source or the connectivity changes. */
-export function Photo({ source, contentFit = 'cover', failureText, style, onSettled }: PhotoProps): ReactNode {
+export function Photo({ source, isZoomable = false, failureText, style, onSettled, onLoad }: PhotoProps): ReactNode {
   const { connectivity } = useServices().platform;
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
   const hasFailed = source !== null && source === failedSource;
   useEffect(() => connectivity.subscribeToChanges(() => setFailedSource(null)), [connectivity]);
+
+  function handleLoad(event: ImageLoadEventData): void {
+    onLoad?.(event.source);
+    onSettled?.();
+  }
 
   function handleError(): void {
     setFailedSource(source);
@@ -41,9 +48,10 @@ export function Photo({ source, contentFit = 'cover', failureText, style, onSett
       {source && !hasFailed && (
         <Image
           source={source}
-          contentFit={contentFit}
+          contentFit={isZoomable ? 'contain' : 'cover'}
+          allowDownscaling={!isZoomable}
           cachePolicy="memory-disk"
-          onLoad={onSettled}
+          onLoad={handleLoad}
           onError={handleError}
           style={StyleSheet.absoluteFill}
         />

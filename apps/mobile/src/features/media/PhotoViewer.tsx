@@ -1,13 +1,17 @@
 import type { ImageSource } from 'expo-image';
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { Header } from '../../ui/Header.tsx';
 import { colors } from '../../ui/tokens.ts';
 import { Photo } from './Photo.tsx';
 
 type PhotoViewerProps = { isVisible: boolean; source: ImageSource | null; onClose: () => void };
 
-/** Shows a photo uncropped, on the whole screen. */
+const MAX_ZOOM_SCALE = 4;
+
+/** Shows a photo uncropped, on the whole screen. A pinch or a double tap zooms. */
 export function PhotoViewer({ isVisible, source, onClose }: PhotoViewerProps): ReactNode {
   return (
     <Modal
@@ -19,12 +23,32 @@ export function PhotoViewer({ isVisible, source, onClose }: PhotoViewerProps): R
       aria-label="Photo"
       onRequestClose={onClose}
     >
-      <View style={styles.background} onAccessibilityEscape={onClose}>
+      {/* An Android modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
         <Header isFloating leading="close" onLeadingPress={onClose} />
-        <Photo source={source} contentFit="contain" failureText="Couldn’t load the photo" style={styles.background} />
-      </View>
+        <ZoomablePhoto source={source} />
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({ background: { flex: 1, backgroundColor: colors.background } });
+function ZoomablePhoto({ source }: { source: ImageSource | null }): ReactNode {
+  const windowSize = useWindowDimensions();
+  const [aspectRatio, setAspectRatio] = useState(windowSize.width / windowSize.height);
+  return (
+    <ResumableZoom extendGestures maxScale={MAX_ZOOM_SCALE}>
+      <Photo
+        source={source}
+        isZoomable
+        failureText="Couldn’t load the photo"
+        onLoad={({ width, height }) => setAspectRatio(width / height)}
+        style={[styles.photo, fitContainer(aspectRatio, windowSize)]}
+      />
+    </ResumableZoom>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  photo: { backgroundColor: colors.background },
+});

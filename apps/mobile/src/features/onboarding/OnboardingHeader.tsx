@@ -1,15 +1,24 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { colors, radii, spacing } from '../../ui/tokens.ts';
 
-type OnboardingHeaderProps = { stepIndex: number; stepCount: number; onSkip: () => void };
+type OnboardingHeaderProps = {
+  stepIndex: number;
+  stepCount: number;
+  /** Null on the first step. */
+  onBack: (() => void) | null;
+  onSkip: () => void;
+};
 
-export function OnboardingHeader({ stepIndex, stepCount, onSkip }: OnboardingHeaderProps): ReactNode {
+export function OnboardingHeader({ stepIndex, stepCount, onBack, onSkip }: OnboardingHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { top: insets.top + spacing.sm }]}>
+      {onBack && <IconButton icon={ChevronLeft} label="Previous step" onPress={onBack} />}
       <View accessible role="progressbar" aria-label={`Step ${stepIndex + 1} of ${stepCount}`} style={styles.progress}>
         {Array.from({ length: stepCount }, (_value, index) => (
           <View key={index} style={[styles.step, index <= stepIndex && styles.reachedStep]} />

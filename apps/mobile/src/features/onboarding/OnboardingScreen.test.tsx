@@ -1,6 +1,7 @@
-import { expect, it } from '@jest/globals';
+import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { createFakePermissions, createPermissionStatuses } from '@streetglow/dev/fakes/phone/fake-permissions.ts';
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 
@@ -68,4 +69,28 @@ it('opens the Map tab without a prompt when every step is skipped', async () => 
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
   expect(permissions.promptedNames).toEqual([]);
+});
+
+it('returns to a skipped step', async () => {
+  await renderOnboarding(2);
+
+  await pressButton('Previous step');
+
+  expect(screen.getByRole('progressbar', { name: 'Step 2 of 4' })).toBeOnTheScreen();
+});
+
+describe('on Android', () => {
+  afterEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  it('returns to the previous step on the back button', async () => {
+    await renderOnboarding();
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await pressButton('Skip');
+    const handleBackPress = addEventListener.mock.lastCall![1];
+
+    await act(() => handleBackPress());
+
+    expect(screen.getByRole('progressbar', { name: 'Step 1 of 4' })).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../ui/use-android-back.ts';
 import { useUpdateSetting } from '../account/use-update-setting.ts';
 import { LocationStep } from './LocationStep.tsx';
 import { MotionStep } from './MotionStep.tsx';
@@ -13,6 +14,8 @@ export function OnboardingScreen(): ReactNode {
   const updateSetting = useUpdateSetting();
   const [stepIndex, setStepIndex] = useState(0);
   const CurrentStep = STEPS[stepIndex]!;
+  const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null;
+  useAndroidBack(showPreviousStep);
 
   function completeStep(): void {
     if (stepIndex < STEPS.length - 1) {
@@ -25,7 +28,12 @@ export function OnboardingScreen(): ReactNode {
   return (
     <View style={styles.screen}>
       <CurrentStep onComplete={completeStep} />
-      <OnboardingHeader stepIndex={stepIndex} stepCount={STEPS.length} onSkip={completeStep} />
+      <OnboardingHeader
+        stepIndex={stepIndex}
+        stepCount={STEPS.length}
+        onBack={showPreviousStep}
+        onSkip={completeStep}
+      />
     </View>
   );
 }

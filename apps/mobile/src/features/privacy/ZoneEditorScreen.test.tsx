@@ -96,3 +96,20 @@ it('stays open when a full disk prevents saving', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t store this change/);
   expect(screen.getByRole('heading', { name: 'Home zone' })).toBeOnTheScreen();
 });
+
+it('asks before Back discards a placed zone', async () => {
+  const app = await renderNewZone();
+  await act(() => app.platform.map.getProps().onLongPress?.(POSITION));
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Discard this zone?' })).toBeOnTheScreen();
+});
+
+it('closes an unchanged zone without asking', async () => {
+  await renderSavedZone();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+});

@@ -8,13 +8,14 @@ import { useUserServices } from '../../data/services.ts';
 import { useLocalWrite } from '../../data/use-local-write.ts';
 import type { MapHandle } from '../../platform/map.ts';
 import { Button } from '../../ui/Button.tsx';
+import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useShowToast } from '../../ui/toast.ts';
+import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { fitRegionToCircle } from '../map/map-region.ts';
 import { HiddenRadiusSlider } from './HiddenRadiusSlider.tsx';
 import { locateDevice } from './locate-device.ts';
@@ -35,6 +36,8 @@ export function ZoneEditorScreen(): ReactNode {
   const [radiusMeters, setRadiusMeters] = useState(savedZone?.radiusMeters ?? DEFAULT_HIDDEN_RADIUS_METERS);
   const locate = useMutation({ mutationFn: () => locateDevice(services) });
   const zone = center && { id, kind, lat: center.lat, lon: wrapLongitude(center.lon), radiusMeters };
+  const hasChanges = center !== savedZone || (savedZone !== null && radiusMeters !== savedZone.radiusMeters);
+  const discardGuard = useDiscardGuard(hasChanges);
 
   function moveZone(newCenter: Coordinate): void {
     locate.reset();
@@ -51,10 +54,10 @@ export function ZoneEditorScreen(): ReactNode {
     });
   }
 
-  function commitEdit(writeEdit: () => void, successMessage: string): void {
+  function applyEdit(writeEdit: () => void, successMessage: string): void {
     if (!runWrite(writeEdit)) return;
     showToast({ message: successMessage });
-    navigateBack();
+    discardGuard.closeScreen();
   }
 
   const locateProps = {
@@ -64,7 +67,7 @@ export function ZoneEditorScreen(): ReactNode {
     onPress: moveZoneToDevice,
   };
   const removeButton = (
-    <RemoveZoneButton onRemove={() => commitEdit(() => deletePrivacyZone(services, id), 'Zone removed')} />
+    <RemoveZoneButton onRemove={() => applyEdit(() => deletePrivacyZone(services, id), 'Zone removed')} />
   );
   const footer = (
     <>
@@ -78,7 +81,7 @@ export function ZoneEditorScreen(): ReactNode {
             onChange={setRadiusMeters}
             onChangeEnd={(meters) => mapRef.current?.animateToRegion(fitRegionToCircle(zone, meters))}
           />
-          <Button label="Save zone" onPress={() => commitEdit(() => savePrivacyZone(services, zone), 'Zone saved')} />
+          <Button label="Save zone" onPress={() => applyEdit(() => savePrivacyZone(services, zone), 'Zone saved')} />
         </>
       ) : (
         <>
@@ -101,6 +104,11 @@ export function ZoneEditorScreen(): ReactNode {
         zone={zone}
         locateButton={zone && <IconButton {...locateProps} />}
         onSelectCenter={moveZone}
+      />
+      <ConfirmDialog
+        {...discardGuard.dialogProps}
+        title={savedZone ? 'Discard changes?' : 'Discard this zone?'}
+        message={savedZone ? 'The zone stays as it was.' : 'It hides nothing until you save it.'}
       />
     </Screen>
   );

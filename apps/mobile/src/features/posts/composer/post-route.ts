@@ -42,11 +42,7 @@ export async function loadPostRoute(services: UserServices, activityId: string |
 
 function buildRecordingRoute({ track, lastFix }: Recording, settings: TrimSettings): PostRoute {
   const route = { routePoints: [...track.getAccumulator().routePoints] };
-  const circles = computeRecordingCircles(route, settings);
-  // Before the first route point, the current position is the start.
-  if (settings.hideEnds && route.routePoints.length === 0 && lastFix) {
-    circles.push({ center: lastFix, radiusMeters: settings.endTrimMeters });
-  }
+  const circles = computeRecordingCircles({ ...route, lastPosition: lastFix }, settings);
   return { ...route, circles, visibleRanges: computeVisibleRanges(route, circles) };
 }
 
