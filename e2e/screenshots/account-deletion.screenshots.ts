@@ -38,12 +38,17 @@ test('deleting the account', async ({ user, openPhone, captureScreen }) => {
   await captureScreen('sign-in', 'account-deleted');
 });
 
-test('deleting an empty account during a recording', async ({ createUser, openPhone, captureScreen }) => {
+test('leaving an empty account during a recording', async ({ createUser, openPhone, captureScreen }) => {
   const phone = await openPhone(await createUser(), { path: '/record' });
   const { page } = phone;
   await startRecording(phone);
   await page.getByRole('button', { name: 'Minimize' }).click();
   await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('You’re still recording')).toBeVisible();
+  await captureScreen('account', 'sign-out-recording');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText('This also erases your recording.')).toBeVisible();
   await captureScreen('delete-account', 'recording');

@@ -7,6 +7,9 @@ test('account, units and sign-out', async ({ user, openPhone, captureScreen }) =
   await expect(page.getByRole('group', { name: /Activities: [1-9]/ })).toBeVisible();
   await captureScreen('account', 'filled');
 
+  await page.getByText('Cities from GeoNames').scrollIntoViewIfNeeded();
+  await captureScreen('account', 'scrolled');
+
   await page.getByRole('button', { name: 'Sign out' }).click();
   await captureScreen('account', 'sign-out');
   await page.getByRole('button', { name: 'Cancel' }).click();
@@ -26,7 +29,10 @@ test('account, units and sign-out', async ({ user, openPhone, captureScreen }) =
 
 test('new account with the longest name', async ({ createUser, openPhone, captureScreen }) => {
   const profile = { displayName: 'María Guadalupe Wolfeschlegelsteinhausen-Fernández', handle: 'maria_guadalupe_runs' };
-  const { page } = await openPhone(await createUser(profile), { path: '/account' });
+  const { page } = await openPhone(await createUser(profile), {
+    path: '/account',
+    permissions: { notifications: 'denied' },
+  });
   await expect(page.getByText(profile.displayName)).toBeVisible();
   await captureScreen('account', 'longest-text');
 });

@@ -107,7 +107,7 @@ test('an import that goes wrong', async ({ user, openPhone, captureScreen }) => 
   await captureScreen('import', 'upload-failed');
 
   restoreUpload();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Retry upload' }).click();
   await expect(page.getByText('This file has no timestamps')).toBeVisible();
   await captureScreen('import', 'nothing-added');
 });

@@ -90,6 +90,11 @@ test('messages of a new account', async ({ server, createUser, openPhone, captur
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('No messages')).toBeVisible();
   await captureScreen('inbox', 'empty');
+
+  await page.getByRole('tab', { name: 'Requests' }).click();
+  await expect(page.getByText('No requests')).toBeVisible();
+  await captureScreen('inbox', 'requests-empty');
+  await page.getByRole('tab', { name: 'Accepted' }).click();
   await page.getByRole('button', { name: 'Start a conversation' }).click();
   await expect(page.getByText('Who’s it for?')).toBeVisible();
   await captureScreen('new-message', 'empty');

@@ -38,6 +38,11 @@ test('pins of friends', async ({ user, openPhone, captureScreen }) => {
   await page.getByRole('button', { name: 'View photo' }).click();
   await waitForPhotos(page);
   await captureScreen('pin', 'full-screen-photo');
+
+  const photo = page.getByRole('dialog').getByRole('img', { name: 'Photo' });
+  await photo.dblclick();
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(1000);
+  await captureScreen('pin', 'zoomed-photo');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 

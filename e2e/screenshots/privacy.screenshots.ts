@@ -59,4 +59,15 @@ test('adding a zone', async ({ createUser, openPhone, captureScreen }) => {
   await page.getByRole('button', { name: 'Use my location' }).click();
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await captureScreen('zone-editor', 'location-refused');
+
+  await phone.setPermission('location', 'granted');
+  await phone.updateSettings({ isLocationServiceEnabled: false });
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByText('Couldn’t find you')).toBeVisible();
+  await captureScreen('zone-editor', 'no-position');
+
+  await page.getByRole('button', { name: 'Use map centre' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Discard this zone?')).toBeVisible();
+  await captureScreen('zone-editor', 'discard');
 });

@@ -101,11 +101,19 @@ export function findRelativeDayName(localTime: LocalTime, { nowMs, timeZone }: D
   return ['Today', 'Yesterday'][ageDays] ?? null;
 }
 
-/** Returns "Saturday 9 January", or "Fri, 9 January 2026" in another year. */
-export function formatLongDay(timestamp: number, context: DateContext): string {
-  const localTime = convertToLocalTime(timestamp, context.timeZone);
+function formatLongLocalDay(localTime: LocalTime, context: DateContext): string {
   const style = isInCurrentYear(localTime, context) ? 'longDay' : 'longDayYear';
   return formatLocalTime(localTime, style, context.languageTag);
+}
+
+/** Returns "Saturday 9 January", or "Fri, 9 January 2026" in another year. */
+export function formatLongDay(timestamp: number, context: DateContext): string {
+  return formatLongLocalDay(convertToLocalTime(timestamp, context.timeZone), context);
+}
+
+/** Returns "Today", "Yesterday", or else the text of `formatLongDay`. */
+export function formatRelativeLongDay(localTime: LocalTime, context: DateContext): string {
+  return findRelativeDayName(localTime, context) ?? formatLongLocalDay(localTime, context);
 }
 
 /** Returns "Today", "Yesterday", "5 Jan", or "5 Jan 2026" in another year. */

@@ -2,6 +2,7 @@ import { expect, it, jest } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
+import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { storeTestActivity } from '../../../test/test-activities.ts';
 import { buildTestDraft } from '../../../test/test-posts.ts';
@@ -102,7 +103,7 @@ it('opens Export', async () => {
   await renderApp(await createApp(), '/delete-account');
   const navigate = jest.spyOn(router, 'navigate').mockReturnValueOnce();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Export my data first' }));
+  await pressButton('Export my data first');
 
   expect(navigate).toHaveBeenCalledWith('/export');
 });

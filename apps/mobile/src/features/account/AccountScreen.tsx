@@ -10,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useTrimSettings, useUnitSystem } from '../../data/account.ts';
+import { useServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { CountBadge } from '../../ui/CountBadge.tsx';
@@ -20,6 +21,7 @@ import { Statistic } from '../../ui/Statistic.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
+import { WebLink } from '../../ui/WebLink.tsx';
 import { useActivityTotals } from '../activities/activity-totals.ts';
 import { useFriendRequestCount } from '../friends/friend-queries.ts';
 import { UserAvatar } from '../media/UserAvatar.tsx';
@@ -40,7 +42,7 @@ export function AccountScreen(): ReactNode {
           icon={Users}
           title="Friends"
           trailing={<CountBadge count={friendRequestCount} suffix="new" />}
-          onPress={() => router.navigate('/friends')}
+          onPress={() => router.navigate(friendRequestCount > 0 ? '/friends?tab=incoming' : '/friends')}
         />
         <ListRow
           icon={ShieldCheck}
@@ -110,13 +112,18 @@ function TotalsCard(): ReactNode {
 
 function AccountFootnote(): ReactNode {
   const { email } = useAccount();
+  const { apiUrl } = useServices();
   return (
-    <View style={styles.footnote}>
+    <View>
       {email ? (
         <Text variant="footnote" color="textSecondary" align="center">
           Signed in as {email}
         </Text>
       ) : null}
+      <View style={styles.links}>
+        <WebLink label="Terms" url={`${apiUrl}/terms`} />
+        <WebLink label="Privacy Policy" url={`${apiUrl}/privacy`} />
+      </View>
       <Text variant="footnote" color="textSecondary" align="center">
         {'Streets © OpenStreetMap contributors\nCities from GeoNames'}
       </Text>
@@ -129,6 +136,6 @@ const styles = StyleSheet.create({
   profile: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   // Columns take the width of their content, because the all-time distance can have five digits.
   totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingRight: spacing.xl },
-  footnote: { gap: spacing.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg },
   names: { flex: 1 },
 });

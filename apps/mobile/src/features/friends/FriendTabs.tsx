@@ -22,7 +22,7 @@ const EMPTY_STATES = {
   friends: {
     icon: Users,
     title: 'No friends yet',
-    message: 'Search for a handle above, or send yours to somebody you run with.',
+    message: 'Search for a handle above, or send yours to a running mate.',
   },
   incoming: { icon: UserRoundPlus, title: 'No new requests', message: 'Friend requests sent to you appear here.' },
   outgoing: { icon: Send, title: 'No sent requests', message: 'Search for a handle above to add a friend.' },
@@ -62,12 +62,7 @@ export function FriendTabs({ renderUser }: { renderUser: (profile: Profile) => R
         }
         footer={
           <RowGroup style={styles.invitation}>
-            <ListRow
-              icon={Share}
-              title="Invite a friend"
-              subtitle={`Share your handle, @${handle}`}
-              onPress={shareInvitation}
-            />
+            <ListRow icon={Share} title="Invite a friend" subtitle={`Send them @${handle}`} onPress={shareInvitation} />
           </RowGroup>
         }
       />

@@ -33,12 +33,14 @@ it('shares the own handle as an invitation', async () => {
   expect(app.platform.shareSheet.sharedTexts).toEqual([expect.stringContaining('@samruns')]);
 });
 
-it('counts incoming requests on the Account screen', async () => {
+it('opens the incoming requests from their count on Account', async () => {
   setFriendLists({ incoming: [buildProfile({ relationship: 'request_received' })] });
 
   await renderApp(app, '/account');
 
-  expect(await screen.findByRole('button', { name: /^Friends\s*1 new/ })).toBeOnTheScreen();
+  await pressButton(/^Friends\s*1 new/);
+
+  expect(await screen.findByRole('tab', { name: /^Incoming/ })).toBeSelected();
 });
 
 it.each([

@@ -6,18 +6,20 @@ import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { showFriendOnMap } from '../live/show-friend-on-map.ts';
 import { usePresence } from './friend-queries.ts';
 
 /** Renders nothing unless the user is a friend who is sharing their live location. */
 export function LiveShareCard({ userId }: { userId: string }): ReactNode {
   const presence = usePresence(userId);
+  const isSmallScreen = useIsSmallScreen();
   if (!presence?.isRecording) return null;
   return (
     <Card style={styles.card}>
       <Icon icon={Radio} color="success" />
       <Text variant="callout" style={styles.label}>
-        Sharing live location
+        {isSmallScreen ? 'Sharing live' : 'Sharing live location'}
       </Text>
       <Button label="View on map" variant="secondary" size="small" onPress={() => showFriendOnMap(userId)} />
     </Card>

@@ -52,7 +52,7 @@ function RowActions({ profile, onOpenMenu }: ProfileRowProps): ReactNode {
     case 'request_sent':
       return <RelationshipButton action="cancelRequest" user={profile} shortLabel="Cancel" />;
     case 'none':
-      return <RelationshipButton action="sendRequest" user={profile} shortLabel="Add" />;
+      return <RelationshipButton action="sendRequest" user={profile} shortLabel="Add" variant="secondary" />;
     case 'self':
       return null;
   }

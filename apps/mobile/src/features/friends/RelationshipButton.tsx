@@ -20,7 +20,7 @@ const BUTTONS = {
   unblockUser: { label: 'Unblock', labelPrefix: 'Unblock', variant: 'secondary', toast: 'Unblocked' },
 } as const;
 
-type RelationshipButtonProps = Pick<ButtonProps, 'size' | 'style'> & {
+type RelationshipButtonProps = Pick<ButtonProps, 'size' | 'style' | 'variant'> & {
   action: keyof typeof BUTTONS;
   user: UserSummary;
   shortLabel?: string;
@@ -35,9 +35,10 @@ export function RelationshipButton({
   shortLabel,
   icon,
   size = 'small',
+  variant = BUTTONS[action].variant,
   style,
 }: RelationshipButtonProps): ReactNode {
-  const { label, labelPrefix, variant, toast } = BUTTONS[action];
+  const { label, labelPrefix, toast } = BUTTONS[action];
   const showToast = useShowToast();
   const mutation = useRelationshipAction(action, {
     onSuccess: () => showToast({ message: toast }),
@@ -46,10 +47,11 @@ export function RelationshipButton({
   const accessibilityLabel = `${labelPrefix} ${user.displayName}`;
   const controlProps = { isPending: mutation.isPending, onPress: () => mutation.mutate(user.id), style };
 
-  if (icon)
+  if (icon) {
     return (
       <IconButton icon={icon} label={accessibilityLabel} variant="plain" color="textSecondary" {...controlProps} />
     );
+  }
   return (
     <Button
       label={shortLabel ?? label}

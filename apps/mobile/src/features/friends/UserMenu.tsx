@@ -8,8 +8,7 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useState, type ReactNode } from 'react';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet.tsx';
 import { ReportSheet } from '../reports/ReportSheet.tsx';
-import { BlockDialog } from './BlockDialog.tsx';
-import { RemoveFriendDialog } from './RemoveFriendDialog.tsx';
+import { RelationshipDialog } from './RelationshipDialog.tsx';
 
 /** A screen keeps `user` in its state, because an action of the menu removes that user from the query cache. */
 export type UserMenuState = { user: Profile; isVisible: boolean; reportTarget?: ReportTarget };
@@ -43,9 +42,15 @@ export function UserMenu({
   return (
     <>
       <ActionSheet isVisible={isVisible} title={user.displayName} actions={actions} onClose={onClose} />
-      <RemoveFriendDialog user={user} isVisible={dialog === 'remove'} onClose={closeDialog} />
+      <RelationshipDialog action="removeFriend" user={user} isVisible={dialog === 'remove'} onClose={closeDialog} />
       <ReportSheet {...reportTarget} isVisible={dialog === 'report'} onClose={closeDialog} />
-      <BlockDialog user={user} isVisible={dialog === 'block'} onClose={closeDialog} onBlocked={onBlocked} />
+      <RelationshipDialog
+        action="blockUser"
+        user={user}
+        isVisible={dialog === 'block'}
+        onClose={closeDialog}
+        onSuccess={onBlocked}
+      />
     </>
   );
 }

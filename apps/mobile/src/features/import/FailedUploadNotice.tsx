@@ -12,6 +12,7 @@ import { discardDocumentUploads, uploadDocuments, useDocumentUploads } from './d
 
 const UPLOAD_ERROR_MESSAGES = {
   PAYLOAD_TOO_LARGE: `Too large to upload. The limit is ${MAX_IMPORT_UPLOAD_BYTES / BYTES_PER_GIGABYTE} GB: zip it again without photos and videos.`,
+  UNPROCESSABLE_CONTENT: 'Your phone cleared its temporary files. Choose the files again.',
 };
 
 export function FailedUploadNotice(): ReactNode {
@@ -32,7 +33,8 @@ export function FailedUploadNotice(): ReactNode {
         </Text>
         <View style={styles.actions}>
           <Button
-            label="Try again"
+            label="Retry"
+            accessibilityLabel="Retry upload"
             variant="secondary"
             size="small"
             onPress={() => void uploadDocuments(services, importId, documents)}

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import type { ImportResult, ImportSummary } from '@streetglow/api/contracts/imports';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { layOutList } from '../../../test/lay-out-list.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
@@ -45,6 +46,15 @@ describe('before an import', () => {
     await renderApp(app, '/import');
 
     expect(await screen.findByText('Request your archive')).toBeOnTheScreen();
+  });
+
+  it('links to the Strava account page', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderApp(app, '/import');
+
+    await pressButton(/Sign in at strava.com/);
+
+    expect(openUrl).toHaveBeenLastCalledWith('https://www.strava.com/account');
   });
 
   it('disables the picker while offline', async () => {

@@ -24,7 +24,7 @@ async function renderConversation(overrides: Partial<Thread> = {}) {
   await layOutList('Messages');
 }
 
-async function typeMessage(text: string) {
+async function setMessageText(text: string) {
   await fireEvent.changeText(await screen.findByLabelText('Message'), text);
 }
 
@@ -88,7 +88,7 @@ describe('the composer', () => {
 
   it('shows a message as waiting while offline', async () => {
     await act(() => app.platform.connectivity.setOnline(false));
-    await typeMessage('On my way');
+    await setMessageText('On my way');
 
     await pressButton('Send');
 
@@ -96,20 +96,20 @@ describe('the composer', () => {
   });
 
   it('allows 2,000 emoji', async () => {
-    await typeMessage('🔥'.repeat(2000));
+    await setMessageText('🔥'.repeat(2000));
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
   });
 
   it('refuses 2,001 characters', async () => {
-    await typeMessage('a'.repeat(2001));
+    await setMessageText('a'.repeat(2001));
 
     expect(screen.getByText('Too long for one message: 2001 / 2000')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
   it('restores a draft', async () => {
-    await typeMessage('Half a thought');
+    await setMessageText('Half a thought');
 
     await screen.unmount();
     await renderApp(app, PATH);
@@ -122,7 +122,7 @@ describe('a failed message', () => {
   beforeEach(async () => {
     app.fakeApi.setError('messages.sendMessage', 'FORBIDDEN');
     await renderConversation();
-    await typeMessage('On my way');
+    await setMessageText('On my way');
     await pressButton('Send');
   });
 

@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
+import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserServices } from '../../data/services.ts';
+import { Badge } from '../../ui/Badge.tsx';
 import { CountBadge } from '../../ui/CountBadge.tsx';
 import { getDateContext } from '../../ui/date-format.ts';
 import { Text } from '../../ui/Text.tsx';
 import { MAX_FONT_SCALE, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { usePresence } from '../friends/friend-queries.ts';
-import { RecordingBadge } from '../friends/RecordingBadge.tsx';
 import { UserAvatar } from '../media/UserAvatar.tsx';
 import { formatInboxTime, type InboxEntry } from './inbox-entries.ts';
 
@@ -18,6 +20,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
   const { user, preview, lastMessageAt, unreadCount, status } = entry;
   const presence = usePresence(user.id);
   const time = formatInboxTime(lastMessageAt, getDateContext(useUserServices().platform));
+  const recordingLabel = useIsSmallScreen() ? 'Live' : 'Recording now';
   const isUnread = unreadCount > 0;
   const labelParts = [
     user.displayName,
@@ -41,7 +44,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {user.displayName}
             </Text>
-            {presence?.isRecording && <RecordingBadge />}
+            {presence?.isRecording && <Badge label={recordingLabel} tone="success" icon={Radio} />}
           </View>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
             {time}

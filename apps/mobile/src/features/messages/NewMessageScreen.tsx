@@ -8,6 +8,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { useFriendLists } from '../friends/friend-queries.ts';
 import { HandleSearchField } from '../friends/HandleSearchField.tsx';
 import { HandleSearchResults } from '../friends/HandleSearchResults.tsx';
+import { useShareInvitation } from '../friends/use-share-invitation.ts';
 import { UserList } from '../friends/UserList.tsx';
 import { UserRow } from '../friends/UserRow.tsx';
 
@@ -17,6 +18,7 @@ function renderRecipient(profile: Profile): ReactElement {
 
 export function NewMessageScreen(): ReactNode {
   const friendLists = useFriendLists();
+  const shareInvitation = useShareInvitation();
   const [searchText, setSearchText] = useState('');
   return (
     <Screen header={<Header title="New message" leading="close" />}>
@@ -32,6 +34,7 @@ export function NewMessageScreen(): ReactNode {
               icon={AtSign}
               title="Who’s it for?"
               message="Search for a handle. Unless you’re friends, they’ll get it as a request."
+              secondaryAction={{ label: 'Invite a friend', onPress: shareInvitation }}
             />
           }
         />

@@ -18,7 +18,7 @@ export function buildInboxEntries(
   threads: Thread[],
   pendingMessages: PendingMessage[],
 ): InboxEntry[] {
-  const entryByUserId = new Map(threads.map((thread) => [thread.otherUser.id, toInboxEntry(thread)]));
+  const entryByUserId = new Map(threads.map((thread) => [thread.otherUser.id, buildThreadEntry(thread)]));
 
   for (const { payload, state } of category === 'accepted' ? pendingMessages : []) {
     const entry = entryByUserId.get(payload.recipient.id);
@@ -42,7 +42,7 @@ export function formatInboxTime(timestamp: number, dateContext: DateContext): st
   return ageDays < 7 ? formatDate(timestamp, 'weekday', dateContext) : formatDay(timestamp, dateContext);
 }
 
-function toInboxEntry({ otherUser, lastMessage, unreadCount, state }: Thread): InboxEntry {
+function buildThreadEntry({ otherUser, lastMessage, unreadCount, state }: Thread): InboxEntry {
   const text = formatPreview(lastMessage.body ?? REMOVED_MESSAGE_TEXT);
   return {
     user: otherUser,

@@ -3,10 +3,9 @@ import { DAY_MS, MINUTE_MS } from '@streetglow/core/clock';
 import { getErrorCodeMessage } from '../../data/errors.ts';
 import {
   convertToLocalTime,
-  findRelativeDayName,
   formatDate,
   formatDay,
-  formatLongDay,
+  formatRelativeLongDay,
   type DateContext,
 } from '../../ui/date-format.ts';
 import type { PendingMessage } from './message-outbox.ts';
@@ -99,8 +98,7 @@ function formatReadState({ sentAt, readAt }: Message, dateContext: DateContext):
 }
 
 function formatDayLabel(timestamp: number, dateContext: DateContext): string {
-  const localTime = convertToLocalTime(timestamp, dateContext.timeZone);
-  return findRelativeDayName(localTime, dateContext) ?? formatLongDay(timestamp, dateContext);
+  return formatRelativeLongDay(convertToLocalTime(timestamp, dateContext.timeZone), dateContext);
 }
 
 function isSameGroup(previous: MessageContent, next: MessageContent): boolean {

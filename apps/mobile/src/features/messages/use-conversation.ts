@@ -36,7 +36,7 @@ export type ConversationState = {
 export function useConversation(userId: string): ConversationState {
   const services = useUserServices();
   const conversationQuery = useConversationQuery(userId);
-  const { profile, thread } = useKnownConversation(userId, conversationQuery);
+  const { profile, thread } = useConversationWithFallback(userId, conversationQuery);
   const isUnavailable = isUserUnavailableError(conversationQuery.error);
   const messagesQuery = useInfiniteQuery(getMessagesQuery(services, userId, thread?.id));
   const outbox = useUploads(messageUploadHandler);
@@ -80,7 +80,7 @@ export function useConversation(userId: string): ConversationState {
 }
 
 /** Until the server answers, the stored inbox and the friend list supply what they know. */
-function useKnownConversation(
+function useConversationWithFallback(
   userId: string,
   { data, error }: UseQueryResult<Conversation>,
 ): { profile?: Profile; thread?: Thread | null } {

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, jest } from '@jest/globals';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press-button.ts';
 import { createSignedOutApp, createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { endSession } from '../../data/session.ts';
@@ -55,7 +55,7 @@ describe('the tab bar during a recording', () => {
   it('returns to the recording from another tab', async () => {
     await renderDuringRecording('/account');
 
-    await userEvent.press(screen.getByRole('button', { name: /Return to your run/ }));
+    await pressButton(/Return to your run/);
 
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });

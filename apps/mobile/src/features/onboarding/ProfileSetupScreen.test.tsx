@@ -1,5 +1,6 @@
 import { expect, it } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { buildTestAccount } from '../../../test/test-account.ts';
 
@@ -14,7 +15,7 @@ async function renderProfileSetup() {
 async function submitProfile(displayName: string, handle: string) {
   await userEvent.paste(screen.getByLabelText('Name'), displayName);
   await userEvent.paste(screen.getByLabelText('Handle'), handle);
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 }
 
 it('suggests a handle from the name', async () => {

@@ -1,8 +1,7 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
+import { beforeEach, expect, it } from '@jest/globals';
 import type { Post } from '@streetglow/api/contracts/posts';
 import { offsetCoordinate } from '@streetglow/core/geometry';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { buildPostId, buildTestDraft, buildTestPost } from '../../../test/test-posts.ts';
@@ -31,12 +30,9 @@ async function renderNearby(): Promise<void> {
   await renderApp(app, `/nearby?lat=${POSITION.lat}&lon=${POSITION.lon}`);
 }
 
-/** LegendList renders no row before it has a size. */
 async function renderFeed(): Promise<void> {
-  jest.spyOn(View.prototype, 'measure').mockImplementation((onMeasure) => onMeasure(0, 0, 390, 120, 0, 0));
   await renderNearby();
-  const layout = { x: 0, y: 0, width: 390, height: 800 };
-  await fireEvent(await screen.findByLabelText('Nearby pins'), 'layout', { nativeEvent: { layout } });
+  await layOutList('Nearby pins');
 }
 
 it('shows the type, age and distance of a pin', async () => {

@@ -6,8 +6,8 @@ import { logBackgroundError } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
 import { ActionSheet } from '../../ui/ActionSheet.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { BlockDialog } from '../friends/BlockDialog.tsx';
 import { getFirstName } from '../friends/first-name.ts';
+import { RelationshipDialog } from '../friends/RelationshipDialog.tsx';
 import { ReportSheet } from '../reports/ReportSheet.tsx';
 import type { Pin } from './pins.ts';
 import { evictAuthorPosts } from './post-cache.ts';
@@ -41,7 +41,13 @@ export function OtherPinMenu({ pin: { id, author }, onBlocked }: { pin: Pin; onB
         onClose={closeSheet}
       />
       <ReportSheet targetKind="post" targetId={id} isVisible={visibleSheet === 'report'} onClose={closeSheet} />
-      <BlockDialog user={author} isVisible={visibleSheet === 'block'} onClose={closeSheet} onBlocked={handleBlocked} />
+      <RelationshipDialog
+        action="blockUser"
+        user={author}
+        isVisible={visibleSheet === 'block'}
+        onClose={closeSheet}
+        onSuccess={handleBlocked}
+      />
     </>
   );
 }

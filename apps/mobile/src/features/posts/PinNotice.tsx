@@ -28,7 +28,7 @@ export function PinNotice({ pin }: { pin: Pin }): ReactNode {
       icon={EyeOff}
       tone="warning"
       title="Hidden from others"
-      message="This spot is near a privacy zone, or the start or finish of your route."
+      message="This spot is in a hidden zone, or near the start or finish of your route."
       action={{ label: 'Move or share it', onPress: () => openComposer(services, draft) }}
     />
   );

@@ -17,9 +17,11 @@ export type Pin = Omit<Post, 'ownerFields'> & {
 export function buildPins(services: UserServices, posts: readonly Post[], uploads: Upload<PostChange>[]): Pin[] {
   const pinsById = new Map(posts.map((post) => [post.id, convertPostToPin(post)]));
   for (const { payload, state, errorCode } of uploads) {
-    if (payload.draft)
+    if (payload.draft) {
       pinsById.set(payload.id, { ...buildOwnPin(services, payload.draft), syncState: state, errorCode });
-    else pinsById.delete(payload.id);
+    } else {
+      pinsById.delete(payload.id);
+    }
   }
   return [...pinsById.values()].sort((first, second) => second.createdAt - first.createdAt);
 }

@@ -13,14 +13,14 @@ export function PostsSection(): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { icon, label } = POST_VISIBILITY_OPTIONS[defaultPostVisibility];
   return (
-    <Section title="Posts">
+    <Section title="Pins">
       <RowGroup>
         <ListRow icon={icon} title="Default visibility" value={label} onPress={() => setIsSheetVisible(true)} />
       </RowGroup>
       <OptionSheet
         isVisible={isSheetVisible}
-        title="Who sees new posts?"
-        message="You can change it on each post."
+        title="Who sees new pins?"
+        message="You can change it on each pin."
         options={Object.values(POST_VISIBILITY_OPTIONS)}
         value={defaultPostVisibility}
         onChange={(visibility) => updateSetting('defaultPostVisibility', visibility)}

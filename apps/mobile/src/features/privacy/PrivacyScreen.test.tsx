@@ -1,5 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { getAccount } from '../../data/account.ts';
 
@@ -33,7 +34,7 @@ it('stores a new trim distance', async () => {
 
 it('stores a new default post visibility', async () => {
   const app = await renderPrivacyScreen();
-  await userEvent.press(screen.getByRole('button', { name: /Default visibility/ }));
+  await pressButton(/Default visibility/);
 
   await userEvent.press(screen.getByRole('radio', { name: /Only me/ }));
 
@@ -55,7 +56,7 @@ it('sends a refused change again on Retry', async () => {
   fakeApi.setError('account.updateSettings', 'FORBIDDEN');
   await userEvent.press(getHideEndsSwitch());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await waitFor(() => expect(fakeApi.getInputs('account.updateSettings')).toHaveLength(2));
 });

@@ -1,6 +1,11 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { Header } from '../../ui/Header.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { RowGroup } from '../../ui/RowGroup.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Section } from '../../ui/Section.tsx';
 import { PostsSection } from './PostsSection.tsx';
 import { RouteEndsSection } from './RouteEndsSection.tsx';
 import { UnsyncedEditsBanner } from './UnsyncedEditsBanner.tsx';
@@ -17,6 +22,11 @@ export function PrivacyScreen(): ReactNode {
       <ZonesSection />
       <RouteEndsSection />
       <PostsSection />
+      <Section title="People">
+        <RowGroup>
+          <ListRow icon={Ban} title="Blocked people" onPress={() => router.navigate('/blocked')} />
+        </RowGroup>
+      </Section>
     </ScrollScreen>
   );
 }

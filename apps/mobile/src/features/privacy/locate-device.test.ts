@@ -7,7 +7,7 @@ const POSITION = { lat: 51.34, lon: 12.37 };
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-async function locateWithFix({ accuracyMeters, ageMs }: { accuracyMeters: number; ageMs: number }) {
+async function locateDeviceWithFix({ accuracyMeters, ageMs }: { accuracyMeters: number; ageMs: number }) {
   const phone = await createOfflinePhone();
   const recordedAt = phone.platform.clock.getTimeMs() - ageMs;
   const resultPromise = locateDevice(phone);
@@ -20,7 +20,7 @@ async function locateWithFix({ accuracyMeters, ageMs }: { accuracyMeters: number
 }
 
 it('returns a recent, accurate fix', async () => {
-  const { result } = await locateWithFix({ accuracyMeters: 100, ageMs: 60_000 });
+  const { result } = await locateDeviceWithFix({ accuracyMeters: 100, ageMs: 60_000 });
 
   expect(result).toEqual({ status: 'located', position: POSITION });
 });
@@ -29,13 +29,13 @@ it.each([
   { accuracyMeters: 101, ageMs: 0 },
   { accuracyMeters: 5, ageMs: 60_001 },
 ])('times out on a fix with %j', async (fixQuality) => {
-  const { result } = await locateWithFix(fixQuality);
+  const { result } = await locateDeviceWithFix(fixQuality);
 
   expect(result).toEqual({ status: 'unavailable' });
 });
 
 it('stops watching the position afterwards', async () => {
-  const { location } = await locateWithFix({ accuracyMeters: 5, ageMs: 0 });
+  const { location } = await locateDeviceWithFix({ accuracyMeters: 5, ageMs: 0 });
 
   expect(location.getWatcherCount()).toBe(0);
 });

@@ -11,7 +11,7 @@ export const POST_VISIBILITY_OPTIONS: Record<PostVisibility, Required<SheetOptio
   selected: {
     value: 'selected',
     label: 'Selected people',
-    description: 'Friends you pick for each post',
+    description: 'Friends you pick for each pin',
     icon: UserCheck,
   },
   only_me: { value: 'only_me', label: 'Only me', description: 'A private note on your map', icon: Lock },

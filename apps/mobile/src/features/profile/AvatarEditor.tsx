@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
-import ImageIcon from 'lucide-react-native/icons/image';
+import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { storeAccount, useAccount } from '../../data/account.ts';
 import { getErrorMessage } from '../../data/errors.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet.tsx';
+import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { useShowToast } from '../../ui/toast.ts';
@@ -30,19 +31,30 @@ export function AvatarEditor(): ReactNode {
   const services = useUserServices();
   const account = useAccount();
   const showToast = useShowToast();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'removal' | null>(null);
+  const closeSheet = (): void => setVisibleSheet(null);
   const mutation = useMutation({
     mutationFn: (photoUri: string | null) => saveAvatar(services, photoUri),
     onSuccess: (_result, photoUri) => showToast({ message: photoUri ? 'Photo updated' : 'Photo removed' }),
   });
   const picker = usePhotoPicker((photo) => mutation.mutate(photo.uri));
 
+  function removePhoto(): void {
+    closeSheet();
+    mutation.mutate(null);
+  }
+
   const actions: SheetAction[] = [
     { label: 'Take photo', icon: Camera, onPress: picker.takePhoto },
-    { label: 'Choose from library', icon: ImageIcon, onPress: picker.choosePhoto },
+    { label: 'Choose photo', icon: Images, onPress: picker.choosePhoto },
   ];
   if (account.avatarKey) {
-    actions.push({ label: 'Remove photo', icon: Trash, isDestructive: true, onPress: () => mutation.mutate(null) });
+    actions.push({
+      label: 'Remove photo',
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => setVisibleSheet('removal'),
+    });
   }
 
   return (
@@ -51,7 +63,7 @@ export function AvatarEditor(): ReactNode {
         aria-label="Change photo"
         aria-busy={mutation.isPending}
         disabled={mutation.isPending}
-        onPress={() => setIsMenuVisible(true)}
+        onPress={() => setVisibleSheet('menu')}
         style={styles.avatar}
       >
         <UserAvatar user={account} size={104} />
@@ -61,11 +73,14 @@ export function AvatarEditor(): ReactNode {
       </Touchable>
       <PhotoPickerNotice issue={picker.issue} />
       <ErrorText message={mutation.error && getErrorMessage(mutation.error, PHOTO_ERROR_MESSAGES)} />
-      <ActionSheet
-        isVisible={isMenuVisible}
-        title="Profile photo"
-        actions={actions}
-        onClose={() => setIsMenuVisible(false)}
+      <ActionSheet isVisible={visibleSheet === 'menu'} title="Profile photo" actions={actions} onClose={closeSheet} />
+      <ConfirmDialog
+        isVisible={visibleSheet === 'removal'}
+        title="Remove your photo?"
+        message="People will see your initials instead."
+        confirmLabel="Remove"
+        onConfirm={removePhoto}
+        onCancel={closeSheet}
       />
     </>
   );

@@ -31,11 +31,12 @@ it('leaves with unsaved changes only after a confirmation', async () => {
   expect(await screen.findByRole('heading', { name: 'Sam Vidal' })).toBeOnTheScreen();
 });
 
-it('removes the photo', async () => {
+it('removes the photo after a confirmation', async () => {
   app.fakeApi.setHandler('media.removeAvatar', () => buildTestAccount());
 
   await pressButton('Change photo');
   await pressButton('Remove photo');
+  await pressButton('Remove');
   await screen.findByText('Photo removed');
 
   expect(getAccount(app).avatarKey).toBeNull();

@@ -23,8 +23,9 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactNode {
     />
   );
 
-  if (relationship === 'self')
+  if (relationship === 'self') {
     return <Button label="Edit profile" size="medium" onPress={() => router.navigate('/edit-profile')} />;
+  }
   return (
     <>
       {relationship === 'request_received' && (

@@ -5,6 +5,7 @@ import { layOutList } from '../../../test/lay-out-list.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { buildProfile, OTHER_USER_ID } from '../../../test/test-social.ts';
+import { followedRouteAtom } from '../route-following/followed-route.ts';
 
 const PATH = `/user/${OTHER_USER_ID}`;
 const LINE = [
@@ -27,16 +28,25 @@ beforeEach(async () => {
   app.fakeApi.setHandler('profiles.getProfile', () => buildProfile({ relationship: 'none' }));
 });
 
-it("opens a friend's shared trace on a map", async () => {
-  app.fakeApi.setHandler('profiles.getProfile', () => buildProfile());
-  app.fakeApi.setHandler('profiles.listTraces', () => ({ traces: [TRACE], nextCursor: null }));
-  await renderApp(app, PATH);
-  await layOutList('Shared routes');
+describe("a friend's shared trace", () => {
+  beforeEach(async () => {
+    app.fakeApi.setHandler('profiles.getProfile', () => buildProfile());
+    app.fakeApi.setHandler('profiles.listTraces', () => ({ traces: [TRACE], nextCursor: null }));
+    await renderApp(app, PATH);
+    await layOutList('Shared routes');
+    await pressButton('Run, 1.8 km, Yesterday');
+    await screen.findByRole('heading', { name: 'Run' });
+  });
 
-  await pressButton('Run, 1.8 km, Yesterday');
-  await screen.findByRole('heading', { name: 'Run' });
+  it('opens on a map', () => {
+    expect(app.platform.map.getProps().polylines.at(-1)).toMatchObject({ coordinates: LINE });
+  });
 
-  expect(app.platform.map.getProps().polylines.at(-1)).toMatchObject({ coordinates: LINE });
+  it('can be followed', async () => {
+    await pressButton('Follow this route');
+
+    expect(app.store.get(followedRouteAtom)?.line).toEqual(LINE);
+  });
 });
 
 it("explains that a stranger's routes are for friends", async () => {

@@ -39,7 +39,7 @@ export function ProfileScreen(): ReactNode {
           icon={Lock}
           iconColor="textSecondary"
           title="For friends only"
-          message="Only friends see each other’s routes, online status and live location."
+          message={`Only friends see ${profile.relationship === 'self' ? 'your' : 'each other’s'} routes, online status and live location.`}
         />
       </>
     );

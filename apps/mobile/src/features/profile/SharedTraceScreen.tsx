@@ -1,13 +1,15 @@
 import type { SharedTrace } from '@streetglow/api/contracts/profiles';
-import { decodePolyline } from '@streetglow/core/polyline';
+import { decodePolyline, encodePolyline } from '@streetglow/core/polyline';
 import { formatDistance } from '@streetglow/core/units';
 import { useLocalSearchParams } from 'expo-router';
+import Navigation from 'lucide-react-native/icons/navigation';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnitSystem } from '../../data/account.ts';
 import { useUserServices } from '../../data/services.ts';
+import { Button } from '../../ui/Button.tsx';
 import { getDateContext } from '../../ui/date-format.ts';
 import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -15,11 +17,12 @@ import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Statistic } from '../../ui/Statistic.tsx';
 import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { sizes, spacing } from '../../ui/tokens.ts';
 import { UnavailableState } from '../../ui/UnavailableState.tsx';
 import { fitRegionToLines } from '../map/map-region.ts';
 import { buildTraceOverlays } from '../map/trace-overlays.ts';
 import { QueryFallback } from '../query-status/QueryFallback.tsx';
+import { useRouteActions } from '../route-following/use-route-actions.ts';
 import { useProfile, useSharedTraces } from './profile-queries.ts';
 import { formatSharedTraceDay, getSharedTraceTitle } from './shared-trace-labels.ts';
 
@@ -32,7 +35,7 @@ export function SharedTraceScreen(): ReactNode {
 
   if (trace) {
     return (
-      <Screen isFullBleed header={<Header isFloating />} footer={<TraceDetails userId={userId} trace={trace} />}>
+      <Screen isFullBleed header={<Header isFloating />} footer={<TraceFooter userId={userId} trace={trace} />}>
         <TraceMap trace={trace} />
         <StatusBarScrim />
       </Screen>
@@ -63,7 +66,7 @@ function TraceMap({ trace }: { trace: SharedTrace }): ReactNode {
   return (
     <MapView
       initialRegion={region}
-      padding={{ top: insets.top, right: 0, bottom: 0, left: 0 }}
+      padding={{ top: insets.top + sizes.header, right: 0, bottom: 0, left: 0 }}
       isInteractive
       polylines={polylines}
       circles={NO_OVERLAYS}
@@ -72,22 +75,32 @@ function TraceMap({ trace }: { trace: SharedTrace }): ReactNode {
   );
 }
 
-function TraceDetails({ userId, trace }: { userId: string; trace: SharedTrace }): ReactNode {
+function TraceFooter({ userId, trace }: { userId: string; trace: SharedTrace }): ReactNode {
   const owner = useProfile(userId).data;
   const day = formatSharedTraceDay(trace, getDateContext(useUserServices().platform));
   const distance = formatDistance(trace.visibleMeters, useUnitSystem(), 1);
+  const { followRoute } = useRouteActions();
+
+  function followTrace(): void {
+    // Straight lines bridge the hidden stretches.
+    followRoute(encodePolyline(trace.encodedLines.flatMap(decodePolyline)), trace.type);
+  }
+
   return (
-    <View style={styles.details}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={3}>
-          {getSharedTraceTitle(trace)}
-        </Text>
-        <Text variant="callout" color="textSecondary" numberOfLines={2}>
-          {owner ? `${owner.displayName} · ${day}` : day}
-        </Text>
+    <>
+      <View style={styles.details}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" numberOfLines={3}>
+            {getSharedTraceTitle(trace)}
+          </Text>
+          <Text variant="callout" color="textSecondary" numberOfLines={2}>
+            {owner ? `${owner.displayName} · ${day}` : day}
+          </Text>
+        </View>
+        <Statistic label="Shared" size="md" {...distance} />
       </View>
-      <Statistic label="Shared" size="md" {...distance} />
-    </View>
+      <Button label="Follow this route" icon={Navigation} onPress={followTrace} />
+    </>
   );
 }
 

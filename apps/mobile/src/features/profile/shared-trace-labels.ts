@@ -1,5 +1,5 @@
 import type { SharedTrace } from '@streetglow/api/contracts/profiles';
-import { findRelativeDayName, formatLocalTime, isInCurrentYear, type DateContext } from '../../ui/date-format.ts';
+import { formatRelativeLongDay, type DateContext } from '../../ui/date-format.ts';
 import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
 
 /** The owner's default title, such as "Morning run", would reveal the time of day. */
@@ -8,7 +8,5 @@ export function getSharedTraceTitle({ title, type }: SharedTrace): string {
 }
 
 export function formatSharedTraceDay({ day }: SharedTrace, dateContext: DateContext): string {
-  const localTime = Date.parse(day);
-  const style = isInCurrentYear(localTime, dateContext) ? 'longDay' : 'longDayYear';
-  return findRelativeDayName(localTime, dateContext) ?? formatLocalTime(localTime, style, dateContext.languageTag);
+  return formatRelativeLongDay(Date.parse(day), dateContext);
 }

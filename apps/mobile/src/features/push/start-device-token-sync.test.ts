@@ -17,7 +17,7 @@ async function startSync(status: PermissionStatus, handleRegistration = () => {}
   onTestFinished(startDeviceTokenSync(phone));
   await setImmediate();
 
-  function reenterForeground() {
+  function simulateAppResume() {
     appLifecycle.setInForeground(false);
     appLifecycle.setInForeground(true);
   }
@@ -26,12 +26,12 @@ async function startSync(status: PermissionStatus, handleRegistration = () => {}
     await setImmediate();
     return phone.fakeApi.getInputs('push.registerDeviceToken');
   }
-  return { phone, reenterForeground, listRegistrations };
+  return { phone, simulateAppResume, listRegistrations };
 }
 
 it('registers the token once per launch', async () => {
-  const { reenterForeground, listRegistrations } = await startSync('granted');
-  reenterForeground();
+  const { simulateAppResume, listRegistrations } = await startSync('granted');
+  simulateAppResume();
   expect(await listRegistrations()).toEqual([TOKEN]);
 });
 
@@ -54,16 +54,16 @@ it('registers the token when the prompt is accepted', async () => {
 });
 
 it('registers the token when the permission is granted in the system settings', async () => {
-  const { phone, reenterForeground, listRegistrations } = await startSync('denied');
+  const { phone, simulateAppResume, listRegistrations } = await startSync('denied');
   phone.platform.permissions.setStatus('notifications', 'granted');
-  reenterForeground();
+  simulateAppResume();
   expect(await listRegistrations()).toEqual([TOKEN]);
 });
 
 it('repeats a failed registration on entering the foreground', async () => {
-  const { reenterForeground, listRegistrations } = await startSync('granted', () => {
+  const { simulateAppResume, listRegistrations } = await startSync('granted', () => {
     throw new Error('simulated outage');
   });
-  reenterForeground();
+  simulateAppResume();
   expect(await listRegistrations()).toEqual([TOKEN, TOKEN]);
 });

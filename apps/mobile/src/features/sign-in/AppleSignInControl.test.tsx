@@ -1,11 +1,10 @@
 import { expect, it } from '@jest/globals';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createSignedOutApp, renderApp } from '../../../test/render-app.tsx';
-import { buildTestAccount } from '../../../test/test-account.ts';
+import { buildTestAccount, TEST_TOKENS } from '../../../test/test-account.ts';
 
 const CREDENTIAL = { identityToken: 'identity-token', authorizationCode: 'code', fullName: 'Alex Rivera' };
-
-const findAppleButton = () => screen.findByRole('button', { name: 'Sign in with Apple' });
 
 async function renderSignIn() {
   const app = createSignedOutApp();
@@ -18,7 +17,7 @@ async function renderSignIn() {
 
 function buildSignInResult({ fullName }: { fullName: string | null }) {
   return {
-    tokens: { sessionToken: 'session-token', refreshToken: 'refresh-token' },
+    tokens: TEST_TOKENS,
     account: { ...buildTestAccount(), handle: null, displayName: fullName },
   };
 }
@@ -26,7 +25,7 @@ function buildSignInResult({ fullName }: { fullName: string | null }) {
 it('opens the profile step with the name from Apple', async () => {
   await renderSignIn();
 
-  await userEvent.press(await findAppleButton());
+  await pressButton('Sign in with Apple');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Alex Rivera');
 });
@@ -34,12 +33,12 @@ it('opens the profile step with the name from Apple', async () => {
 it('keeps the name for a retry, for which Apple no longer supplies it', async () => {
   const app = await renderSignIn();
   app.fakeApi.setError('apple.signIn', 'SERVICE_UNAVAILABLE');
-  await userEvent.press(await findAppleButton());
+  await pressButton('Sign in with Apple');
   await screen.findByRole('alert');
   app.platform.appleSignIn.setCredential({ ...CREDENTIAL, fullName: null });
   app.fakeApi.setHandler('apple.signIn', buildSignInResult);
 
-  await userEvent.press(await findAppleButton());
+  await pressButton('Sign in with Apple');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Alex Rivera');
 });
@@ -48,9 +47,9 @@ it('shows no error after a cancellation', async () => {
   const app = await renderSignIn();
   app.platform.appleSignIn.setCredential(null);
 
-  await userEvent.press(await findAppleButton());
+  await pressButton('Sign in with Apple');
 
-  await findAppleButton();
+  await screen.findByRole('button', { name: 'Sign in with Apple' });
   expect(app.platform.appleSignIn.receivedNonces).toEqual(['nonce-1']);
   expect(screen.queryByRole('alert')).toBeNull();
 });
@@ -59,7 +58,7 @@ it('suggests e-mail when the sheet fails', async () => {
   const app = await renderSignIn();
   app.platform.appleSignIn.setCredential(new Error('authorization failed'));
 
-  await userEvent.press(await findAppleButton());
+  await pressButton('Sign in with Apple');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Apple sign-in failed/);
 });
@@ -68,7 +67,7 @@ it('explains a server without Apple settings before opening the sheet', async ()
   const app = await renderSignIn();
   app.fakeApi.setError('apple.createNonce', 'NOT_IMPLEMENTED');
 
-  await userEvent.press(await findAppleButton());
+  await pressButton('Sign in with Apple');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/isn’t available yet/);
   expect(app.platform.appleSignIn.receivedNonces).toEqual([]);
@@ -78,7 +77,7 @@ it('explains a suspended account', async () => {
   const app = await renderSignIn();
   app.fakeApi.setError('apple.signIn', 'FORBIDDEN');
 
-  await userEvent.press(await findAppleButton());
+  await pressButton('Sign in with Apple');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('This account has been suspended.');
 });

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services.ts';
 import { Text } from '../../ui/Text.tsx';
-import { sizes, spacing } from '../../ui/tokens.ts';
-import { Touchable } from '../../ui/Touchable.tsx';
-import { useOpenUrl } from '../../ui/use-open-url.ts';
+import { spacing } from '../../ui/tokens.ts';
+import { WebLink } from '../../ui/WebLink.tsx';
 
 export function LegalLinks(): ReactNode {
   const { apiUrl } = useServices();
@@ -16,23 +15,11 @@ export function LegalLinks(): ReactNode {
       <View style={[styles.row, styles.links]}>
         <WebLink label="Terms" url={`${apiUrl}/terms`} />
         <Text variant="footnote" color="textSecondary">
-          {'and '}
+          {' and '}
         </Text>
         <WebLink label="Privacy Policy" url={`${apiUrl}/privacy`} />
       </View>
     </View>
-  );
-}
-
-function WebLink({ label, url }: { label: string; url: string }): ReactNode {
-  const openUrl = useOpenUrl();
-
-  return (
-    <Touchable role="link" onPress={() => openUrl(url)} style={styles.link}>
-      <Text variant="footnote" style={styles.label}>
-        {label}
-      </Text>
-    </Touchable>
   );
 }
 
@@ -41,6 +28,4 @@ const styles = StyleSheet.create({
   // The links' touch targets extend into this padding, so a wrapped sentence keeps its line spacing.
   container: { marginTop: -spacing.md, paddingVertical: spacing.md },
   links: { marginVertical: -spacing.md },
-  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  label: { textDecorationLine: 'underline' },
 });

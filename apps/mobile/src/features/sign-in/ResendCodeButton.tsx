@@ -34,8 +34,12 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
 
   if (isWaiting) {
     return (
-      <Text variant="callout" color="textSecondary" style={styles.countdown}>
-        No e-mail? Check your spam, or ask for a new code in {formatDuration(Math.ceil(remainingMs / SECOND_MS))}.
+      <Text variant="callout" color="textSecondary">
+        No e-mail? Check your spam, or ask for a new code in{' '}
+        <Text variant="callout" style={styles.countdown}>
+          {formatDuration(Math.ceil(remainingMs / SECOND_MS))}
+        </Text>
+        .
       </Text>
     );
   }

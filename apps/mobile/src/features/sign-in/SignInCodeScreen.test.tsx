@@ -1,5 +1,6 @@
 import { expect, it } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createSignedOutApp, renderApp } from '../../../test/render-app.tsx';
 import { buildTestAccount, TEST_TOKENS } from '../../../test/test-account.ts';
 import { signInEmailAtom } from './use-send-code.ts';
@@ -78,7 +79,7 @@ it('sends a new code after 30 seconds', async () => {
   fakeApi.setHandler('auth.sendCode', () => undefined);
   platform.clock.advanceTime(30_000);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('New code sent');
 });

@@ -1,12 +1,13 @@
 import { expect, it, jest } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createSignedOutApp, renderApp } from '../../../test/render-app.tsx';
 import { isSessionExpiredAtom } from '../../data/token-manager.ts';
 
 async function submitEmail(email: string) {
   await userEvent.paste(screen.getByLabelText('E-mail address'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+  await pressButton('Send me a code');
 }
 
 it('asks for the code that was sent to the normalized address', async () => {
@@ -44,7 +45,7 @@ it('lets a rate-limited user enter a code that already arrived', async () => {
   await renderApp(app);
   await submitEmail('sam@example.com');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'I already have a code' }));
+  await pressButton('I already have a code');
 
   expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
 });

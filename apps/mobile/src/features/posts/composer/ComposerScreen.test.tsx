@@ -4,8 +4,9 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { router } from 'expo-router';
 import { pressButton } from '../../../../test/press-button.ts';
 import { createSignedOutApp, createTestApp, renderApp, type TestApp } from '../../../../test/render-app.tsx';
-import { createPickedPhoto, listQueuedDrafts, TEST_AUTHOR } from '../../../../test/test-posts.ts';
+import { createPickedPhoto, listQueuedDrafts } from '../../../../test/test-posts.ts';
 import { buildFix, recordMovement, ROUTE_ORIGIN } from '../../../../test/test-recording.ts';
+import { buildProfile } from '../../../../test/test-social.ts';
 import { startRecording } from '../../recording/recording-actions.ts';
 
 let app: TestApp;
@@ -75,7 +76,7 @@ describe('on the visible route', () => {
   });
 
   it('queues the selected friends', async () => {
-    const friend = { ...TEST_AUTHOR, relationship: 'friend', presence: null };
+    const friend = buildProfile();
     app.fakeApi.setHandler('friends.list', () => ({ friends: [friend], incoming: [], outgoing: [] }));
     await setNoteText();
 
@@ -84,7 +85,7 @@ describe('on the visible route', () => {
     await pressButton('Done');
     await pressButton('Post');
 
-    expect(listQueuedDrafts(app)).toMatchObject([{ visibility: 'selected', audienceIds: [TEST_AUTHOR.id] }]);
+    expect(listQueuedDrafts(app)).toMatchObject([{ visibility: 'selected', audienceIds: [friend.id] }]);
   });
 
   it('queues nothing while no friend is selected', async () => {

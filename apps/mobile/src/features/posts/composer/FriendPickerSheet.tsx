@@ -1,9 +1,8 @@
-import type { UserSummary } from '@streetglow/api/contracts/profiles';
+import { normalizeHandleSearch, type UserSummary } from '@streetglow/api/contracts/profiles';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../../data/errors.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { LoadingState } from '../../../ui/LoadingState.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
@@ -13,6 +12,7 @@ import { Sheet } from '../../../ui/Sheet.tsx';
 import { SkeletonRows } from '../../../ui/SkeletonRows.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { useFriendLists } from '../../friends/friend-queries.ts';
+import { filterUsers } from '../../friends/search-results.ts';
 import { UserAvatar } from '../../media/UserAvatar.tsx';
 
 type SelectionProps = { selectedIds: string[]; onChange: (selectedIds: string[]) => void };
@@ -52,7 +52,7 @@ function FriendPicker(selectionProps: SelectionProps): ReactNode {
         icon={CloudAlert}
         tone="warning"
         title="Couldn’t load your friends"
-        message={`${getErrorMessage(query.error)} Or choose Only me, and share it later.`}
+        message="Choose Only me for now, and share the pin later."
         action={retryAction}
       />
     );
@@ -66,10 +66,7 @@ function FriendPicker(selectionProps: SelectionProps): ReactNode {
 
 function FriendOptions({ friends, selectedIds, onChange }: SelectionProps & { friends: UserSummary[] }): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const searchTerm = searchText.trim().toLowerCase();
-  const matches = friends.filter(({ displayName, handle }) =>
-    `${displayName} @${handle}`.toLowerCase().includes(searchTerm),
-  );
+  const matches = filterUsers(friends, normalizeHandleSearch(searchText));
   const listedFriends = matches.filter(({ id }, index) => index < MAX_UNSELECTED_ROW_COUNT || selectedIds.includes(id));
 
   function toggleFriend(friendId: string): void {

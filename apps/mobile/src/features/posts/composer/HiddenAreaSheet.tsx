@@ -37,7 +37,7 @@ export function HiddenAreaSheet({ isVisible, draft, route, onChosen, onClose }: 
     <ActionSheet
       isVisible={isVisible}
       title="This spot is hidden"
-      message="It’s near a privacy zone, or the start or finish of your route. A pin here could give that place away."
+      message="It’s in a hidden zone, or near the start or finish of your route. A pin here could give that place away."
       actions={[
         {
           label: 'Move to the visible route',

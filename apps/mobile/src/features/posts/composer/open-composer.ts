@@ -13,9 +13,11 @@ import { findInitialPoint, loadPostRoute } from './post-route.ts';
 
 /** An unfinished draft is never replaced: the Composer opens on it instead. */
 export function openComposer(services: UserServices, draft: PostDraft, { isAtCurrentLocation = false } = {}): void {
-  if (getComposer(services)?.hasChanges)
+  if (getComposer(services)?.hasChanges) {
     services.store.set(toastAtom, { message: 'Finish this pin first', tone: 'warning' });
-  else setComposer(services, { draft, hasChanges: false, isAtCurrentLocation });
+  } else {
+    setComposer(services, { draft, hasChanges: false, isAtCurrentLocation });
+  }
   router.navigate('/compose');
 }
 
