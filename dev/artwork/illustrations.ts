@@ -36,7 +36,7 @@ function drawGlow(canvas: MapCanvas, { glowLinesByLevel }: CityScene, opacity: n
 }
 
 /** Inserts a point every metre, so that a line can be cut at a circle's edge. */
-function densifyLine(line: Line): Line {
+function resampleLine(line: Line): Line {
   return line.slice(1).flatMap((end, index) => {
     const start = line[index]!;
     const stepCount = Math.ceil(computeDistanceMeters(start, end));
@@ -79,7 +79,7 @@ export function drawNotificationsIllustration(scene: CityScene): string {
 export function drawZonesIllustration(scene: CityScene): string {
   const canvas = createMapCanvas({ lat: -34.918, lon: LOOP_CENTER_LON }, 7);
   const home = scene.homeLoop[0]!;
-  const visiblePart = densifyLine(scene.homeLoop).filter(
+  const visiblePart = resampleLine(scene.homeLoop).filter(
     (position) => computeDistanceMeters(position, home) > ZONE_RADIUS_METERS,
   );
   const zoneCircle = `<circle r="${ZONE_RADIUS_METERS / canvas.metersPerPoint}" fill="${colors.textSecondary}"

@@ -15,7 +15,7 @@ const NOTIFICATION_ICON_SIZE = 96;
 // Default chroma subsampling dulls thin orange lines.
 const WEBP_OPTIONS = { quality: 88, smartSubsample: true };
 
-function rasterizeSvg(svg: string): Sharp {
+function renderSvg(svg: string): Sharp {
   return sharp(Buffer.from(svg));
 }
 
@@ -25,17 +25,14 @@ async function writeAsset(fileName: string, image: Sharp): Promise<void> {
 }
 
 // The App Store rejects an icon with an alpha channel.
-await writeAsset('icon.png', rasterizeSvg(drawAppIcon()).removeAlpha());
-await writeAsset('adaptive-icon.png', rasterizeSvg(drawAdaptiveIcon()));
-await writeAsset('splash-icon.png', rasterizeSvg(drawSplashIcon()));
-await writeAsset('notification-icon.png', rasterizeSvg(drawNotificationIcon()).resize(NOTIFICATION_ICON_SIZE));
+await writeAsset('icon.png', renderSvg(drawAppIcon()).removeAlpha());
+await writeAsset('adaptive-icon.png', renderSvg(drawAdaptiveIcon()));
+await writeAsset('splash-icon.png', renderSvg(drawSplashIcon()));
+await writeAsset('notification-icon.png', renderSvg(drawNotificationIcon()).resize(NOTIFICATION_ICON_SIZE));
 
 const scene = buildCityScene();
-await writeAsset('sign-in.webp', rasterizeSvg(drawSignInIllustration(scene)).webp(WEBP_OPTIONS));
-await writeAsset('onboarding-location.webp', rasterizeSvg(drawLocationIllustration(scene)).webp(WEBP_OPTIONS));
-await writeAsset('onboarding-motion.webp', rasterizeSvg(drawMotionIllustration(scene)).webp(WEBP_OPTIONS));
-await writeAsset(
-  'onboarding-notifications.webp',
-  rasterizeSvg(drawNotificationsIllustration(scene)).webp(WEBP_OPTIONS),
-);
-await writeAsset('onboarding-zones.webp', rasterizeSvg(drawZonesIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset('sign-in.webp', renderSvg(drawSignInIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset('onboarding-location.webp', renderSvg(drawLocationIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset('onboarding-motion.webp', renderSvg(drawMotionIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset('onboarding-notifications.webp', renderSvg(drawNotificationsIllustration(scene)).webp(WEBP_OPTIONS));
+await writeAsset('onboarding-zones.webp', renderSvg(drawZonesIllustration(scene)).webp(WEBP_OPTIONS));
