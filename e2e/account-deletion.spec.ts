@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { confirmAccountDeletion, deleteAccountOnWeb } from './support/account-deletion.ts';
 import { test } from './support/fixtures.ts';
 import { startRecording } from './support/recording.ts';
-import { buildStreetRoute, uploadActivity } from './support/routes.ts';
+import { uploadActivity } from './support/routes.ts';
 import { signInWithEmail, submitProfile } from './support/sign-in.ts';
 
 test('acceptance 11: deleting the account signs out, and signing in again offers a new account', async ({
@@ -10,7 +10,7 @@ test('acceptance 11: deleting the account signs out, and signing in again offers
   openPhone,
   server,
 }) => {
-  await uploadActivity(user, { route: buildStreetRoute({}) });
+  await uploadActivity(user);
   const { page } = await openPhone(user, { path: '/account' });
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText('1 activity', { exact: true })).toBeVisible();
@@ -18,6 +18,7 @@ test('acceptance 11: deleting the account signs out, and signing in again offers
   await confirmAccountDeletion(page);
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(user.api.account.getAccount()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
   await signInWithEmail(page, server, user.email);
   await expect(page.getByLabel('Handle')).toHaveValue('');
   await submitProfile(page, 'Noa Silva');

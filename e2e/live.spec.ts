@@ -23,6 +23,7 @@ test('acceptance 8: an unaccepted message request reveals no presence or live lo
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Nearby: No pins yet', exact: true })).toBeVisible();
   await expect(getFriendDot(phone, runner)).toBeHidden();
+  expect(await user.api.live.listLocations()).toEqual([]);
 
   // The same screens show both to a friend, so the relationship is the only cause of their absence.
   await createFriendship(user, runner);

@@ -1,19 +1,13 @@
 import { expect } from '@playwright/test';
 import { computeDistanceMeters, type Coordinate } from '@streetglow/core/geometry';
 import { buildStraightRoute } from '@streetglow/dev/simulation/routes.ts';
-import { findNearestPolylinePoint } from '@streetglow/mobile/features/map/polyline-hit-test.ts';
 import { test } from './support/fixtures.ts';
-import { waitForGlowJobs } from './support/glow-jobs.ts';
+import { isGlowDrawnAt, refreshGlow, waitForGlowJobs } from './support/glow.ts';
 import type { Phone } from './support/phone.ts';
 import { buildStreetRoute, splitRoute, uploadActivity } from './support/routes.ts';
 
 const TROMSO = { lat: 69.65, lon: 18.94 };
 const PARIS = { lat: 48.853, lon: 2.349 };
-
-async function isGlowDrawnAt(phone: Phone, point: Coordinate) {
-  const glowLines = (await phone.getMap()).polylines.filter(({ id }) => id.startsWith('glow:'));
-  return findNearestPolylinePoint(glowLines, point, 25) !== null;
-}
 
 async function getCameraDistanceMeters(phone: Phone, point: Coordinate) {
   return computeDistanceMeters((await phone.getMap()).region, point);
@@ -44,8 +38,7 @@ for (const { location, buildRoute } of GLOW_CASES) {
 
     await uploadActivity(await createUser(), { route, seed: 3 });
     await waitForGlowJobs(server);
-    await phone.page.getByRole('tab', { name: 'Account' }).click();
-    await phone.page.getByRole('tab', { name: 'Map' }).click();
+    await refreshGlow(phone);
 
     await expect.poll(() => isGlowDrawnAt(phone, midpoint)).toBe(true);
     await phone.pressMap(midpoint);
@@ -83,5 +76,5 @@ test('the last glow is drawn after a restart without a network', async ({ user, 
   await phone.launchApp();
 
   await expect(phone.page.getByText(/You’re offline\. Showing glow from .*\d:\d\d/)).toBeVisible();
-  expect(await isGlowDrawnAt(phone, midpoint)).toBe(true);
+  await expect.poll(() => isGlowDrawnAt(phone, midpoint)).toBe(true);
 });

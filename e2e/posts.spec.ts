@@ -72,7 +72,7 @@ test('an offline post survives a restart as a draft and in the queue, and upload
 test("a friend's pin leaves the open Map when the friendship ends", async ({ user, createUser, openPhone }) => {
   const friend = await createUser({ displayName: 'Lucía P.' });
   await createFriendship(user, friend);
-  await createTestPost(friend, { ...DEMO_HOME, visibility: 'friends' });
+  await createTestPost(friend, { ...DEMO_HOME, visibility: 'friends', createdAt: Date.now() });
   const phone = await openPhone(user);
   const marker = phone.page.getByRole('button', { name: 'Pin by Lucía P.' });
   await expect(marker).toBeVisible();

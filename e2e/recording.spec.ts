@@ -8,18 +8,21 @@ test('acceptance 3: distance and time include ten minutes of walking with the sc
   openPhone,
 }) => {
   const phone = await openPhone(user, { path: '/record' });
-  const [unlockedRoute, lockedRoute] = splitRoute(buildStreetRoute({ lengthMeters: 1000 }), 100);
+  // The last 900 m take over ten minutes at walking speed.
+  const [unlockedRoute, lockedRoute] = splitRoute(buildStreetRoute({ lengthMeters: 3000 }), 2100);
   await startRecording(phone, 'Walk');
   await phone.moveAlongRoute(unlockedRoute, 'walk');
-  const secondsBeforeLock = await readDurationSeconds(phone, 'Time');
+  await expect.poll(() => readDistanceKilometers(phone)).toBeCloseTo(2.1, 1);
+  const elapsedSecondsBeforeLock = await readDurationSeconds(phone, 'Time');
+  const movingSecondsBeforeLock = await readDurationSeconds(phone, 'Moving time');
 
   await phone.setLocked(true);
   await phone.moveAlongRoute(lockedRoute, 'walk');
   await phone.setLocked(false);
 
-  await expect.poll(() => readDistanceKilometers(phone)).toBeCloseTo(1, 1);
-  expect(await readDurationSeconds(phone, 'Time')).toBeGreaterThan(secondsBeforeLock + 600);
-  expect(await readDurationSeconds(phone, 'Moving time')).toBeGreaterThan(660);
+  await expect.poll(() => readDistanceKilometers(phone)).toBeCloseTo(3, 1);
+  await expect.poll(() => readDurationSeconds(phone, 'Time')).toBeGreaterThan(elapsedSecondsBeforeLock + 600);
+  await expect.poll(() => readDurationSeconds(phone, 'Moving time')).toBeGreaterThan(movingSecondsBeforeLock + 600);
 });
 
 test('acceptance 4: a run finished in airplane mode is saved on the device and then synced once', async ({
@@ -42,7 +45,10 @@ test('acceptance 4: a run finished in airplane mode is saved on the device and t
 
   await phone.setOnline(true);
 
-  await expect(page.getByText('Synced')).toBeVisible();
+  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+  // A relaunch processes the upload queue again, which must add no second copy.
+  await phone.launchApp('/history');
+  await expect(page.getByRole('button', { name: /^Options for / })).toHaveCount(1);
   const { activities } = await user.api.activities.listChanges({});
   expect(activities).toHaveLength(1);
   expect(activities[0]!.statistics.distanceMeters).toBeGreaterThan(2900);

@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { computeDistanceMeters, type Coordinate } from '@streetglow/core/geometry';
 import { decodePolyline } from '@streetglow/core/polyline';
 import { DEMO_HOME } from '@streetglow/dev/demo/demo-constants.ts';
 import type { Movement } from '@streetglow/dev/simulation/movement.ts';
+import { buildZoneEdit } from '../apps/server/test/test-zones.ts';
 import { test } from './support/fixtures.ts';
-import { waitForGlowJobs } from './support/glow-jobs.ts';
+import { isGlowDrawnAt, refreshGlow, waitForGlowJobs } from './support/glow.ts';
 import type { Phone } from './support/phone.ts';
 import { finishRecording, startRecording } from './support/recording.ts';
 import { buildStreetRoute, splitRoute, uploadActivity } from './support/routes.ts';
@@ -17,7 +17,7 @@ async function recordAndSaveRun(phone: Phone, route: Coordinate[], movement: Mov
   await phone.moveAlongRoute(route, movement);
   await finishRecording(phone);
   await phone.page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(phone.page.getByText('Synced')).toBeVisible();
+  await expect(phone.page.getByText('Synced', { exact: true })).toBeVisible();
 }
 
 function computeMinDistanceFromHome(coordinates: readonly Coordinate[]): number {
@@ -28,13 +28,7 @@ test('acceptance 1: a run from home is public only beyond 400 m, and its owner s
   user,
   openPhone,
 }) => {
-  await user.api.account.savePrivacyZone({
-    ...DEMO_HOME,
-    id: randomUUID(),
-    kind: 'home',
-    radiusMeters: 400,
-    editedAt: 2,
-  });
+  await user.api.account.savePrivacyZone(buildZoneEdit({ ...DEMO_HOME, kind: 'home', radiusMeters: 400 }));
   // Without end hiding, only the zone can cause the trimming.
   await user.api.account.updateSettings({ settings: { hideEnds: false }, editedAt: 3 });
   const phone = await openPhone(user, { path: '/record' });
@@ -60,7 +54,8 @@ test('acceptance 5: a 5 km drive recorded as a run is unverified and leaves the 
   server,
 }) => {
   const route = buildStreetRoute({ lengthMeters: 5000 });
-  const glowQuery = { ...splitRoute(route, 2000)[1][0]!, radiusMeters: 100 };
+  const routePoint = splitRoute(route, 2000)[1][0]!;
+  const glowQuery = { ...routePoint, radiusMeters: 100 };
   for (const seed of [1, 2]) await uploadActivity(await createUser(), { route, seed });
   const phone = await openPhone(user, { path: '/record' });
 
@@ -71,15 +66,19 @@ test('acceptance 5: a 5 km drive recorded as a run is unverified and leaves the 
   expect((await user.api.activities.listChanges({})).activities).toMatchObject([{ statistics: { verified: false } }]);
   await waitForGlowJobs(server);
   expect(await user.api.glow.findNearestSegment(glowQuery)).toEqual({ segment: null });
+  const observerPhone = await openPhone(await createUser(), { position: routePoint });
+  await expect(observerPhone.page.getByText('No glow here yet')).toBeVisible();
 
   // The positive control: a third runner does publish the street, and the count still excludes the drive.
   await uploadActivity(await createUser(), { route, seed: 3 });
   await waitForGlowJobs(server);
+  await refreshGlow(observerPhone);
+  await expect.poll(() => isGlowDrawnAt(observerPhone, routePoint)).toBe(true);
   expect(await user.api.glow.findNearestSegment(glowQuery)).toMatchObject({ segment: { distinctUsers90d: 3 } });
 });
 
 test('a restored activity is shared as a trimmed GPX file while offline', async ({ user, openPhone }) => {
-  const { id } = await uploadActivity(user, { title: 'Beach & back', startedAt: Date.parse('2026-12-05T12:00:00Z') });
+  const { id } = await uploadActivity(user, { title: 'Beach & back', startedAt: Date.parse('2024-12-05T12:00:00Z') });
   const phone = await openPhone(user, { path: `/activity/${id}` });
   await expect(phone.page.getByRole('heading', { name: 'Splits' })).toBeVisible();
   await phone.setOnline(false);
@@ -90,7 +89,7 @@ test('a restored activity is shared as a trimmed GPX file while offline', async 
   const { fileName, bytes } = await phone.saveSharedFile();
   const matches = [...bytes.toString().matchAll(/lat="(.+?)" lon="(.+?)"/g)];
   const coordinates = matches.map(([, lat, lon]) => ({ lat: Number(lat), lon: Number(lon) }));
-  expect(fileName).toBe('2026-12-05-Beach-back.gpx');
+  expect(fileName).toBe('2024-12-05-Beach-back.gpx');
   expect(coordinates.length).toBeGreaterThan(50);
   expect(computeMinDistanceFromHome(coordinates)).toBeGreaterThan(400);
 });
