@@ -91,7 +91,7 @@ test('an import that goes wrong', async ({ user, openPhone, captureScreen }) => 
   await captureScreen('import', 'loading');
 
   releaseProgress();
-  await expect(page.getByText('Can’t check imports')).toBeVisible();
+  await expect(page.getByText('Couldn’t check imports')).toBeVisible();
   await captureScreen('import', 'error');
 
   restoreProgress();

@@ -1,4 +1,6 @@
 import { jest } from '@jest/globals';
+import { notifyManager } from '@tanstack/react-query';
+import { act } from 'react';
 import 'react-native-gesture-handler/jestSetup';
 
 // Each library's own Jest mock replaces its native code.
@@ -26,4 +28,10 @@ jest.mock('../src/route-context.ts', () => {
   const { getMockContext } =
     jest.requireActual<typeof import('expo-router/testing-library')>('expo-router/testing-library');
   return { routeContext: getMockContext(`${__dirname}/../src/app`) };
+});
+
+// A query can settle between two steps of a test. `waitFor` clears the flag, and `act` must not be called then.
+notifyManager.setNotifyFunction((notifyObserver) => {
+  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void notifyObserver());
+  else notifyObserver();
 });

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { toastAtom, type Toast } from './toast.ts';
-import { colors, durationsMs, radii, spacing } from './tokens.ts';
+import { colors, durationsMs, radii, spacing, tones } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
 const TOAST_DURATION_MS = 4000;
@@ -33,7 +33,7 @@ function ToastCard({ message, tone = 'success' }: Toast): ReactNode {
     <Animated.View
       entering={FadeInUp.duration(durationsMs.short)}
       exiting={FadeOut.duration(durationsMs.short)}
-      style={styles.card}
+      style={[styles.card, { borderColor: colors[tone], backgroundColor: tones[tone].backgroundColor }]}
     >
       <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={tone} />
       <Text role="alert" variant="control" style={styles.message}>
@@ -60,8 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.track,
-    backgroundColor: colors.surfaceRaised,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
   message: { flexShrink: 1 },

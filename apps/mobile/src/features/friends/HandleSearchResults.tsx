@@ -1,10 +1,11 @@
 import { MIN_HANDLE_SEARCH_CHARACTERS, normalizeHandleSearch, type Profile } from '@streetglow/api/contracts/profiles';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { ConnectionBanner } from '../query-status/ConnectionBanner.tsx';
 import { useFriendLists, useHandleSearch } from './friend-queries.ts';
 import { mergeSearchResults } from './search-results.ts';
@@ -19,15 +20,10 @@ const DEBOUNCE_DELAY_MS = 300;
 export function HandleSearchResults({ text, renderUser }: HandleSearchResultsProps): ReactNode {
   const shareInvitation = useShareInvitation();
   const prefix = normalizeHandleSearch(text);
-  const [debouncedPrefix, setDebouncedPrefix] = useState(prefix);
+  const debouncedPrefix = useDebouncedValue(prefix, DEBOUNCE_DELAY_MS);
   const search = useHandleSearch(debouncedPrefix);
   const profiles = mergeSearchResults(prefix, useFriendLists().data?.friends ?? [], search.data ?? []);
   const isComplete = prefix === debouncedPrefix && search.isSuccess && !search.isPlaceholderData;
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedPrefix(prefix), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [prefix]);
 
   if (profiles.length === 0 && prefix.length < MIN_HANDLE_SEARCH_CHARACTERS) {
     return (

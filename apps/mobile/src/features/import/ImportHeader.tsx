@@ -22,7 +22,7 @@ export function ImportHeader(): ReactNode {
       {isOnline && isError && (
         <Banner
           icon={CloudAlert}
-          message="Can’t check imports"
+          message="Couldn’t check imports"
           action={{ label: 'Retry', onPress: () => void refetch() }}
           style={styles.banner}
         />

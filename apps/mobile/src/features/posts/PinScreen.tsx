@@ -9,7 +9,7 @@ import { HeroScreen } from '../../ui/HeroScreen.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { radii } from '../../ui/tokens.ts';
+import { radii, spacing } from '../../ui/tokens.ts';
 import { getFirstName } from '../friends/first-name.ts';
 import { openComposer } from './composer/open-composer.ts';
 import { OtherPinMenu } from './OtherPinMenu.tsx';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useUserServices } from '../../../data/services.ts';
 import { OptionRow } from '../../../ui/OptionRow.tsx';
 import { RowGroup } from '../../../ui/RowGroup.tsx';
+import { Section } from '../../../ui/Section.tsx';
 import { POST_VISIBILITY_OPTIONS } from '../../privacy/post-visibility-options.ts';
 import { useIsRecording } from '../../recording/recording-state.ts';
 import type { PostDraft } from '../post-draft.ts';
@@ -25,17 +26,19 @@ export function AudienceOptions({ draft, onPickFriends }: { draft: PostDraft; on
   }
 
   return (
-    <RowGroup role="radiogroup" aria-label="Who can see this">
-      {Object.values(POST_VISIBILITY_OPTIONS).map(({ value, label, icon }) => (
-        <OptionRow
-          key={value}
-          icon={icon}
-          title={label}
-          subtitle={value === draft.visibility ? describeAudience(draft, isRecording) : undefined}
-          isSelected={value === draft.visibility}
-          onPress={() => selectVisibility(value)}
-        />
-      ))}
-    </RowGroup>
+    <Section title="Who can see it">
+      <RowGroup role="radiogroup" aria-label="Audience">
+        {Object.values(POST_VISIBILITY_OPTIONS).map(({ value, label, icon }) => (
+          <OptionRow
+            key={value}
+            icon={icon}
+            title={label}
+            subtitle={value === draft.visibility ? describeAudience(draft, isRecording) : undefined}
+            isSelected={value === draft.visibility}
+            onPress={() => selectVisibility(value)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }

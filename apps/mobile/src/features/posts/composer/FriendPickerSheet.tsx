@@ -27,7 +27,7 @@ export function FriendPickerSheet({ isVisible, onClose, ...selectionProps }: Fri
   return (
     <Sheet
       isVisible={isVisible}
-      title="Who can see it?"
+      title="Pick friends"
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >

@@ -6,7 +6,7 @@ import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, spacing, textStyles } from '../../../ui/tokens.ts';
 
-const MIN_INPUT_HEIGHT = 72;
+const MIN_INPUT_HEIGHT = 48;
 
 /** It has no `maxLength`, which would cut pasted text and count an emoji twice. */
 export function NoteField({ text, onChangeText }: { text: string; onChangeText: (text: string) => void }): ReactNode {
