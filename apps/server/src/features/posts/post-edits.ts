@@ -96,17 +96,22 @@ async function replaceAudience(
   authorId: string,
   { id: postId, visibility, audienceIds }: PostUpload,
 ): Promise<number> {
+  // Ending a friendship locks its row and then the audience's. The opposite order would deadlock.
+  const friendIds = visibility === 'selected' ? await lockFriendships(transaction, authorId, audienceIds) : [];
   await transaction.deleteFrom('postAudiences').where('postId', '=', postId).execute();
-  if (visibility !== 'selected') return 0;
+  const rows = friendIds.map((friendId) => ({ postId, authorId, friendId }));
+  if (rows.length > 0) await transaction.insertInto('postAudiences').values(rows).execute();
+  return rows.length;
+}
 
+/** Returns those of `candidateIds` who are friends of `userId`. */
+async function lockFriendships(transaction: Database, userId: string, candidateIds: string[]): Promise<string[]> {
   const friendships = await transaction
     .selectFrom('friendships')
     .select('friendId')
-    .where('userId', '=', authorId)
-    .where('friendId', 'in', audienceIds)
+    .where('userId', '=', userId)
+    .where('friendId', 'in', candidateIds)
     .forKeyShare()
     .execute();
-  const rows = friendships.map(({ friendId }) => ({ postId, authorId, friendId }));
-  if (rows.length > 0) await transaction.insertInto('postAudiences').values(rows).execute();
-  return rows.length;
+  return friendships.map(({ friendId }) => friendId);
 }

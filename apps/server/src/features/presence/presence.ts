@@ -40,12 +40,17 @@ export async function renewConnections(context: ServerContext, connectionIds: st
 
 export async function recordDisconnection({ database }: ServerContext, id: string, lastSeenAt: Date): Promise<void> {
   await database.transaction().execute(async (transaction) => {
+    // An account purge locks the user's row and then the connection's. The opposite order would deadlock.
     const connection = await transaction
-      .deleteFrom('realtimeConnections')
-      .where('id', '=', id)
-      .returning('userId')
+      .selectFrom('realtimeConnections')
+      .innerJoin('users', 'users.id', 'realtimeConnections.userId')
+      .select('userId')
+      .where('realtimeConnections.id', '=', id)
+      .forKeyShare('users')
       .executeTakeFirst();
     if (!connection) return;
+
+    await transaction.deleteFrom('realtimeConnections').where('id', '=', id).execute();
 
     await transaction
       .insertInto('presences')
