@@ -1,16 +1,16 @@
-import { createReadStream } from 'node:fs';
 import type { Account } from '@streetglow/api/contracts/account';
 import type { Post } from '@streetglow/api/contracts/posts';
-import type { ServerContext, ServerSettings } from '../../infrastructure/context.ts';
+import type { ServerContext } from '../../infrastructure/context.ts';
 import { getAccount } from '../account/users.ts';
-import { getMediaFilePath } from '../media/media-files.ts';
 import { listOwnPosts } from '../posts/post-queries.ts';
 import { listActivityEntries } from './activity-entries.ts';
 import { createJsonEntry } from './json-entries.ts';
+import { getPhotoPath, listPhotoEntries } from './photo-entries.ts';
 import { listSocialEntries } from './social-entries.ts';
 import type { ZipEntry } from './zip-stream.ts';
 
-export async function listExportEntries({ database, settings }: ServerContext, userId: string): Promise<ZipEntry[]> {
+export async function listExportEntries(context: ServerContext, userId: string): Promise<ZipEntry[]> {
+  const { database } = context;
   const account = await getAccount(database, userId);
   const posts = await listOwnPosts(database, userId);
   const photoKeys = [account.avatarKey, ...posts.map((post) => post.photoKey)].filter((key) => key !== null);
@@ -21,7 +21,7 @@ export async function listExportEntries({ database, settings }: ServerContext, u
     createJsonEntry('posts.json', posts.map(toPostRecord)),
     ...(await listSocialEntries(database, userId)),
     ...(await listActivityEntries(database, userId)),
-    ...photoKeys.map((key) => createPhotoEntry(settings, key)),
+    ...listPhotoEntries(context, photoKeys),
   ];
 }
 
@@ -38,19 +38,5 @@ function toPostRecord({ author: _author, ownerFields, photoKey, ...post }: Post)
     createdAt: new Date(post.createdAt),
     editedAt: ownerFields && new Date(ownerFields.editedAt),
     photoFile: photoKey && getPhotoPath(photoKey),
-  };
-}
-
-function getPhotoPath(key: string): string {
-  return `photos/${key}.jpg`;
-}
-
-function createPhotoEntry(settings: ServerSettings, key: string): ZipEntry {
-  return {
-    path: getPhotoPath(key),
-    isCompressible: false,
-    async *generateContent() {
-      yield* createReadStream(getMediaFilePath(settings, key, 'full'));
-    },
   };
 }
