@@ -70,15 +70,18 @@ async function loadActivityList<Item>(
   if (!listEntry) return { findItem: () => undefined, failedSources: [] };
 
   try {
+    if (listEntry.expandedBytes > MAX_ACTIVITY_LIST_BYTES) {
+      const message = `expandedBytes must be at most ${MAX_ACTIVITY_LIST_BYTES}, received ${listEntry.expandedBytes}`;
+      throw new ActivityFileError('activity_list_too_large', message);
+    }
     const itemsByPath = parseList(await listEntry.readBytes(MAX_ACTIVITY_LIST_BYTES));
     const prefix = getDirectoryPrefix(listEntry);
     return {
       findItem: ({ path }) => (path.startsWith(prefix) ? itemsByPath.get(path.slice(prefix.length)) : undefined),
       failedSources: [],
     };
-  } catch (cause) {
-    if (!(cause instanceof ActivityFileError)) throw cause;
-    const error = new ActivityFileError('malformed_activity_list', `${listName} cannot be read`, { cause });
+  } catch (error) {
+    if (!(error instanceof ActivityFileError)) throw error;
     return { findItem: () => undefined, failedSources: [createFailedSource(listName, error)] };
   }
 }

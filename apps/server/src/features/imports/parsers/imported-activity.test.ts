@@ -4,6 +4,7 @@ import { parseActivityFile } from './activity-file.ts';
 import { analyzeImportedActivity } from './imported-activity.ts';
 
 const RUN_FILE = createGpxFile(formatGpxPoints(), '<name>Track 1</name><type>running</type>');
+const LATIN_1_FILE = Buffer.from(String(createGpxFile(formatGpxPoints(), '<name>Café</name>')), 'latin1');
 
 describe('imported activity', () => {
   it.each([
@@ -26,9 +27,17 @@ describe('imported activity', () => {
 
   it.each([
     { name: 'shortened to 100 characters', title: '🏃'.repeat(101), expectedTitle: '🏃'.repeat(100) },
-    { name: 'freed of control characters', title: 'Easy\r\n\0run', expectedTitle: 'Easy run' },
+    { name: 'stripped of control characters', title: 'Easy\r\n\0run', expectedTitle: 'Easy run' },
   ])('has its title $name', async ({ title, expectedTitle }) => {
     expect((await parseActivityFile(RUN_FILE, { title })).title).toBe(expectedTitle);
+  });
+
+  it('is rejected when its title is in Latin-1', async () => {
+    await expect(parseActivityFile(LATIN_1_FILE)).rejects.toMatchObject({ code: 'not_utf8' });
+  });
+
+  it('is accepted when a label replaces its Latin-1 title', async () => {
+    expect((await parseActivityFile(LATIN_1_FILE, { title: 'Café' })).title).toBe('Café');
   });
 
   it('is unverified when it took place in a trainer app', async () => {

@@ -4,6 +4,7 @@ import { analyzeActivity, type ActivityAnalysis, type ActivityRecording } from '
 import { SECOND_MS } from '@streetglow/core/clock';
 import { assignStepCounts } from '@streetglow/core/steps';
 import { accumulateTrack } from '@streetglow/core/track-accumulator';
+import { ActivityFileError } from './activity-file-error.ts';
 import { integrateCadence } from './cadence.ts';
 import { getValueInRange, type FileContent } from './file-content.ts';
 import { buildTrackPoints, normalizeStepCount, orderSamples } from './sample-normalization.ts';
@@ -29,6 +30,7 @@ export type ImportedActivity = ActivityRecording & {
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 const UTC_OFFSET_STEP_MINUTES = 15;
 const MAX_INDOOR_METERS = 10_000_000;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 function normalizeTitle(title: string | null): string | null {
   const singleLine = (title ?? '')
@@ -38,6 +40,14 @@ function normalizeTitle(title: string | null): string | null {
   // A character has at most two UTF-16 code units.
   const characters = Array.from(singleLine.slice(0, 2 * MAX_TITLE_CHARACTERS));
   return characters.slice(0, MAX_TITLE_CHARACTERS).join('') || null;
+}
+
+/** The title is the only free text that is imported, so invalid UTF-8 elsewhere in the file is harmless. */
+function getFileTitle({ title, isOwnExport }: FileContent): string | null {
+  if (!isOwnExport && title?.includes(REPLACEMENT_CHARACTER)) {
+    throw new ActivityFileError('not_utf8', 'title is not valid UTF-8');
+  }
+  return normalizeTitle(title);
 }
 
 function formatUtcOffset(utcOffsetMinutes: number | null): string | null {
@@ -83,7 +93,7 @@ export function buildImportedActivity(content: FileContent, labels: ActivityLabe
   const endedAt = samples.at(-1)!.recordedAt;
   return {
     ...attachSteps(sport.type ?? inferActivityType(meanMetersPerSecond)),
-    title: normalizeTitle(labels.title ?? null) ?? normalizeTitle(content.title),
+    title: normalizeTitle(labels.title ?? null) ?? getFileTitle(content),
     startedAt,
     endedAt,
     timeZone: formatUtcOffset(content.utcOffsetMinutes),

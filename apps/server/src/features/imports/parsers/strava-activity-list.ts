@@ -1,19 +1,31 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { ActivityFileError } from './activity-file-error.ts';
 import type { ActivityLabels } from './imported-activity.ts';
-import { MAX_ACTIVITY_LIST_BYTES, MAX_STRAVA_CSV_ROW_COUNT } from './limits.ts';
+import { MAX_STRAVA_CSV_ROW_COUNT } from './limits.ts';
 
 // Header names are localized and repeated, and the column count changes between exports. The first four columns are
 // always id, date, title and type, and the file column is recognized by its values.
-const ID_COLUMN_INDEX = 0;
 const TITLE_COLUMN_INDEX = 2;
 const TYPE_COLUMN_INDEX = 3;
-const ID_PATTERN = /^\s*\d+\s*$/;
+/** "Type" in the languages of Strava's export. */
+const TYPE_HEADER_PATTERN = /typ|tipo|(?:^|s)art$|jenis|тип|タイプ|[类類]型/iu;
 const FILE_PATH_PATTERN = /^activities\/[^/]+\.(gpx|fit|tcx)(\.gz)?$/i;
 
-function parseRows(bytes: Uint8Array): string[][] {
+/** A spreadsheet saves with the delimiter of its locale. The first header name contains none of these. */
+const DELIMITER_PATTERN = /[,;\t]/;
+
+function decodeText(bytes: Uint8Array): string {
   try {
-    return parse(new TextDecoder().decode(bytes), {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new ActivityFileError('not_utf8', 'file is not valid UTF-8', { cause });
+  }
+}
+
+function parseRows(text: string): string[][] {
+  try {
+    return parse(text, {
+      delimiter: DELIMITER_PATTERN.exec(text)?.[0],
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
@@ -26,23 +38,24 @@ function parseRows(bytes: Uint8Array): string[][] {
   }
 }
 
+function assertColumnOrder(headerNames: string[]): void {
+  const typeIndex = headerNames.findIndex((name) => TYPE_HEADER_PATTERN.test(name));
+  const isTypeMisplaced = typeIndex !== -1 && typeIndex !== TYPE_COLUMN_INDEX;
+  if (isTypeMisplaced || headerNames.length <= TYPE_COLUMN_INDEX) {
+    throw new ActivityFileError('malformed_activity_list', `the type column must have index ${TYPE_COLUMN_INDEX}`);
+  }
+}
+
 /** Parses Strava's activities.csv into labels by archive path, such as `activities/123.fit.gz`. */
 export function parseStravaActivityList(bytes: Uint8Array): Map<string, ActivityLabels> {
-  if (bytes.length > MAX_ACTIVITY_LIST_BYTES) {
-    const message = `byteCount must be at most ${MAX_ACTIVITY_LIST_BYTES}, received ${bytes.length}`;
-    throw new ActivityFileError('malformed_activity_list', message);
-  }
-  const rows = parseRows(bytes);
+  const rows = parseRows(decodeText(bytes));
   if (rows.length > MAX_STRAVA_CSV_ROW_COUNT) {
-    throw new ActivityFileError('malformed_activity_list', `file has more than ${MAX_STRAVA_CSV_ROW_COUNT} rows`);
+    throw new ActivityFileError('activity_list_too_large', `file has more than ${MAX_STRAVA_CSV_ROW_COUNT} rows`);
   }
-  const activityRows = rows.filter((row) => ID_PATTERN.test(row[ID_COLUMN_INDEX] ?? ''));
-  if (rows.length > 1 && activityRows.length === 0) {
-    throw new ActivityFileError('malformed_activity_list', `none of ${rows.length} rows starts with an activity id`);
-  }
+  assertColumnOrder(rows[0] ?? []);
 
   const labelsByPath = new Map<string, ActivityLabels>();
-  for (const row of activityRows) {
+  for (const row of rows) {
     const cells = row.map((cell) => cell.trim());
     // The file column follows every free-text column, and is empty for a manual entry.
     const path = cells.slice(TYPE_COLUMN_INDEX + 1).findLast((cell) => FILE_PATH_PATTERN.test(cell));
