@@ -76,6 +76,25 @@ it('adds an activity of which only the first minute exists', async () => {
   expect(results).toMatchObject([{ status: 'imported' }]);
 });
 
+it('adds a hike with a point every ten minutes, during which a run took place', async () => {
+  await importFiles(server, user, { run: encodeFitFile(run) });
+  const points = run.points
+    .slice(0, 30)
+    .map((point, index) => ({ ...point, recordedAt: RECORDING_STARTED_AT + index * 600 * SECOND_MS }));
+
+  const { results } = await importFiles(server, user, { hike: writeGpx({ ...run, type: 'walk', points }) });
+
+  expect(results).toMatchObject([{ status: 'imported' }]);
+});
+
+it('keeps a recording that is uploaded after a watch’s file of the same activity', async () => {
+  await importFiles(server, user, { 'watch.fit': encodeFitFile(run) });
+
+  await uploadTestActivity(user, { startedAt: RECORDING_STARTED_AT });
+
+  expect(await listActivities(user)).toMatchObject([{ source: 'imported' }, { source: 'recorded' }]);
+});
+
 it('ignores the activities of other users', async () => {
   await uploadTestActivity(await createTestUser(server), { startedAt: RECORDING_STARTED_AT });
 

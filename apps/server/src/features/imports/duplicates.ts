@@ -44,15 +44,14 @@ export async function findDuplicateActivityId(
 }
 
 function listRecordedSpans({ startedAt, endedAt, points }: Recording): TimeSpan[] {
-  if (points.length === 0) return [{ startedAt, endedAt }];
-
   const spans: TimeSpan[] = [];
   for (const { recordedAt } of points) {
     const lastSpan = spans.at(-1);
     if (lastSpan && recordedAt - lastSpan.endedAt <= MAX_POINT_INTERVAL_MS) lastSpan.endedAt = recordedAt;
     else spans.push({ startedAt: recordedAt, endedAt: recordedAt });
   }
-  return spans;
+  // An indoor activity has no points, and a satellite tracker records less often than `MAX_POINT_INTERVAL_MS`.
+  return spans.some((span) => span.endedAt > span.startedAt) ? spans : [{ startedAt, endedAt }];
 }
 
 /** Both lists are in time order. */

@@ -23,7 +23,15 @@ describe('classifySport', () => {
     },
   );
 
-  it.each(['Swim', 'cross_country_skiing', 'Skilanglauf', 'motorcycling'])('reads %s as another sport', (sportName) => {
+  it.each([
+    'Swim',
+    'cross_country_skiing',
+    'Skilanglauf',
+    'motorcycling',
+    'Tennis',
+    'Fußball',
+    'training cardio_training',
+  ])('reads %s as another sport', (sportName) => {
     expect(classifySport(sportName)).toMatchObject({ type: null, isOtherSport: true });
   });
 

@@ -8,7 +8,7 @@ const TYPE_PATTERNS: Record<ActivityType, RegExp> = {
   ride: /^1$|ride|cycl|bik|mtb|radfahr|fahrrad|velo|vtt|bici|ciclis|pedal|fiets|вело|заезд|sepeda|ライド|サイクリング|骑|騎/u,
 };
 const OTHER_SPORT_PATTERN =
-  /swim|schwimm|nata[tc]|nuot|zwem|ski|esqui|\bsci\b|langlauf|eislauf|snow|skat|patin|rowing|ruder|aviron|kayak|kajak|cano|paddl|surf|sail|golf|yoga|weight|strength|workout|elliptical|climb|horse|motor|driving|flying/u;
+  /swim|schwimm|nata[tc]|nuot|zwem|ski|esqui|\bsci\b|langlauf|eislauf|snow|skat|patin|rowing|ruder|aviron|kayak|kajak|cano|paddl|surf|sail|golf|yoga|weight|strength|workout|elliptical|climb|horse|motor|driving|flying|tennis|soccer|ball\b|squash|badminton|padel|crossfit|pilates|hiit|cardio|stair|boxing|dance|diving/u;
 const VIRTUAL_SPORT_PATTERN = /virtu|виртуал|バーチャル|虚拟|虛擬/u;
 
 const MAX_WALK_METERS_PER_SECOND = 1.8;
