@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@gorhom',
   '@legendapp',
   'lucide-react-native',
   'jotai',
