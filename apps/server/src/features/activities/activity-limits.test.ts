@@ -7,6 +7,7 @@ import { buildTestActivity, TEST_ORIGIN, uploadTestActivity } from '../../../tes
 import { startTestServer } from '../../../test/test-server.ts';
 import { createTestUser } from '../../../test/test-users.ts';
 import { buildZoneEdit } from '../../../test/test-zones.ts';
+import { loadGlowSource } from './glow-source.ts';
 
 const server = await startTestServer({ settings: { maxRequestsPerMinute: 2000 } });
 const { api } = await createTestUser(server);
@@ -47,4 +48,21 @@ it('refuses 500,001 points before any is sent', async () => {
   const { upload } = buildTestActivity({ pointCount: 500_001 });
 
   await expect(api.activities.upsertActivity(upload)).rejects.toThrow(/pointCount .*at most 500000/);
+});
+
+it('adds no glow for a verified ride of over 2,000 km', async () => {
+  const {
+    upload,
+    points: [firstPoint],
+  } = buildTestActivity({ type: 'ride', startedAt: Date.parse('2027-01-05T07:00:00Z') });
+  const points = Array.from({ length: 4500 }, (_, index) => ({
+    ...firstPoint!,
+    ...offsetCoordinate(TEST_ORIGIN, index * 450, 0),
+    recordedAt: upload.startedAt + index * 30_000,
+  }));
+
+  const activity = await sendActivity(api, { ...upload, pointCount: 4500, endedAt: points.at(-1)!.recordedAt }, points);
+
+  expect(activity.statistics.verified).toBe(true);
+  expect(await loadGlowSource(server.database, activity.id)).toBeNull();
 });

@@ -19,10 +19,14 @@ export type GlowSource = {
   hiddenCircles: HiddenCircle[];
 };
 
-/** Returns null for an activity that is deleted, incomplete, unverified or not visible to everyone. */
+/** Exceeds any 48-hour ride. Sparse points could otherwise describe 100,000 km, and matching time grows with length. */
+const MAX_GLOW_SOURCE_METERS = 2_000_000;
+
+/** Returns null for an activity that is deleted, incomplete, unverified, too long or not visible to everyone. */
 export async function loadGlowSource(database: Database, activityId: string): Promise<GlowSource | null> {
   const activity = await findActivity(database, activityId);
   if (!activity?.statistics?.verified || activity.traceVisibility !== 'everyone') return null;
+  if (activity.statistics.distanceMeters > MAX_GLOW_SOURCE_METERS) return null;
 
   const { userId, type, startedAt, stepCount } = activity;
   const analysis = analyzeActivity({ type, points: await loadTrackPoints(database, activityId), stepCount });
