@@ -9,6 +9,7 @@ import { expireLiveLocationsJob } from './features/live/live-jobs.ts';
 import { deleteMediaFilesJob, expireMediaJob } from './features/media/media-jobs.ts';
 import { expireConnectionsJob } from './features/presence/presence.ts';
 import { sendPushJob } from './features/push/push-jobs.ts';
+import { sendReportReminderJob } from './features/reports/report-reminder.ts';
 import type { Job } from './infrastructure/jobs.ts';
 import { deleteExpiredRateLimitsJob } from './infrastructure/rate-limit.ts';
 
@@ -27,4 +28,5 @@ export const jobs: Job[] = [
   revokeAppleAuthorizationJob,
   purgeDeletedAccountsJob,
   deleteFailedJobsJob,
+  sendReportReminderJob,
 ];

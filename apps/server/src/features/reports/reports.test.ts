@@ -8,6 +8,7 @@ import { sendTestMessage } from '../../../test/test-social.ts';
 import { createTestUser, type TestUser } from '../../../test/test-users.ts';
 import { deletePost } from '../posts/post-deletion.ts';
 import { listOpenReports } from './report-queries.ts';
+import { sendReportReminderJob } from './report-reminder.ts';
 
 const server = await startTestServer();
 const { database } = server;
@@ -76,6 +77,22 @@ it('refuses the 21st report within an hour', async () => {
   for (let index = 0; index < 20; index++) await sendReport();
 
   await expect(sendReport()).rejects.toMatchObject({ code: 'TOO_MANY_REQUESTS' });
+});
+
+it('sends the operator no reminder without an open report', async () => {
+  await sendReportReminderJob.run(server.context, {});
+
+  expect(server.mailer.sentMails).toEqual([]);
+});
+
+it('sends the operator the number of open reports', async () => {
+  await sendReport();
+
+  await sendReportReminderJob.run(server.context, {});
+
+  expect(server.mailer.sentMails).toMatchObject([
+    { to: server.context.settings.contactEmail, subject: 'Open Streetglow reports: 1' },
+  ]);
 });
 
 const PARTIES = [
