@@ -1,3 +1,4 @@
+import { runAdminQuery } from '@streetglow/dev/database.ts';
 import { sql } from 'kysely';
 import { Client, escapeIdentifier } from 'pg';
 import { expect, onTestFinished } from 'vitest';
@@ -6,13 +7,19 @@ import type { TestServer } from './test-server.ts';
 export const POLL_OPTIONS = { timeout: 40_000, interval: 50 };
 
 /** Terminates every connection to the server's own database. */
-export async function terminateConnections({ context }: TestServer) {
-  const client = new Client(context.databaseUrl);
-  await client.connect();
-  await client.query(`
-    select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
-  await client.end();
+export async function terminateConnections(server: TestServer) {
+  await runAdminQuery(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and backend_type = 'client backend'",
+    [getDatabaseName(server)],
+  );
+}
+
+export async function setConnectionsAllowed(server: TestServer, isAllowed: boolean) {
+  await runAdminQuery(`alter database ${escapeIdentifier(getDatabaseName(server))} allow_connections ${isAllowed}`);
+}
+
+function getDatabaseName({ context }: TestServer) {
+  return new URL(context.databaseUrl).pathname.slice(1);
 }
 
 /** Blocks writes to a table, which suspends a request or a job at a known statement. */

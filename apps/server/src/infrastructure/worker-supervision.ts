@@ -28,6 +28,9 @@ export async function repeatUntilStopped(
 /**
  * Keeps one graphile-worker runner alive. A connection that is lost while a job is being acquired or released can
  * leave that job locked, so the runner is then replaced. Its heartbeats end, which unlocks the job.
+ *
+ * graphile-worker 0.18 does not await the release of a job, so a failure there is an unhandled rejection. Its batch
+ * mode catches that failure, but can then hang in `stop`.
  */
 export function superviseRunner(supervisor: Supervisor, options: RunnerOptions): Promise<void> {
   return repeatUntilStopped(supervisor, RESTART_DELAY_MS, () => runUntilInterrupted(supervisor, options));
@@ -41,7 +44,6 @@ async function runUntilInterrupted({ stopSignal, poolIds }: Supervisor, options:
   events.on('pool:create', ({ workerPool }) => poolIds.add(workerPool.id));
   events.on('pool:release', ({ workerPool }) => poolIds.delete(workerPool.id));
   events.on('worker:getJob:error', () => interruption.resolve());
-  // A runner stops by itself when it cannot release a job.
   events.on('stop', () => {
     isStopping = true;
     interruption.resolve();
@@ -49,7 +51,13 @@ async function runUntilInterrupted({ stopSignal, poolIds }: Supervisor, options:
   using _abortListener = addAbortListener(stopSignal, () => interruption.resolve());
 
   const runner = await run({ ...options, events });
-  await interruption.promise;
-  if (!isStopping) await runner.stop();
-  await runner.promise;
+  const handleRejection = (): void => interruption.resolve();
+  process.on('unhandledRejection', handleRejection);
+  try {
+    await interruption.promise;
+    if (!isStopping) await runner.stop();
+    await runner.promise;
+  } finally {
+    process.off('unhandledRejection', handleRejection);
+  }
 }

@@ -1,14 +1,21 @@
 import { createRandomGenerator } from '@streetglow/dev/simulation/random.ts';
 import { sql } from 'kysely';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { countJobs, expireHeartbeats, POLL_OPTIONS, terminateConnections } from '../../test/database-faults.ts';
+import {
+  countJobs,
+  expireHeartbeats,
+  POLL_OPTIONS,
+  setConnectionsAllowed,
+  terminateConnections,
+} from '../../test/database-faults.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { enqueueJob, type Job } from './jobs.ts';
 import { createLogger } from './logger.ts';
 import { recordHeartbeats, unlockOrphanedJobs } from './worker-heartbeats.ts';
 import { startWorker } from './worker.ts';
 
-const server = await startTestServer({ logger: createLogger('silent') });
+const logLines: string[] = [];
+const server = await startTestServer({ logger: createLogger('warn', { write: (line) => logLines.push(line) }) });
 const { context, database } = server;
 
 beforeEach(async () => {
@@ -77,6 +84,19 @@ it('keeps the old lock of a worker with a recent heartbeat', async () => {
   await unlockOrphanedJobs(database);
 
   expect(await listLockOwners()).toEqual(poolIds);
+});
+
+it('runs jobs again after an outage of the database', async () => {
+  const job = { name: 'afterOutage', run: vi.fn(async () => {}) };
+  await startTestWorker([job]);
+  await setConnectionsAllowed(server, false);
+  await terminateConnections(server);
+  await expect.poll(() => logLines.join(), POLL_OPTIONS).toContain('the job queue is unavailable');
+
+  await setConnectionsAllowed(server, true);
+  await enqueueRuns(job, 1);
+
+  await expect.poll(() => job.run, POLL_OPTIONS).toHaveBeenCalledOnce();
 });
 
 it('completes every job although its database connections are terminated repeatedly', async () => {

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { DAY_MS } from '@streetglow/core/clock';
 import { parseCronItems, runOnce, type CronItem, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { ServerContext } from './context.ts';
@@ -14,6 +15,7 @@ const SHORT_JOB_CONCURRENCY = 4;
 const LONG_JOB_CONCURRENCY = 2;
 /** Each of the two runners holds one connection for LISTEN. */
 const QUEUE_CONNECTION_COUNT = 4;
+const POOL_POLL_INTERVAL_MS = 10;
 
 /** Runs queued and scheduled jobs until stopped. `stop` waits for the running jobs. */
 export async function startWorker(context: ServerContext, jobs: Job[]): Promise<Worker> {
@@ -24,16 +26,19 @@ export async function startWorker(context: ServerContext, jobs: Job[]): Promise<
   const stopController = new AbortController();
   const supervisor: Supervisor = { logger, stopSignal: stopController.signal, poolIds: new Set() };
 
-  function startRunner(runnerJobs: Job[], concurrency: number): Promise<void> {
-    return superviseRunner(supervisor, {
+  async function startRunner(runnerJobs: Job[], concurrency: number): Promise<void> {
+    if (runnerJobs.length === 0) return;
+    await superviseRunner(supervisor, {
       ...createRunnerOptions(context, runnerJobs),
       pgPool: queuePool,
       concurrency,
       parsedCronItems: parseCronItems(runnerJobs.flatMap(toCronItems)),
-      // Without batching, a database error during the release of a job is an unhandled rejection.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
   }
+
+  // A failed job release must not end the process: see `superviseRunner`.
+  const logRejection = (error: unknown): void => logger.error({ err: error }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
 
   const shortJobs = jobs.filter((job) => !job.isLongRunning);
   const longJobs = jobs.filter((job) => job.isLongRunning);
@@ -49,7 +54,10 @@ export async function startWorker(context: ServerContext, jobs: Job[]): Promise<
     async stop() {
       stopController.abort();
       await Promise.all(loops);
+      // The release of the last job can still be waiting for a connection, and `end` would drop it.
+      while (queuePool.waitingCount > 0) await setTimeout(POOL_POLL_INTERVAL_MS);
       await queuePool.end();
+      process.off('unhandledRejection', logRejection);
     },
   };
 }
