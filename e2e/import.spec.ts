@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { DAY_MS } from '@streetglow/core/clock';
 import { writeGpx } from '@streetglow/core/gpx';
-import { buildRecording, listActivities } from '../apps/server/test/test-imports.ts';
+import { listActivities } from '../apps/server/test/test-activities.ts';
+import { buildRecording } from '../apps/server/test/test-imports.ts';
 import { test } from './support/fixtures.ts';
 import { createPickedFile } from './support/picked-files.ts';
 import { buildStreetRoute } from './support/routes.ts';

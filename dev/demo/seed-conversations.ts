@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@streetglow/core/clock';
-import { markMessagesRead, sendMessage } from '@streetglow/server/features/messages/messages';
+import { sendMessage } from '@streetglow/server/features/messages/message-sending';
+import { markMessagesRead } from '@streetglow/server/features/messages/messages';
 import type { ServerContext } from '@streetglow/server/infrastructure/context';
 import { DEMO_FRIENDS, DEMO_MESSAGE_REQUEST_SENDER, getDemoUserId } from './demo-people.ts';
 

@@ -7,13 +7,13 @@ export const BEST_EFFORT_DISTANCES_METERS = [1000, 5000, 10_000, 21_097.5] as co
 /** Returns Infinity when the section is shorter than `distanceMeters`. */
 function findShortestDurationSeconds(section: readonly RoutePoint[], distanceMeters: number): number {
   let shortestSeconds = Infinity;
-  let index = 1;
+  let edgeEndIndex = 1;
   for (const end of section) {
     const startMeters = end.distanceMeters - distanceMeters;
     if (startMeters < section[0]!.distanceMeters) continue;
-    while (section[index]!.distanceMeters <= startMeters) index += 1;
-    const before = section[index - 1]!;
-    const after = section[index]!;
+    while (section[edgeEndIndex]!.distanceMeters <= startMeters) edgeEndIndex += 1;
+    const before = section[edgeEndIndex - 1]!;
+    const after = section[edgeEndIndex]!;
     const edgeFraction = (after.distanceMeters - startMeters) / (after.distanceMeters - before.distanceMeters);
     const edgeSeconds = edgeFraction * (after.movingSeconds - before.movingSeconds);
     shortestSeconds = Math.min(shortestSeconds, edgeSeconds + computeElapsedSeconds(after, end));

@@ -21,15 +21,13 @@ function smoothElevations(samples: readonly ElevationSample[]): number[] {
   let endIndex = 0;
   let sum = 0;
   return samples.map(({ recordedAt }) => {
-    for (
-      ;
-      endIndex < samples.length && samples[endIndex]!.recordedAt <= recordedAt + SMOOTHING_RADIUS_MS;
-      endIndex += 1
-    ) {
+    while (endIndex < samples.length && samples[endIndex]!.recordedAt <= recordedAt + SMOOTHING_RADIUS_MS) {
       sum += samples[endIndex]!.elevationMeters;
+      endIndex += 1;
     }
-    for (; samples[startIndex]!.recordedAt < recordedAt - SMOOTHING_RADIUS_MS; startIndex += 1) {
+    while (samples[startIndex]!.recordedAt < recordedAt - SMOOTHING_RADIUS_MS) {
       sum -= samples[startIndex]!.elevationMeters;
+      startIndex += 1;
     }
     return sum / (endIndex - startIndex);
   });
@@ -46,15 +44,15 @@ function sumClimbs(samples: readonly ElevationSample[]): number {
   const elevations = smoothElevations(samples);
   const hysteresisMeters = computeHysteresisMeters(samples, elevations);
   let gainMeters = 0;
-  let extremum = elevations[0] ?? 0;
+  let extremumMeters = elevations[0] ?? 0;
   let isClimbing = false;
   for (const elevation of elevations) {
-    const change = elevation - extremum;
-    if (Math.abs(change) >= hysteresisMeters) isClimbing = change > 0;
-    const extendsTrend = isClimbing ? change > 0 : change < 0;
+    const changeMeters = elevation - extremumMeters;
+    if (Math.abs(changeMeters) >= hysteresisMeters) isClimbing = changeMeters > 0;
+    const extendsTrend = isClimbing ? changeMeters > 0 : changeMeters < 0;
     if (!extendsTrend) continue;
-    if (isClimbing) gainMeters += change;
-    extremum = elevation;
+    if (isClimbing) gainMeters += changeMeters;
+    extremumMeters = elevation;
   }
   return gainMeters;
 }

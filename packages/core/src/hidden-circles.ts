@@ -13,7 +13,7 @@ import type { RoutePoint } from './route-builder.ts';
 import { selectContinuousLines, sumOverLines } from './route-lines.ts';
 
 /** A circle's centre moves by up to this distance, and its radius grows by it. */
-export const MAX_CIRCLE_OFFSET_METERS = 200;
+const MAX_CIRCLE_OFFSET_METERS = 200;
 const GRID_CELL_METERS = 500;
 /** Less continuous movement than this before a discontinuity can be a cluster of wrong fixes. */
 const MIN_CONFIRMED_LINE_METERS = 100;

@@ -1,5 +1,9 @@
 /** Binary search for the last item whose key is at most `key`. Returns -1 when there is none. */
-export function findLastIndexAtMost<Item>(items: readonly Item[], getKey: (item: Item) => number, key: number): number {
+export function findLastIndexAtMost<Item, Key extends number | string>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+  key: Key,
+): number {
   let lowIndex = -1;
   let highIndex = items.length;
   while (highIndex - lowIndex > 1) {

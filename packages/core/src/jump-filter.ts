@@ -50,9 +50,9 @@ export function createJumpFilter(maxMetersPerSecond: number, consumer: FixConsum
   function rejectFix(fix: Fix): void {
     const previousFix = agreeingFixes.at(-1);
     if (previousFix) {
-      const speed = computeImpliedSpeed(previousFix, fix);
-      if (speed > maxMetersPerSecond) agreeingFixes = [];
-      if (speed <= MAX_VEHICLE_METERS_PER_SECOND) {
+      const metersPerSecond = computeImpliedSpeed(previousFix, fix);
+      if (metersPerSecond > maxMetersPerSecond) agreeingFixes = [];
+      if (metersPerSecond <= MAX_VEHICLE_METERS_PER_SECOND) {
         unconfirmedRejectedMeters += computeDistanceMeters(previousFix.point, fix.point);
       }
     }

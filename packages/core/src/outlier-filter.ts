@@ -6,10 +6,10 @@ const MIN_ISOLATION_METERS = 50;
 /** An outlier implies at least this multiple of the surrounding speed. A real turnaround does not. */
 const OUTLIER_SPEED_RATIO = 2;
 
-function isAnomalousEdge(start: Fix, end: Fix, referenceSpeed: number): boolean {
+function isAnomalousEdge(start: Fix, end: Fix, referenceMetersPerSecond: number): boolean {
   return (
     computeDistanceMeters(start.point, end.point) > MIN_ISOLATION_METERS &&
-    computeImpliedSpeed(start, end) > OUTLIER_SPEED_RATIO * referenceSpeed
+    computeImpliedSpeed(start, end) > OUTLIER_SPEED_RATIO * referenceMetersPerSecond
   );
 }
 
@@ -19,11 +19,11 @@ function isAnomalousEdge(start: Fix, end: Fix, referenceSpeed: number): boolean 
  */
 export function createOutlierFilter(consumer: FixConsumer): FixConsumer {
   let lastAcceptedFix: Fix | null = null;
-  let lastSpeed = 0;
+  let lastMetersPerSecond = 0;
   let pendingFixes: Fix[] = [];
 
   function acceptFix(fix: Fix): void {
-    if (lastAcceptedFix) lastSpeed = computeImpliedSpeed(lastAcceptedFix, fix);
+    if (lastAcceptedFix) lastMetersPerSecond = computeImpliedSpeed(lastAcceptedFix, fix);
     lastAcceptedFix = fix;
     consumer.addFix(fix);
   }
@@ -49,9 +49,10 @@ export function createOutlierFilter(consumer: FixConsumer): FixConsumer {
   function resolvePendingFix(previous: Fix, next: Fix): void {
     const candidate = pendingFixes.pop();
     if (!candidate) return;
-    const referenceSpeed = Math.max(lastSpeed, computeImpliedSpeed(previous, next));
+    const referenceMetersPerSecond = Math.max(lastMetersPerSecond, computeImpliedSpeed(previous, next));
     const isOutlier =
-      isAnomalousEdge(previous, candidate, referenceSpeed) && isAnomalousEdge(candidate, next, referenceSpeed);
+      isAnomalousEdge(previous, candidate, referenceMetersPerSecond) &&
+      isAnomalousEdge(candidate, next, referenceMetersPerSecond);
     if (!isOutlier) acceptFix(candidate);
   }
 
@@ -61,7 +62,7 @@ export function createOutlierFilter(consumer: FixConsumer): FixConsumer {
       return;
     }
     resolvePendingFix(lastAcceptedFix, fix);
-    if (isAnomalousEdge(lastAcceptedFix, fix, lastSpeed)) pendingFixes.push(fix);
+    if (isAnomalousEdge(lastAcceptedFix, fix, lastMetersPerSecond)) pendingFixes.push(fix);
     else acceptFix(fix);
   }
 
@@ -70,7 +71,7 @@ export function createOutlierFilter(consumer: FixConsumer): FixConsumer {
     if (pendingFixes.length === 2) pendingFixes.forEach(acceptFix);
     pendingFixes = [];
     lastAcceptedFix = null;
-    lastSpeed = 0;
+    lastMetersPerSecond = 0;
     consumer.endSection();
   }
 

@@ -35,6 +35,10 @@ export const trackPointSchema = coordinateSchema.merge({
   recordingIntervalIndex: countSchema,
 });
 
+export const visibleRangesSchema = type({ startIndex: countSchema, endIndex: countSchema })
+  .array()
+  .atMostLength(MAX_VISIBLE_RANGE_COUNT);
+
 const statisticsSchema = type({
   distanceMeters: 'number',
   movingSeconds: 'number',
@@ -66,7 +70,7 @@ const activityUploadSchema = activityEditSchema.merge({
   stepCount: countSchema.or('null'),
   pointCount: countSchema.atMost(MAX_POINT_COUNT),
   /** The points outside every hidden circle. The server can only narrow them. */
-  visibleRanges: type({ startIndex: countSchema, endIndex: countSchema }).array().atMostLength(MAX_VISIBLE_RANGE_COUNT),
+  visibleRanges: visibleRangesSchema,
 });
 export type ActivityUpload = typeof activityUploadSchema.infer;
 

@@ -14,7 +14,7 @@ export const emailSchema = type('string.trim')
 
 const tokenSchema = type('string <= 1000');
 
-export const sessionTokensSchema = type({ sessionToken: tokenSchema, refreshToken: tokenSchema });
+const sessionTokensSchema = type({ sessionToken: tokenSchema, refreshToken: tokenSchema });
 export type SessionTokens = typeof sessionTokensSchema.infer;
 
 export const signInResultSchema = type({ tokens: sessionTokensSchema, account: accountSchema });

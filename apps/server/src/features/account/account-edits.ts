@@ -4,7 +4,8 @@ import type { PrivacyZone } from '@streetglow/core/privacy';
 import type { Database } from '../../infrastructure/database.ts';
 import { scheduleRetrim } from '../activities/retrim-job.ts';
 import { hidePostsInZones } from '../posts/hidden-posts.ts';
-import { listPrivacyZones, lockUser } from './users.ts';
+import { listPrivacyZones } from './account-queries.ts';
+import { lockUser } from './users.ts';
 
 export async function updateSettings(
   database: Database,

@@ -1,6 +1,7 @@
 import { authenticatedProcedures } from '../../infrastructure/procedures.ts';
 import { deletePrivacyZone, savePrivacyZone, updateSettings } from './account-edits.ts';
-import { getAccount, updateProfile } from './users.ts';
+import { getAccount } from './account-queries.ts';
+import { updateProfile } from './users.ts';
 
 const procedures = authenticatedProcedures.account;
 

@@ -1,6 +1,7 @@
 import { authenticatedProcedures } from '../../infrastructure/procedures.ts';
+import { deleteActivity } from './activity-deletion.ts';
 import { getOwnActivity, getPublicTrace, listActivityChanges } from './activity-queries.ts';
-import { completeUpload, deleteActivity, uploadTrackPoints, upsertActivity } from './activity-uploads.ts';
+import { completeUpload, uploadTrackPoints, upsertActivity } from './activity-uploads.ts';
 import { loadTrackPointBatch } from './track-points.ts';
 
 const procedures = authenticatedProcedures.activities;

@@ -8,7 +8,7 @@ import { buildRoutePreview } from '@streetglow/core/route-preview';
 import { buildTraceLines, computeVisibleRanges, simplifyTraceLines } from '@streetglow/core/trimming';
 import type { Database } from '../../infrastructure/database.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
-import { getTrimSettings, type VersionedTrimSettings } from '../account/users.ts';
+import { getTrimSettings, type VersionedTrimSettings } from '../account/account-queries.ts';
 import { updateGlowContributionJob } from '../glow/glow-jobs.ts';
 import { hidePostsInCircles } from '../posts/hidden-posts.ts';
 import { incrementChangeNumber, type ActivityRow } from './activity-queries.ts';

@@ -1,23 +1,13 @@
 import { ORPCError } from '@orpc/server';
-import {
-  countBatches,
-  sliceBatch,
-  type Activity,
-  type ActivityEdit,
-  type ActivityUpload,
-} from '@streetglow/api/contracts/activities';
+import { countBatches, sliceBatch, type Activity, type ActivityUpload } from '@streetglow/api/contracts/activities';
 import type { TrackPoint } from '@streetglow/core/activity';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { lockUser } from '../account/users.ts';
-import { processActivity, scheduleGlowUpdate } from './activity-processing.ts';
-import {
-  findActivity,
-  getOwnActivity,
-  incrementChangeNumber,
-  toActivity,
-  type ActivityRow,
-} from './activity-queries.ts';
+import { isActivityDeleted } from './activity-deletion.ts';
+import { applyActivityEdit } from './activity-edits.ts';
+import { processActivity } from './activity-processing.ts';
+import { findActivity, getOwnActivity, toActivity, type ActivityRow } from './activity-queries.ts';
 import { assertActivityQuota } from './activity-quota.ts';
 import { validateActivityTimes, validateBatchSize, validateTrackPoints } from './activity-validation.ts';
 import { findMissingBatchIndexes, insertTrackPointBatch, loadTrackPoints } from './track-points.ts';
@@ -41,7 +31,7 @@ export async function upsertActivity(
     if (activity.userId !== userId) {
       throw new ORPCError('FORBIDDEN', { message: `activity id ${upload.id} belongs to another user` });
     }
-    await applyEdit(transaction, activity, upload);
+    await applyActivityEdit(transaction, activity, upload);
     return { missingBatchIndexes: await findMissingBatchIndexes(transaction, activity) };
   });
 }
@@ -86,28 +76,6 @@ export async function createActivity(
   return toActivity(await processActivity(transaction, activity, points));
 }
 
-/** Leaves a tombstone even for an unknown id, because its upload may still be on the way. */
-export async function deleteActivity(database: Database, userId: string, id: string): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
-    if (await isActivityDeleted(transaction, userId, id)) return;
-
-    await transaction.deleteFrom('activities').where('id', '=', id).where('userId', '=', userId).execute();
-    const changeNumber = await incrementChangeNumber(transaction, userId);
-    await transaction.insertInto('deletedActivities').values({ userId, id, changeNumber }).execute();
-  });
-}
-
-async function isActivityDeleted(database: Database, userId: string, activityId: string): Promise<boolean> {
-  const tombstone = await database
-    .selectFrom('deletedActivities')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('id', '=', activityId)
-    .executeTakeFirst();
-  return tombstone !== undefined;
-}
-
 function insertActivity(
   transaction: Database,
   userId: string,
@@ -128,22 +96,4 @@ function insertActivity(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-}
-
-async function applyEdit(transaction: Database, activity: ActivityRow, edit: ActivityEdit): Promise<void> {
-  const isTitleNewer = edit.titleEditedAt > activity.titleEditedAt.getTime();
-  const isVisibilityNewer = edit.traceVisibilityEditedAt > activity.traceVisibilityEditedAt.getTime();
-  if (!isTitleNewer && !isVisibilityNewer) return;
-
-  const update = transaction.updateTable('activities').where('id', '=', activity.id);
-  if (isTitleNewer) await update.set({ title: edit.title, titleEditedAt: new Date(edit.titleEditedAt) }).execute();
-  if (isVisibilityNewer) {
-    const traceVisibilityEditedAt = new Date(edit.traceVisibilityEditedAt);
-    await update.set({ traceVisibility: edit.traceVisibility, traceVisibilityEditedAt }).execute();
-  }
-
-  const isUploadComplete = activity.statistics !== null;
-  if (!isUploadComplete) return;
-  await update.set({ changeNumber: await incrementChangeNumber(transaction, activity.userId) }).execute();
-  if (isVisibilityNewer) await scheduleGlowUpdate(transaction, activity.id);
 }

@@ -4,8 +4,17 @@ import type { TrackPoint } from '@streetglow/core/activity';
 import { DAY_MS, type Clock } from '@streetglow/core/clock';
 import type { ActivityRow } from './activity-queries.ts';
 
-/** Allows for a phone set to the wrong time zone. A later date would count towards glow for over 90 days. */
-const MAX_CLOCK_SKEW_MS = DAY_MS;
+/** Allows for a device set to the wrong time zone. A later date would count towards glow for over 90 days. */
+export const MAX_CLOCK_SKEW_MS = DAY_MS;
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    new Date(0).toLocaleString('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 export function validateActivityTimes({ startedAt, endedAt, timeZone }: ActivityUpload, clock: Clock): void {
   if (endedAt < startedAt) rejectRequest(`endedAt must be at least startedAt (${startedAt}), received ${endedAt}`);
@@ -13,11 +22,7 @@ export function validateActivityTimes({ startedAt, endedAt, timeZone }: Activity
   const maxEndedAt = clock.getTimeMs() + MAX_CLOCK_SKEW_MS;
   if (endedAt > maxEndedAt) rejectRequest(`endedAt must be at most ${maxEndedAt}, received ${endedAt}`);
 
-  try {
-    new Date(startedAt).toLocaleString('en', { timeZone });
-  } catch {
-    rejectRequest(`timeZone must be an IANA name or a UTC offset, received "${timeZone}"`);
-  }
+  if (!isTimeZone(timeZone)) rejectRequest(`timeZone must be an IANA name or a UTC offset, received "${timeZone}"`);
 }
 
 export function validateBatchSize(pointCount: number, batchIndex: number, batchSize: number): void {

@@ -6,7 +6,7 @@ import { intersectRanges } from '@streetglow/core/point-ranges';
 import type { HiddenCircle } from '@streetglow/core/privacy';
 import { buildTraceLines, computeVisibleRanges } from '@streetglow/core/trimming';
 import type { Database } from '../../infrastructure/database.ts';
-import { getTrimSettings } from '../account/users.ts';
+import { getTrimSettings } from '../account/account-queries.ts';
 import { findActivity } from './activity-queries.ts';
 import { loadTrackPoints } from './track-points.ts';
 

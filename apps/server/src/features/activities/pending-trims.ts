@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { TrimAreas } from '@streetglow/core/privacy';
 import type { Database } from '../../infrastructure/database.ts';
-import { getTrimSettings, type VersionedTrimSettings } from '../account/users.ts';
+import { getTrimSettings, type VersionedTrimSettings } from '../account/account-queries.ts';
 
 /** Bounds the cost of a retrim. Beyond it, the oldest of the removed zones are dropped. */
 const MAX_PENDING_ZONE_COUNT = 100;

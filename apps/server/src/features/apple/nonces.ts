@@ -5,10 +5,10 @@ import type { Job } from '../../infrastructure/jobs.ts';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 
 const NONCE_LIFETIME_MS = 15 * MINUTE_MS;
-const NONCES_PER_IP: RateLimit = { name: 'Apple nonces per IP address', maxCount: 500, windowSeconds: 3600 };
+const NONCE_RATE_LIMIT: RateLimit = { name: 'Apple nonces per IP address', maxCount: 500, windowSeconds: 3600 };
 
 export async function createNonce(context: ServerContext, ipAddress: string): Promise<string> {
-  await consumeRateLimit(context, NONCES_PER_IP, ipAddress);
+  await consumeRateLimit(context, NONCE_RATE_LIMIT, ipAddress);
   const nonce = randomBytes(32).toString('hex');
   const expiresAt = new Date(context.clock.getTimeMs() + NONCE_LIFETIME_MS);
   await context.database.insertInto('appleNonces').values({ nonce, expiresAt }).execute();

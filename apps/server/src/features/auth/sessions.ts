@@ -4,7 +4,8 @@ import { getCurrentDate, type ServerContext } from '../../infrastructure/context
 import type { Database } from '../../infrastructure/database.ts';
 import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
 import { signToken, verifyToken, type TokenClaims } from '../../infrastructure/tokens.ts';
-import { getAccount, lockUser } from '../account/users.ts';
+import { getAccount } from '../account/account-queries.ts';
+import { lockUser } from '../account/users.ts';
 
 export const sessionRevokedTopic: EventTopic<Session> = { name: 'sessionRevoked' };
 

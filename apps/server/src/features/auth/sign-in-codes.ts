@@ -20,10 +20,10 @@ const MAIL_TEXT_BY_PURPOSE: Record<CodePurpose, { subjectSuffix: string; textPre
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-const SENDS_PER_ADDRESS: RateLimit = { name: 'sign-in codes per address', maxCount: 5, windowSeconds: 3600 };
+const SEND_RATE_LIMIT_PER_EMAIL: RateLimit = { name: 'sign-in codes per address', maxCount: 5, windowSeconds: 3600 };
 /** High enough for a running club that signs up behind one carrier gateway. */
-const SENDS_PER_IP: RateLimit = { name: 'sign-in codes per IP address', maxCount: 200, windowSeconds: 3600 };
-const FAILURES_PER_ADDRESS: RateLimit = { name: 'failed sign-ins', maxCount: 20, windowSeconds: 86_400 };
+const SEND_RATE_LIMIT_PER_IP: RateLimit = { name: 'sign-in codes per IP address', maxCount: 200, windowSeconds: 3600 };
+const FAILURE_RATE_LIMIT: RateLimit = { name: 'failed sign-ins', maxCount: 20, windowSeconds: 86_400 };
 
 /** Replaces any earlier code. It never reads `users`, so known and unknown addresses answer alike. */
 export async function sendSignInCode(
@@ -32,8 +32,8 @@ export async function sendSignInCode(
   ipAddress: string,
   purpose: CodePurpose = 'signIn',
 ): Promise<void> {
-  await consumeRateLimit(context, SENDS_PER_IP, ipAddress);
-  await consumeRateLimit(context, SENDS_PER_ADDRESS, email);
+  await consumeRateLimit(context, SEND_RATE_LIMIT_PER_IP, ipAddress);
+  await consumeRateLimit(context, SEND_RATE_LIMIT_PER_EMAIL, email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   await storeCode(context, email, code, purpose);
@@ -45,7 +45,7 @@ export async function sendSignInCode(
     });
   } catch (error) {
     context.logger.warn({ err: error }, 'sending a sign-in code failed');
-    await releaseRateLimit(context, SENDS_PER_ADDRESS, email);
+    await releaseRateLimit(context, SEND_RATE_LIMIT_PER_EMAIL, email);
     throw new ORPCError('SERVICE_UNAVAILABLE', { message: 'the SMTP server did not accept the message' });
   }
 }
@@ -58,7 +58,7 @@ export async function consumeSignInCode(
   purpose: CodePurpose = 'signIn',
 ): Promise<boolean> {
   // Each attempt is counted before it is checked, so that concurrent guesses cannot exceed either limit.
-  await consumeRateLimit(context, FAILURES_PER_ADDRESS, email);
+  await consumeRateLimit(context, FAILURE_RATE_LIMIT, email);
   const { emailHash, codeHash } = hashCode(context, email, code, purpose);
   const attempt = await context.database
     .updateTable('signInCodes')
@@ -76,7 +76,7 @@ export async function consumeSignInCode(
     .executeTakeFirst();
   if (deletion.numDeletedRows === 0n) return false;
 
-  await releaseRateLimit(context, FAILURES_PER_ADDRESS, email);
+  await releaseRateLimit(context, FAILURE_RATE_LIMIT, email);
   return true;
 }
 

@@ -1,7 +1,7 @@
 import type { Account } from '@streetglow/api/contracts/account';
 import type { Post } from '@streetglow/api/contracts/posts';
 import type { ServerContext } from '../../infrastructure/context.ts';
-import { getAccount } from '../account/users.ts';
+import { getAccount } from '../account/account-queries.ts';
 import { listOwnPosts } from '../posts/post-queries.ts';
 import { listActivityEntries } from './activity-entries.ts';
 import { createJsonEntry } from './json-entries.ts';

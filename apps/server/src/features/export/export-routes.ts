@@ -2,11 +2,11 @@ import { EXPORT_PATH, getExportFileName } from '@streetglow/api/contracts/export
 import type { FastifyInstance } from 'fastify';
 import { authenticateRequest } from '../../infrastructure/authentication.ts';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
-import { consumeRateLimit, releaseRateLimit } from '../../infrastructure/rate-limit.ts';
+import { consumeRateLimit, releaseRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 import { listExportEntries } from './export-entries.ts';
 import { createZipStream } from './zip-stream.ts';
 
-const EXPORT_RATE_LIMIT = { name: 'export', maxCount: 10, windowSeconds: 60 * 60 };
+const EXPORT_RATE_LIMIT: RateLimit = { name: 'export', maxCount: 10, windowSeconds: 3600 };
 
 /** Throws TOO_MANY_REQUESTS when a download would, without counting as one. */
 export async function checkExportRateLimit(context: ServerContext, userId: string): Promise<void> {

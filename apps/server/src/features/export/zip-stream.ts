@@ -1,7 +1,7 @@
 import { PassThrough, Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 
-/** `generateContent` is called only when the entry's turn comes, and is read no faster than the client downloads. */
+/** `generateContent` is called only after the previous entry ends, and is read no faster than the client downloads. */
 export type ZipEntry = {
   path: string;
   isCompressible?: boolean;

@@ -9,11 +9,11 @@ import { enqueuePushes } from '../push/push-jobs.ts';
 import { createFriendship } from './friendships.ts';
 import { publishRelationshipChange, relationshipChangedTopic, runPairTransaction } from './relationship-changes.ts';
 
-const FRIEND_REQUESTS: RateLimit = { name: 'friend requests', maxCount: 200, windowSeconds: 86_400 };
+const FRIEND_REQUEST_RATE_LIMIT: RateLimit = { name: 'friend requests', maxCount: 200, windowSeconds: 86_400 };
 
 /** Two users who request each other become friends. */
 export async function sendFriendRequest(context: ServerContext, senderId: string, recipientId: string): Promise<void> {
-  await consumeRateLimit(context, FRIEND_REQUESTS, senderId);
+  await consumeRateLimit(context, FRIEND_REQUEST_RATE_LIMIT, senderId);
   await runPairTransaction(context.database, [senderId, recipientId], async (transaction) => {
     await assertCanContactUser(transaction, senderId, recipientId);
     if (await evaluateCondition(transaction, isFriend(senderId, recipientId))) return;

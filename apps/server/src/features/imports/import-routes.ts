@@ -5,6 +5,7 @@ import { HOUR_MS } from '@streetglow/core/clock';
 import type { FastifyInstance } from 'fastify';
 import { authenticateRequest } from '../../infrastructure/authentication.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import { requireValidInput } from '../../infrastructure/input-validation.ts';
 import { receiveUpload } from './import-uploads.ts';
 import { timeZoneSchema } from './time-zones.ts';
 
@@ -33,12 +34,8 @@ function registerUploadRoute(app: FastifyInstance, context: ServerContext): void
 
   app.post<UploadRoute>('/imports/:importId/files', UPLOAD_OPTIONS, async (request, reply) => {
     const { userId } = await authenticateRequest(context, request);
-    const upload = uploadSchema({
-      ...request.query,
-      ...request.params,
-      contentLength: request.headers['content-length'],
-    });
-    if (upload instanceof type.errors) throw new ORPCError('BAD_REQUEST', { message: upload.summary });
+    const contentLength = request.headers['content-length'];
+    const upload = requireValidInput(uploadSchema({ ...request.query, ...request.params, contentLength }));
 
     // Node ends the body after Content-Length bytes, so checking the header bounds the file.
     const sizeBytes = upload.contentLength;

@@ -3,7 +3,7 @@ import { ORPCError } from '@orpc/server';
 import { MAX_IMPORT_UPLOAD_BYTES } from '@streetglow/api/contracts/imports';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
-import { consumeRateLimit } from '../../infrastructure/rate-limit.ts';
+import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 import { lockUser } from '../account/users.ts';
 import { deleteImportFile, writeImportFile } from './import-files.ts';
 import { scheduleUploadProcessing } from './import-jobs.ts';
@@ -11,7 +11,7 @@ import { getOwnImport } from './import-queries.ts';
 
 type NewUpload = { importId: string; fileName: string; timeZone: string; sizeBytes: number };
 
-const UPLOAD_RATE_LIMIT = { name: 'import-upload', maxCount: 5000, windowSeconds: 24 * 60 * 60 };
+const UPLOAD_RATE_LIMIT: RateLimit = { name: 'import uploads', maxCount: 5000, windowSeconds: 86_400 };
 /** Bounds the disk space of one user's unfinished uploads. */
 const MAX_PENDING_BYTES = 2 * MAX_IMPORT_UPLOAD_BYTES;
 

@@ -1,4 +1,4 @@
-import { MAX_TITLE_CHARACTERS, MAX_VISIBLE_RANGE_COUNT } from '@streetglow/api/contracts/activities';
+import { MAX_TITLE_CHARACTERS, visibleRangesSchema } from '@streetglow/api/contracts/activities';
 import { activityTypeSchema, countSchema, createTextSchema, timestampSchema, type } from '@streetglow/api/schema';
 import type { PointRange } from '@streetglow/core/activity';
 import { ActivityFileError } from './parsers/activity-file-error.ts';
@@ -20,7 +20,7 @@ const exportedActivitySchema = type({
   timeZone: timeZoneSchema,
   stepCount: countSchema.or('null'),
   pointCount: countSchema,
-  visibleRanges: type({ startIndex: countSchema, endIndex: countSchema }).array().atMostLength(MAX_VISIBLE_RANGE_COUNT),
+  visibleRanges: visibleRangesSchema,
   statistics: { distanceMeters: '0 <= number <= 1000000000', movingSeconds: countSchema },
 });
 type ExportedActivity = typeof exportedActivitySchema.infer;

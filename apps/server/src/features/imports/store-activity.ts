@@ -51,7 +51,7 @@ function buildActivityUpload(importRow: ImportRow, source: SourceActivity): Acti
     pointCount,
     // What an earlier account's zones hid stays hidden.
     visibleRanges: source.exportedRanges ?? untrimmedRanges,
-    // With an edit time of 0, any edit on a phone wins, whatever its clock says.
+    // With an edit time of 0, any edit on a phone takes precedence, regardless of its clock.
     title: source.title,
     titleEditedAt: 0,
     traceVisibility: importRow.traceVisibility,

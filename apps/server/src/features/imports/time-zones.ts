@@ -1,19 +1,11 @@
 import findTimeZone from '@photostructure/tz-lookup';
 import { createTextSchema } from '@streetglow/api/schema';
+import { isTimeZone } from '../activities/activity-validation.ts';
 import type { ImportedActivity } from './parsers/imported-activity.ts';
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Date(0).toLocaleString('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const CANONICAL_TIME_ZONES = new Set(Intl.supportedValuesOf('timeZone'));
 
-// The set spares an `Intl` formatter for each activity of an export. It lacks aliases and UTC offsets.
+// The set avoids creating an `Intl` formatter for each activity of an export. It lacks aliases and UTC offsets.
 export const timeZoneSchema = createTextSchema(64).narrow(
   (timeZone, context) =>
     CANONICAL_TIME_ZONES.has(timeZone) || isTimeZone(timeZone) || context.mustBe('an IANA name or a UTC offset'),

@@ -1,9 +1,9 @@
 import { MAX_FILE_NAME_CHARACTERS } from '@streetglow/api/contracts/imports';
-import { DAY_MS } from '@streetglow/core/clock';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../account/users.ts';
+import { MAX_CLOCK_SKEW_MS } from '../activities/activity-validation.ts';
 import type { ActivitySource } from './archive-sources.ts';
 import { deleteImportFileJob, getImportFilePath } from './import-files.ts';
 import { getOwnImport } from './import-queries.ts';
@@ -28,10 +28,11 @@ type FilePosition = { fileName: string; fileIndex: number; fileCount: number };
 const MAX_FILE_ATTEMPT_COUNT = 3;
 /** After this many, the upload itself cannot be opened, and the rest of it fails. */
 const MAX_UPLOAD_ATTEMPT_COUNT = 6;
-/** Allows for a device that is set to the wrong time zone. */
-const MAX_CLOCK_SKEW_MS = DAY_MS;
 
-const SERVER_FAULT: Rejection = { status: 'failed', message: 'Something went wrong on our side. Try this file again.' };
+const INTERNAL_ERROR: Rejection = {
+  status: 'failed',
+  message: 'Something went wrong on our side. Try this file again.',
+};
 const OTHER_SPORT: Rejection = { status: 'skipped', message: 'Not a run, walk or ride.' };
 
 /**
@@ -44,7 +45,7 @@ export async function processUpload(context: ServerContext, uploadId: string, ti
 
   const { fileName, processedFileCount: firstIndex, attemptCount } = upload;
   if (attemptCount > MAX_UPLOAD_ATTEMPT_COUNT) {
-    await saveResult(context, upload, { fileName, fileIndex: firstIndex, fileCount: firstIndex + 1 }, SERVER_FAULT);
+    await saveResult(context, upload, { fileName, fileIndex: firstIndex, fileCount: firstIndex + 1 }, INTERNAL_ERROR);
     return false;
   }
 
@@ -57,7 +58,7 @@ export async function processUpload(context: ServerContext, uploadId: string, ti
 
       const source = openedUpload.sources[fileIndex]!;
       const hasExceededAttempts = fileIndex === firstIndex && attemptCount > MAX_FILE_ATTEMPT_COUNT;
-      const content = hasExceededAttempts ? SERVER_FAULT : await readSource(context, source);
+      const content = hasExceededAttempts ? INTERNAL_ERROR : await readSource(context, source);
       const isSaved = await saveResult(context, upload, { fileName: source.fileName, fileIndex, fileCount }, content);
       if (!isSaved) return false;
     }

@@ -6,7 +6,8 @@ import type { Session } from '../../infrastructure/authentication.ts';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
-import { getTrimSettings, lockUser } from '../account/users.ts';
+import { getTrimSettings } from '../account/account-queries.ts';
+import { lockUser } from '../account/users.ts';
 import { listFriendIds } from '../friends/friendships.ts';
 import { presenceChangedTopic } from '../presence/presence.ts';
 import { enqueuePushes } from '../push/push-jobs.ts';
@@ -37,7 +38,7 @@ export async function updateLiveShare(context: ServerContext, session: Session, 
   });
 }
 
-/** Records the end even of an unknown share, because its first update may still be on the way. */
+/** Records the end even of an unknown share, because its first update may still be in flight. */
 export async function endLiveShare(context: ServerContext, userId: string, shareId: string): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
@@ -59,7 +60,7 @@ export async function publishLiveShareEnd(database: Database, userId: string): P
   await publishEvent(database, presenceChangedTopic, { userId });
 }
 
-/** Friends get one push per activity, and none for a share that closely follows another, as after a false start. */
+/** Friends get one push per activity, and none for a share that follows another within `MIN_PUSH_INTERVAL_MS`. */
 async function startLiveShare(
   transaction: Database,
   userId: string,

@@ -1,6 +1,7 @@
 import type { Account } from '@streetglow/api/contracts/account';
 import type { Database } from '../../infrastructure/database.ts';
-import { getAccount, lockUser } from '../account/users.ts';
+import { getAccount } from '../account/account-queries.ts';
+import { lockUser } from '../account/users.ts';
 import { replaceAttachment } from './media.ts';
 
 /** Deletes the previous avatar. A null `avatarKey` leaves the user without one. */

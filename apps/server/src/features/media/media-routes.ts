@@ -1,16 +1,15 @@
-import { ORPCError } from '@orpc/server';
 import { MAX_PHOTO_BYTES, MEDIA_PATH, mediaDownloadSchema } from '@streetglow/api/contracts/media';
-import { type } from '@streetglow/api/schema';
 import { MINUTE_MS } from '@streetglow/core/clock';
 import type { FastifyInstance } from 'fastify';
 import { authenticateRequest } from '../../infrastructure/authentication.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import { requireValidInput } from '../../infrastructure/input-validation.ts';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 import { readPhoto, storePhoto } from './media.ts';
 
 type DownloadRoute = { Params: { key: string }; Querystring: { size?: string } };
 
-const PHOTO_UPLOADS: RateLimit = { name: 'photo uploads', maxCount: 100, windowSeconds: 3600 };
+const UPLOAD_RATE_LIMIT: RateLimit = { name: 'photo uploads', maxCount: 100, windowSeconds: 3600 };
 /** The timeout exceeds the app's own of three minutes. */
 const UPLOAD_OPTIONS = { bodyLimit: MAX_PHOTO_BYTES, config: { bodyTimeoutMs: 4 * MINUTE_MS } };
 
@@ -18,8 +17,7 @@ const UPLOAD_OPTIONS = { bodyLimit: MAX_PHOTO_BYTES, config: { bodyTimeoutMs: 4 
 export async function registerMediaRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
   app.get<DownloadRoute>(`${MEDIA_PATH}/:key`, async (request, reply) => {
     const { userId } = await authenticateRequest(context, request);
-    const download = mediaDownloadSchema({ ...request.query, key: request.params.key });
-    if (download instanceof type.errors) throw new ORPCError('BAD_REQUEST', { message: download.summary });
+    const download = requireValidInput(mediaDownloadSchema({ ...request.query, key: request.params.key }));
 
     const jpeg = await readPhoto(context, userId, download);
     return reply.type('image/jpeg').send(jpeg);
@@ -37,7 +35,7 @@ function registerUploadRoute(app: FastifyInstance, context: ServerContext): void
   app.decorateRequest('uploaderId', '');
   app.addHook('onRequest', async (request) => {
     const { userId } = await authenticateRequest(context, request);
-    await consumeRateLimit(context, PHOTO_UPLOADS, userId);
+    await consumeRateLimit(context, UPLOAD_RATE_LIMIT, userId);
     request.setDecorator('uploaderId', userId);
   });
 

@@ -1,6 +1,7 @@
 import { authenticatedProcedures } from '../../infrastructure/procedures.ts';
 import { findThreadWithUser, getUnreadCounts, listThreads } from './inbox.ts';
-import { listMessages, markMessagesRead, sendMessage } from './messages.ts';
+import { sendMessage } from './message-sending.ts';
+import { listMessages, markMessagesRead } from './messages.ts';
 import { resolveThreadRequest } from './threads.ts';
 
 const procedures = authenticatedProcedures.messages;

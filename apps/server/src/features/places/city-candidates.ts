@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Place } from '@streetglow/api/contracts/places';
+import { findLastIndexAtMost } from '@streetglow/core/interpolation';
+import { appendToMultimap } from '@streetglow/street-graph/multimap';
 import { CITY_ALIASES } from './city-aliases.ts';
 import type { PlaceCandidate } from './place-ranking.ts';
 import type { SearchTerm } from './search-terms.ts';
@@ -47,11 +49,7 @@ async function buildCityIndex(): Promise<CityIndex> {
     await setImmediate();
     const areaWords = splitSearchWords(areaText);
     for (const candidate of areaCities.flatMap((city) => createCityCandidates(city, areaWords))) {
-      for (const word of candidate.nameWords) {
-        const wordCandidates = candidatesByWord.get(word);
-        if (wordCandidates) wordCandidates.push(candidate);
-        else candidatesByWord.set(word, [candidate]);
-      }
+      for (const word of candidate.nameWords) appendToMultimap(candidatesByWord, word, candidate);
     }
   }
   const allAreaWords = new Set(citiesByAreaText.keys().flatMap(splitSearchWords));
@@ -63,24 +61,18 @@ function loadCityIndex(): Promise<CityIndex> {
   return cityIndexPromise;
 }
 
-function findLowerBound(sortedWords: readonly string[], text: string): number {
-  let lowIndex = 0;
-  let highIndex = sortedWords.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (sortedWords[middleIndex]! < text) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
+/** May include the word before the first one with `prefix`. */
+function listPrefixCandidates(sortedWords: readonly string[], prefix: string): string[] {
+  const firstIndex = findLastIndexAtMost(sortedWords, (word) => word, prefix);
+  // "~" sorts after every character of a search word.
+  const lastIndex = findLastIndexAtMost(sortedWords, (word) => word, `${prefix}~`);
+  return sortedWords.slice(Math.max(0, firstIndex), lastIndex + 1);
 }
 
 function listMatchingWords({ sortedWords }: CityIndex, term: SearchTerm): string[] {
   if (term.text.length < MIN_PREFIX_LENGTH) return [term.text];
-  // "~" sorts after every character of a search word.
   return [term.text, ...term.typoPrefixes]
-    .flatMap((prefix) =>
-      sortedWords.slice(findLowerBound(sortedWords, prefix), findLowerBound(sortedWords, `${prefix}~`)),
-    )
+    .flatMap((prefix) => listPrefixCandidates(sortedWords, prefix))
     .filter((word) => term.getMatchQuality(word) > 0);
 }
 

@@ -2,7 +2,7 @@ import { computeHiddenCircles, computeZoneCircles, isInsideHiddenCircle } from '
 import type { HiddenCircle } from '@streetglow/core/privacy';
 import { accumulateTrack } from '@streetglow/core/track-accumulator';
 import type { Database } from '../../infrastructure/database.ts';
-import { getTrimSettings } from '../account/users.ts';
+import { getTrimSettings } from '../account/account-queries.ts';
 import { findActivity } from '../activities/activity-queries.ts';
 import { loadTrackPoints } from '../activities/track-points.ts';
 

@@ -9,7 +9,7 @@ export async function deletePost(database: Database, authorId: string, id: strin
   });
 }
 
-/** Deletes the post and its photo. An unknown id gets a tombstone too, because its upload may still be on the way. */
+/** Deletes the post and its photo. An unknown id gets a tombstone too, because its upload may still be in flight. */
 export async function replacePostWithTombstone(transaction: Database, authorId: string, id: string): Promise<void> {
   const post = await transaction
     .deleteFrom('posts')

@@ -9,17 +9,18 @@ import { evaluateCondition, isActiveUser } from '../access/access-rules.ts';
 import { lockUser } from '../account/users.ts';
 import { replaceAttachment } from '../media/media.ts';
 import { loadHiddenCircles } from './hidden-posts.ts';
+import { replaceAudience } from './post-audiences.ts';
 import { isPostDeleted } from './post-deletion.ts';
 import { getPost, type PostRow } from './post-queries.ts';
 
-const POST_UPLOADS: RateLimit = { name: 'post uploads', maxCount: 200, windowSeconds: 3600 };
+const UPLOAD_RATE_LIMIT: RateLimit = { name: 'post uploads', maxCount: 200, windowSeconds: 3600 };
 
 /** A runner covers about 900 m in this time, so the times of two posts reveal neither a pace nor a hidden distance. */
 const COARSE_TIME_STEP_MS = 5 * MINUTE_MS;
 
 /** Returns the stored version, which is newer than `upload` when that is a delayed request. */
 export async function upsertPost(context: ServerContext, authorId: string, upload: PostUpload): Promise<Post> {
-  await consumeRateLimit(context, POST_UPLOADS, authorId);
+  await consumeRateLimit(context, UPLOAD_RATE_LIMIT, authorId);
   // A future time would keep the post at the top of every list.
   const createdAt = Math.min(upload.createdAt, context.clock.getTimeMs());
 
@@ -88,30 +89,4 @@ async function resolveLocationState(
 
   const circles = await loadHiddenCircles(database, authorId, (storedPost ?? upload).activityId);
   return isInsideHiddenCircle(upload, circles) ? 'hidden' : 'visible';
-}
-
-/** Stores those of `audienceIds` who are friends now, and returns their number. */
-async function replaceAudience(
-  transaction: Database,
-  authorId: string,
-  { id: postId, visibility, audienceIds }: PostUpload,
-): Promise<number> {
-  // Ending a friendship locks its row and then the audience's. The opposite order would deadlock.
-  const friendIds = visibility === 'selected' ? await lockFriendships(transaction, authorId, audienceIds) : [];
-  await transaction.deleteFrom('postAudiences').where('postId', '=', postId).execute();
-  const rows = friendIds.map((friendId) => ({ postId, authorId, friendId }));
-  if (rows.length > 0) await transaction.insertInto('postAudiences').values(rows).execute();
-  return rows.length;
-}
-
-/** Returns those of `candidateIds` who are friends of `userId`. */
-async function lockFriendships(transaction: Database, userId: string, candidateIds: string[]): Promise<string[]> {
-  const friendships = await transaction
-    .selectFrom('friendships')
-    .select('friendId')
-    .where('userId', '=', userId)
-    .where('friendId', 'in', candidateIds)
-    .forKeyShare()
-    .execute();
-  return friendships.map(({ friendId }) => friendId);
 }

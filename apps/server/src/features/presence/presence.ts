@@ -61,7 +61,7 @@ export async function recordDisconnection({ database }: ServerContext, id: strin
   });
 }
 
-/** Takes the users of a crashed instance offline. */
+/** Records a disconnection for each connection of a crashed instance. */
 export const expireConnectionsJob: Job = {
   name: 'expireConnections',
   cronSchedule: '* * * * *',

@@ -14,7 +14,7 @@ import { selectPresence } from '../presence/presence.ts';
 
 const MAX_SEARCH_RESULT_COUNT = 10;
 /** Enough for search-as-you-type, and too few to list the users. */
-const HANDLE_SEARCHES: RateLimit = { name: 'handle searches', maxCount: 120, windowSeconds: 600 };
+const SEARCH_RATE_LIMIT: RateLimit = { name: 'handle searches', maxCount: 120, windowSeconds: 600 };
 
 const USER_ID = sql.ref('users.id');
 
@@ -69,7 +69,7 @@ export async function searchProfiles(context: ServerContext, viewerId: string, t
       message: `handle must have at least ${MIN_HANDLE_SEARCH_CHARACTERS} characters, received ${prefix.length}`,
     });
   }
-  await consumeRateLimit(context, HANDLE_SEARCHES, viewerId);
+  await consumeRateLimit(context, SEARCH_RATE_LIMIT, viewerId);
 
   const rows = await context.database
     .selectFrom('users')

@@ -33,7 +33,7 @@ export async function enqueuePushes(
 export const sendPushJob: Job<{ sessionId: string; routing: PushRouting }> = {
   name: 'sendPush',
   priority: -1,
-  // Eight attempts span about half an hour, after which a push is no longer news.
+  // Eight attempts span about half an hour, after which a push is obsolete.
   maxAttempts: 8,
   run: (context, { sessionId, routing }) => sendPush(context, sessionId, routing),
 };

@@ -9,11 +9,11 @@ import { getProfile } from '../profiles/profiles.ts';
 
 type TargetSnapshot = { reportedUserId: string; targetText: string | null; photoKey: string | null };
 
-const REPORTS: RateLimit = { name: 'reports', maxCount: 20, windowSeconds: 3600 };
+const REPORT_RATE_LIMIT: RateLimit = { name: 'reports', maxCount: 20, windowSeconds: 3600 };
 
 /** Reporting the same target again replaces the reporter's earlier report. */
 export async function createReport(context: ServerContext, reporterId: string, report: NewReport): Promise<void> {
-  await consumeRateLimit(context, REPORTS, reporterId);
+  await consumeRateLimit(context, REPORT_RATE_LIMIT, reporterId);
   const snapshot = await getTargetSnapshot(context, reporterId, report);
   if (snapshot.reportedUserId === reporterId) {
     throw new ORPCError('BAD_REQUEST', { message: `${report.targetKind} ${report.targetId} is the reporter's own` });

@@ -1,8 +1,7 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { type } from '@streetglow/api/schema';
 import { MINUTE_MS, SECOND_MS, type Clock } from '@streetglow/core/clock';
 import { createRemoteJWKSet, customFetch, decodeJwt, SignJWT } from 'jose';
-import { ConfigurationError } from '../command.ts';
+import { parsePrivateKey } from '../private-key.ts';
 import { APPLE_ISSUER, verifyIdentityToken, type AppleIdentity } from './identity-token.ts';
 
 export type AppleSettings = {
@@ -30,6 +29,7 @@ export type AppleTransport = { baseUrl: string; sendRequest: (url: string, init:
 /** A sign-in makes up to two requests, and the app's own timeout is 10 s. */
 const REQUEST_TIMEOUT_MS = 4 * SECOND_MS;
 const CLIENT_SECRET_LIFETIME_MS = 5 * MINUTE_MS;
+const INVALID_KEY_MESSAGE = 'The Sign in with Apple key must be the PEM text of the .p8 file that Apple issued.';
 
 const tokenResponseSchema = type({ refresh_token: 'string', id_token: 'string' });
 const errorResponseSchema = type('string.json.parse').to({ error: 'string' });
@@ -39,7 +39,7 @@ export function createAppleClient(
   clock: Clock,
   { baseUrl, sendRequest }: AppleTransport = { baseUrl: APPLE_ISSUER, sendRequest: fetch },
 ): AppleClient {
-  const privateKey = parsePrivateKey(settings.privateKey);
+  const privateKey = parsePrivateKey(settings.privateKey, 'P-256', INVALID_KEY_MESSAGE);
   const keySet = createRemoteJWKSet(new URL('/auth/keys', baseUrl), {
     timeoutDuration: REQUEST_TIMEOUT_MS,
     [customFetch]: sendRequest,
@@ -53,7 +53,7 @@ export function createAppleClient(
       .sign(privateKey);
   }
 
-  async function postForm(path: string, fields: Record<string, string>): Promise<Response> {
+  async function sendFormRequest(path: string, fields: Record<string, string>): Promise<Response> {
     return sendRequest(baseUrl + path, {
       method: 'POST',
       body: new URLSearchParams({ client_id: settings.bundleId, client_secret: await signClientSecret(), ...fields }),
@@ -66,7 +66,7 @@ export function createAppleClient(
       verifyIdentityToken(identityToken, { keySet, bundleId: settings.bundleId, clock }),
 
     async exchangeAuthorizationCode(code) {
-      const response = await postForm('/auth/token', { grant_type: 'authorization_code', code });
+      const response = await sendFormRequest('/auth/token', { grant_type: 'authorization_code', code });
       const errorCode = await readErrorCode(response);
       if (errorCode === 'invalid_grant') return null;
       if (errorCode) throw new Error(`Apple's /auth/token failed with ${errorCode}`);
@@ -77,7 +77,7 @@ export function createAppleClient(
     },
 
     async revokeRefreshToken(refreshToken) {
-      const response = await postForm('/auth/revoke', { token: refreshToken, token_type_hint: 'refresh_token' });
+      const response = await sendFormRequest('/auth/revoke', { token: refreshToken, token_type_hint: 'refresh_token' });
       const errorCode = await readErrorCode(response);
       if (errorCode) throw new Error(`Apple's /auth/revoke failed with ${errorCode}`);
     },
@@ -89,16 +89,4 @@ async function readErrorCode(response: Response): Promise<string | null> {
   if (response.ok) return null;
   const body = errorResponseSchema(await response.text());
   return body instanceof type.errors ? `status ${response.status}` : body.error;
-}
-
-function parsePrivateKey(pemText: string): KeyObject {
-  const message = 'The Sign in with Apple privateKey must be a P-256 key in PEM format, as in the .p8 file from Apple.';
-  let privateKey: KeyObject;
-  try {
-    privateKey = createPrivateKey(pemText);
-  } catch (error) {
-    throw new ConfigurationError(message, { cause: error });
-  }
-  if (privateKey.asymmetricKeyDetails?.namedCurve !== 'prime256v1') throw new ConfigurationError(message);
-  return privateKey;
 }

@@ -1,7 +1,7 @@
 import apn, { type ProviderOptions, type ResponseFailure } from '@parse/node-apn';
 import { SECOND_MS, type Clock } from '@streetglow/core/clock';
 import type { Logger } from 'pino';
-import { assertPrivateKey } from './private-key.ts';
+import { parsePrivateKey } from '../private-key.ts';
 import type { PushSender } from './push-sender.ts';
 
 /** `privateKey` is the PEM text of the .p8 file. */
@@ -15,7 +15,7 @@ export function createApnsSender(
   { privateKey, keyId, teamId, bundleId }: ApnsSettings,
   { endpoint, timeoutMs, clock, logger }: ApnsDependencies,
 ): PushSender {
-  assertPrivateKey(privateKey, 'ec', 'The APNs key must be the PEM text of the .p8 file that Apple issued.');
+  parsePrivateKey(privateKey, 'P-256', 'The APNs key must be the PEM text of the .p8 file that Apple issued.');
   const provider = new apn.Provider({
     ...endpoint,
     token: { key: privateKey, keyId, teamId },

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@streetglow/core/clock';
 import { JWT } from 'google-auth-library';
 import type { Logger } from 'pino';
 import { ConfigurationError } from '../command.ts';
-import { assertPrivateKey } from './private-key.ts';
+import { parsePrivateKey } from '../private-key.ts';
 import type { PushMessage, PushSender } from './push-sender.ts';
 
 /** `serviceAccountJson` is the text of a Firebase service account's key file. */
@@ -34,7 +34,7 @@ export function createFcmSender(
   const account = serviceAccountSchema(serviceAccountJson);
   // The validation error is omitted, because it can quote the key.
   if (account instanceof type.errors) throw new ConfigurationError(INVALID_ACCOUNT_MESSAGE);
-  assertPrivateKey(account.private_key, 'rsa', INVALID_ACCOUNT_MESSAGE);
+  parsePrivateKey(account.private_key, 'RSA', INVALID_ACCOUNT_MESSAGE);
 
   // Unlike `GoogleAuth`, this client never looks for credentials in the environment or at a metadata server.
   const client = new JWT({

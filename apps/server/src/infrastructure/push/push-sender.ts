@@ -12,7 +12,7 @@ export type PushMessage = {
 };
 
 /** `unregistered` means that the token is gone for good. Neither it nor `rejected` is worth a retry. */
-export type PushResult = 'sent' | 'unregistered' | 'rejected';
+type PushResult = 'sent' | 'unregistered' | 'rejected';
 
 export type PushSender = {
   /** Rejects when the push service is unavailable, so that the job is retried. */

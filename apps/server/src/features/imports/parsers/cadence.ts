@@ -35,22 +35,22 @@ export function integrateCadence(samples: readonly TimedSample[], meanMetersPerS
   if (stepsPerCycle === null) return [];
 
   const stepSamples: StepSample[] = [];
-  let reading = { cadence: 0, expiresAt: -Infinity };
+  let lastReading = { cadence: 0, expiresAt: -Infinity };
   let stepCount = 0;
   let coveredMs = 0;
   let totalMs = 0;
   for (const [index, sample] of samples.entries()) {
     stepSamples.push({ recordedAt: sample.recordedAt, counterValue: stepCount });
     const cadence = getCadence(sample);
-    if (cadence !== null) reading = { cadence, expiresAt: sample.recordedAt + CADENCE_VALIDITY_MS };
+    if (cadence !== null) lastReading = { cadence, expiresAt: sample.recordedAt + CADENCE_VALIDITY_MS };
     const next = samples[index + 1];
     if (next?.segmentIndex !== sample.segmentIndex) continue;
 
     const durationMs = Math.min(next.recordedAt - sample.recordedAt, CADENCE_VALIDITY_MS);
     totalMs += durationMs;
-    if (sample.recordedAt >= reading.expiresAt) continue;
+    if (sample.recordedAt >= lastReading.expiresAt) continue;
     coveredMs += durationMs;
-    stepCount += (reading.cadence * stepsPerCycle * durationMs) / MINUTE_MS;
+    stepCount += (lastReading.cadence * stepsPerCycle * durationMs) / MINUTE_MS;
   }
   return coveredMs >= MIN_COVERAGE_RATIO * totalMs ? stepSamples : [];
 }

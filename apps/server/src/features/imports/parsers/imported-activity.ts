@@ -7,7 +7,7 @@ import { accumulateTrack } from '@streetglow/core/track-accumulator';
 import { ActivityFileError } from './activity-file-error.ts';
 import { integrateCadence } from './cadence.ts';
 import { getValueInRange, type FileContent } from './file-content.ts';
-import { buildTrackPoints, normalizeStepCount, orderSamples } from './sample-normalization.ts';
+import { buildTrackPoints, normalizeStepCount, sortTimedSamples } from './sample-normalization.ts';
 import { classifySport, inferActivityType } from './sports.ts';
 
 /** What a source outside the file, such as Strava's activities.csv, says about it. It takes precedence. */
@@ -73,7 +73,7 @@ function getIndoorTotals(content: FileContent, elapsedSeconds: number): IndoorTo
 }
 
 export function buildImportedActivity(content: FileContent, labels: ActivityLabels): ImportedActivity {
-  const samples = orderSamples(content.samples);
+  const samples = sortTimedSamples(content.samples);
   const points = buildTrackPoints(samples, content.isOwnExport);
   const meanMetersPerSecond = measureMeanSpeed(points);
   const labelledSport = classifySport(labels.sportName ?? null);

@@ -19,7 +19,7 @@ export function normalizeStepCount(value: number | null): number | null {
 }
 
 /** Returns the samples that have a plausible time, in time order. The result is never empty. */
-export function orderSamples(samples: readonly FileSample[]): TimedSample[] {
+export function sortTimedSamples(samples: readonly FileSample[]): TimedSample[] {
   if (samples.length === 0) throw new ActivityFileError('no_activity', 'file has no samples');
   const timedSamples = samples.filter(hasTimestamp).sort((first, second) => first.recordedAt - second.recordedAt);
   const medianSample = timedSamples[Math.floor(timedSamples.length / 2)];
