@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import type { Coordinate } from '@streetglow/core/geometry';
 import { writeGpx } from '@streetglow/core/gpx';
 import { vi } from 'vitest';
-import { TEST_ORIGIN, uploadTestActivity } from './test-activities.ts';
+import { uploadTestActivity } from './test-activities.ts';
 import { signInAppleUser, type AppleTestServer } from './test-apple.ts';
 import { buildRecording, downloadExportFile, importFiles, uploadImport } from './test-imports.ts';
 import { createTestPost, uploadTestPhoto } from './test-posts.ts';
 import { buildLiveUpdate, createFriendship, sendTestMessage } from './test-social.ts';
-import { openTestSocket } from './test-socket.ts';
+import { connectTestSocket } from './test-socket.ts';
 import type { TestUser } from './test-users.ts';
+import { buildZoneEdit } from './test-zones.ts';
 
 type AccountFixture = {
   user: TestUser;
@@ -49,18 +49,11 @@ async function createSocialData(server: AppleTestServer, { user, friend, strange
   await friend.api.reports.create({ targetKind: 'message', targetId: message.id, reason: 'other' });
 }
 
-async function connectSocket(server: AppleTestServer, user: TestUser) {
-  const { socket } = await openTestSocket(server);
-  socket.send(JSON.stringify({ type: 'authenticate', sessionToken: await user.getSessionToken() }));
-  await once(socket, 'message');
-  return socket;
-}
-
 /** A closed socket stores the time last seen, and an open one stores its connection. */
 async function createRealtimeData(server: AppleTestServer, { user }: AccountFixture) {
-  (await connectSocket(server, user)).close();
+  (await connectTestSocket(server, user)).socket.close();
   await vi.waitFor(() => server.database.selectFrom('presences').select('userId').executeTakeFirstOrThrow(), 10_000);
-  await connectSocket(server, user);
+  await connectTestSocket(server, user);
   await user.api.live.updateShare(buildLiveUpdate());
 }
 
@@ -84,11 +77,5 @@ async function createActivityData(server: AppleTestServer, { user, routes }: Acc
 async function createPendingJobs({ user, friend }: AccountFixture) {
   await uploadImport(user, { 'pending.gpx': writeGpx(buildRecording({ startedAt: Date.parse('2026-12-02') })) });
   await sendTestMessage(user, friend);
-  await user.api.account.savePrivacyZone({
-    id: randomUUID(),
-    kind: 'home',
-    ...TEST_ORIGIN,
-    radiusMeters: 400,
-    editedAt: 1,
-  });
+  await user.api.account.savePrivacyZone(buildZoneEdit());
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '@streetglow/api/client';
-import type { ActivityUpload } from '@streetglow/api/contracts/activities';
+import type { Activity, ActivityUpload } from '@streetglow/api/contracts/activities';
 import { sendActivity } from '@streetglow/api/send-activity';
 import type { TrackPoint } from '@streetglow/core/activity';
 import type { Coordinate } from '@streetglow/core/geometry';
@@ -49,4 +49,8 @@ export function buildTestActivity({
 export function uploadTestActivity({ api }: { api: ApiClient }, options: TestActivityOptions = {}) {
   const { upload, points } = buildTestActivity(options);
   return sendActivity(api, upload, points);
+}
+
+export async function listActivities({ api }: { api: ApiClient }): Promise<Activity[]> {
+  return (await api.activities.listChanges({})).activities;
 }

@@ -5,7 +5,7 @@ import { getImportUploadPath, type ImportResult, type ImportUploadParameters } f
 import type { ActivityType, TrackPoint } from '@streetglow/core/activity';
 import { DAY_MS } from '@streetglow/core/clock';
 import { encodeFitFile } from '@streetglow/dev/simulation/activity-files.ts';
-import { buildTestActivity, type TestActivityOptions } from './test-activities.ts';
+import { buildTestActivity, listActivities, type TestActivityOptions } from './test-activities.ts';
 import type { TestUser } from './test-users.ts';
 import { createZipFile } from './zip-files.ts';
 
@@ -62,10 +62,6 @@ export async function importFiles(
   await server.runDueJobs();
   const { results } = await user.api.imports.listResults({ id });
   return { id, results, activities: await listActivities(user) };
-}
-
-export async function listActivities(user: TestUser): Promise<Activity[]> {
-  return (await user.api.activities.listChanges({})).activities;
 }
 
 export async function downloadExportFile(user: TestUser): Promise<Buffer> {

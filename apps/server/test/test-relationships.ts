@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from './test-server.ts';
+import { createFriendship } from './test-social.ts';
 import { connectTestSocket } from './test-socket.ts';
 import { createTestUser, type TestUser } from './test-users.ts';
 
 export async function createUserPair(server: TestServer): Promise<[TestUser, TestUser]> {
   return [await createTestUser(server), await createTestUser(server)];
+}
+
+export async function createFriendPair(server: TestServer) {
+  const sender = await createTestUser(server, { displayName: 'Lucía P.' });
+  const viewer = await createTestUser(server);
+  await createFriendship(sender, viewer);
+  return { sender, viewer };
 }
 
 export async function getRelationship(viewer: TestUser, user: TestUser) {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { REALTIME_PATH, serverMessageSchema, type ServerMessage } from '@streetglow/api/realtime';
 import { expect } from 'vitest';
@@ -33,4 +34,9 @@ export async function connectTestSocket(server: { url: string }, user: TestUser,
   await testSocket.waitForMessage({ type: 'ready' });
   for (const channel of channels) await testSocket.joinChannel(channel);
   return testSocket;
+}
+
+/** Returns after a round trip, and so after every message that the server sent before. */
+export async function flushSocket(socket: Awaited<ReturnType<typeof openTestSocket>>) {
+  await socket.joinChannel(`live:${randomUUID()}`);
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { writeGpx } from '@streetglow/core/gpx';
 import { beforeEach, expect, it, vi } from 'vitest';
-import { buildRecording, listActivities } from '../../../../server/test/test-imports.ts';
+import { listActivities } from '../../../../server/test/test-activities.ts';
+import { buildRecording } from '../../../../server/test/test-imports.ts';
 import { startTestServer } from '../../../../server/test/test-server.ts';
 import { createTestUser, type TestUser } from '../../../../server/test/test-users.ts';
 import { createConnectedPhone } from '../../../test/connected-phone.ts';

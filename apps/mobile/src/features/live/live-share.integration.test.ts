@@ -1,7 +1,8 @@
 import { offsetCoordinate } from '@streetglow/core/geometry';
 import { QueryObserver } from '@tanstack/react-query';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createFriendPair, listLiveLocationRows } from '../../../../server/test/test-live.ts';
+import { listLiveLocationRows } from '../../../../server/test/test-live.ts';
+import { createFriendPair } from '../../../../server/test/test-relationships.ts';
 import { startSecondInstance, startTestServer } from '../../../../server/test/test-server.ts';
 import { createConnectedPhone, relaunchPhone } from '../../../test/connected-phone.ts';
 import { startSharedRecording } from '../../../test/test-live.ts';

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { ORPCError } from '@orpc/client';
 import { CLOSE_CODES } from '@streetglow/api/realtime';
 import { offsetCoordinate } from '@streetglow/core/geometry';
@@ -8,8 +7,9 @@ import { TEST_ORIGIN, uploadTestActivity } from '../../../test/test-activities.t
 import { createTestPost, uploadTestPhoto } from '../../../test/test-posts.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { buildLiveUpdate, createFriendship, sendTestMessage } from '../../../test/test-social.ts';
-import { connectTestSocket, openTestSocket } from '../../../test/test-socket.ts';
+import { connectTestSocket, flushSocket, openTestSocket } from '../../../test/test-socket.ts';
 import { createTestUser, type TestUser } from '../../../test/test-users.ts';
+import { buildZoneEdit } from '../../../test/test-zones.ts';
 
 const server = await startTestServer();
 const owner = await createTestUser(server);
@@ -73,13 +73,8 @@ async function createRelationships() {
 }
 
 async function createOwnerData() {
-  const zone = {
-    id: randomUUID(),
-    kind: 'home' as const,
-    ...offsetCoordinate(TEST_ORIGIN, 0, 3000),
-    radiusMeters: 400,
-  };
-  await owner.api.account.savePrivacyZone({ ...zone, editedAt: 1 });
+  const zone = buildZoneEdit(offsetCoordinate(TEST_ORIGIN, 0, 3000));
+  await owner.api.account.savePrivacyZone(zone);
   await owner.api.live.updateShare(buildLiveUpdate());
   const account = await owner.api.media.setAvatar({ key: await uploadTestPhoto(owner) });
   const audienceIds = [users.selectedFriend, ...formerFriends].map(({ id }) => id);
@@ -201,8 +196,7 @@ describe('over a socket', () => {
     const recipients = await filterRelationships(async (client) => {
       const testSocket = sockets.get(client);
       if (!testSocket) return false;
-      // The answer to a join arrives after every earlier message.
-      await testSocket.joinChannel(`live:${randomUUID()}`);
+      await flushSocket(testSocket);
       testSocket.socket.close();
       return testSocket.receivedMessages.some((message) => message.type === 'presence' && message.userId === owner.id);
     });

@@ -2,9 +2,9 @@ import { POST_VISIBILITIES, type PostVisibility } from '@streetglow/core/privacy
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { buildPostUpload } from '../../../test/test-posts.ts';
+import { createUserPair } from '../../../test/test-relationships.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { createFriendship } from '../../../test/test-social.ts';
-import { createTestUser } from '../../../test/test-users.ts';
 
 type Edit = { visibility: PostVisibility; editedAt: number };
 
@@ -18,7 +18,7 @@ const actionArbitrary = fc.oneof(
 
 /** Applies each action both to the server and to a model of the rules. It starts with a post for one selected friend. */
 async function createScenario() {
-  const [author, viewer] = [await createTestUser(server), await createTestUser(server)];
+  const [author, viewer] = await createUserPair(server);
   const upload = buildPostUpload({ visibility: 'selected', audienceIds: [viewer.id] });
   await createFriendship(author, viewer);
   await author.api.posts.upsertPost(upload);

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { uploadTestActivity } from '../../../test/test-activities.ts';
 import { createTestPost, uploadTestPhoto } from '../../../test/test-posts.ts';
+import { createUserPair } from '../../../test/test-relationships.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { buildLiveUpdate, createFriendship, sendTestMessage } from '../../../test/test-social.ts';
 import { connectTestSocket } from '../../../test/test-socket.ts';
@@ -15,8 +16,7 @@ const server = await startTestServer();
 const deleteAccount = ({ api }: TestUser) => api.accountDeletion.deleteAccount({ confirmation: 'DELETE' });
 
 async function createFriends() {
-  const user = await createTestUser(server);
-  const friend = await createTestUser(server);
+  const [user, friend] = await createUserPair(server);
   await createFriendship(user, friend);
   return { user, friend };
 }

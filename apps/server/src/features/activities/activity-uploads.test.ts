@@ -2,13 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { sendActivity } from '@streetglow/api/send-activity';
 import { DAY_MS } from '@streetglow/core/clock';
 import { describe, expect, it } from 'vitest';
-import { buildTestActivity, uploadTestActivity } from '../../../test/test-activities.ts';
+import { buildTestActivity, listActivities, uploadTestActivity } from '../../../test/test-activities.ts';
+import { createUserPair } from '../../../test/test-relationships.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { createTestUser } from '../../../test/test-users.ts';
 
 const server = await startTestServer();
-
-const listActivities = async (user) => (await user.api.activities.listChanges({})).activities;
 
 describe('uploading', () => {
   it('computes the distance from the points', async () => {
@@ -53,7 +52,7 @@ describe('uploading', () => {
     const { api } = await createTestUser(server);
     const { upload, points } = buildTestActivity({ pointCount: 2 });
 
-    await expect(sendActivity(api, upload, [points[1], points[0]])).rejects.toThrow('recordedAt of point 1');
+    await expect(sendActivity(api, upload, [points[1]!, points[0]!])).rejects.toThrow('recordedAt of point 1');
   });
 
   it.each([
@@ -76,7 +75,7 @@ describe('uploading', () => {
   it('returns the raw points to their owner unchanged', async () => {
     const { api } = await createTestUser(server);
     const { upload, points } = buildTestActivity({ pointCount: 1 });
-    const point = { ...points[0], accuracyMeters: 4.7, speedMetersPerSecond: null, elevationMeters: -3.25 };
+    const point = { ...points[0]!, accuracyMeters: 4.7, speedMetersPerSecond: null, elevationMeters: -3.25 };
     await sendActivity(api, upload, [point]);
 
     expect(await api.activities.getTrackPoints({ id: upload.id, batchIndex: 0 })).toEqual([point]);
@@ -115,7 +114,7 @@ describe('deleting', () => {
     expect(await batches.execute()).toEqual([]);
   });
 
-  it('wins over an upload that arrives later', async () => {
+  it('refuses an upload that arrives later', async () => {
     const user = await createTestUser(server);
     const id = randomUUID();
 
@@ -124,8 +123,8 @@ describe('deleting', () => {
     await expect(uploadTestActivity(user, { id })).rejects.toMatchObject({ code: 'GONE' });
   });
 
-  it("leaves another user's activity in place", async () => {
-    const [owner, stranger] = [await createTestUser(server), await createTestUser(server)];
+  it("does not delete another user's activity", async () => {
+    const [owner, stranger] = await createUserPair(server);
     const { id } = await uploadTestActivity(owner);
 
     await stranger.api.activities.deleteActivity({ id });

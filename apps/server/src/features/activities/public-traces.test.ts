@@ -29,7 +29,7 @@ describe('public trace', () => {
 
     const [line] = await getPublicLines(user, await uploadTestActivity(user, { route }));
 
-    expect(computeDistanceMeters(line[0], TEST_ORIGIN)).toBeGreaterThan(400);
+    expect(computeDistanceMeters(line![0]!, TEST_ORIGIN)).toBeGreaterThan(400);
   });
 
   it('reveals nothing that the phone hid', async () => {
@@ -104,7 +104,7 @@ describe('public trace', () => {
 });
 
 describe('loadGlowSource', () => {
-  it.each([{ traceVisibility: 'friends' }, { traceVisibility: 'only_me' }, { movement: 'drive' }])(
+  it.each([{ traceVisibility: 'friends' }, { traceVisibility: 'only_me' }, { movement: 'drive' }] as const)(
     'returns null for %j',
     async (overrides) => {
       const activity = await uploadTestActivity(await createTestUser(server), overrides);
@@ -118,8 +118,8 @@ describe('loadGlowSource', () => {
     const activity = await uploadTestActivity(user, { route });
     await user.api.account.savePrivacyZone(midpointZone);
 
-    const { lines } = await loadGlowSource(server.database, activity.id);
+    const source = await loadGlowSource(server.database, activity.id);
 
-    expect(lines).toHaveLength(2);
+    expect(source?.lines).toHaveLength(2);
   });
 });

@@ -3,6 +3,7 @@ import { DAY_MS } from '@streetglow/core/clock';
 import { sql } from 'kysely';
 import { afterEach, expect, it } from 'vitest';
 import { signInAppleUser, startAppleTestServer } from '../../../test/test-apple.ts';
+import { skipRetryDelays } from '../../../test/test-jobs.ts';
 import { deleteAccount } from '../account-deletion/account-deletion.ts';
 
 const server = await startAppleTestServer();
@@ -15,13 +16,6 @@ async function createDeletedAppleUser() {
   const { account } = await signInAppleUser(server, { subject });
   await deleteAccount(server.context, account.id);
   return { subject, userId: account.id };
-}
-
-async function runJobsWithoutBackoff() {
-  await sql`select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
-    server.database,
-  );
-  await server.runDueJobs();
 }
 
 it('revokes the authorization of a deleted account', async () => {
@@ -38,7 +32,8 @@ it('retries the revocation after an outage', async () => {
   await server.runDueJobs();
   appleServer.setAvailable(true);
 
-  await runJobsWithoutBackoff();
+  await skipRetryDelays(server);
+  await server.runDueJobs();
 
   expect(appleServer.isAuthorized(subject)).toBe(false);
 });

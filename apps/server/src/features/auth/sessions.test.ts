@@ -7,7 +7,7 @@ import { createApiWithToken, createTestUser } from '../../../test/test-users.ts'
 const server = await startTestServer();
 const { auth } = server.signedOutApi;
 
-const getAccount = (sessionToken) => createApiWithToken(server, sessionToken).account.getAccount();
+const getAccount = (sessionToken: string) => createApiWithToken(server, sessionToken).account.getAccount();
 
 describe('session token', () => {
   it('has the user id as its subject', async () => {

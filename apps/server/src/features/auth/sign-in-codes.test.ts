@@ -12,7 +12,7 @@ async function requestCode(email = `${randomUUID()}@example.com`) {
   return { email, code: server.mailer.getSignInCode(email) };
 }
 
-function submitWrongCodes({ email, code }, attemptCount) {
+function submitWrongCodes({ email, code }: { email: string; code: string }, attemptCount: number) {
   const wrongCode = code === '000000' ? '000001' : '000000';
   return Promise.allSettled(Array.from({ length: attemptCount }, () => auth.verifyCode({ email, code: wrongCode })));
 }

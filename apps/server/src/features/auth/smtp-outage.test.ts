@@ -1,22 +1,18 @@
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { startTestServer } from '../../../test/test-server.ts';
+import { startSmtpServer } from '../../../test/test-smtp.ts';
 import { createLogger } from '../../infrastructure/logger.ts';
 import { createSmtpMailer } from '../../infrastructure/mailer.ts';
 
 let isSmtpAvailable = false;
-const smtpServer = new SMTPServer({
-  disabledCommands: ['STARTTLS'],
-  authOptional: true,
+const smtpServer = await startSmtpServer({
   onRcptTo: ({ address }, _session, callback) => callback(isSmtpAvailable ? null : new Error(`<${address}> deferred`)),
 });
-await new Promise((resolve) => smtpServer.listen(0, '127.0.0.1', resolve));
-afterAll(() => new Promise((resolve) => smtpServer.close(resolve)));
+afterAll(smtpServer.close);
 
-const url = `smtp://127.0.0.1:${smtpServer.server.address().port}`;
 const logLines: string[] = [];
 const { signedOutApi } = await startTestServer({
-  mailer: createSmtpMailer({ url, senderAddress: 'hello@streetglow.example', isTlsRequired: false }),
+  mailer: createSmtpMailer({ url: smtpServer.url, senderAddress: 'hello@streetglow.example', isTlsRequired: false }),
   logger: createLogger('warn', { write: (line) => logLines.push(line) }),
 });
 

@@ -40,7 +40,7 @@ it('closes the current entry when the client aborts', async () => {
   await expect.poll(() => source.isClosed).toBe(true);
 });
 
-it('starts no entry before its turn', async () => {
+it('starts no entry before the previous one ends', async () => {
   const generateContent = vi.fn(() => ['text']);
 
   await abortEndlessDownload([{ path: 'later', generateContent }]);

@@ -2,14 +2,8 @@ import { HOUR_MS, SECOND_MS } from '@streetglow/core/clock';
 import { writeGpx } from '@streetglow/core/gpx';
 import { encodeFitFile, encodeTcxFile } from '@streetglow/dev/simulation/activity-files.ts';
 import { beforeEach, expect, it } from 'vitest';
-import { uploadTestActivity } from '../../../test/test-activities.ts';
-import {
-  buildRecording,
-  importFiles,
-  listActivities,
-  RECORDING_STARTED_AT,
-  uploadImport,
-} from '../../../test/test-imports.ts';
+import { listActivities, uploadTestActivity } from '../../../test/test-activities.ts';
+import { buildRecording, importFiles, RECORDING_STARTED_AT, uploadImport } from '../../../test/test-imports.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { createTestUser, type TestUser } from '../../../test/test-users.ts';
 

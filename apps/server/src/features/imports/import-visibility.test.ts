@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
-import { TEST_ORIGIN, uploadTestActivity } from '../../../test/test-activities.ts';
+import { listActivities, TEST_ORIGIN, uploadTestActivity } from '../../../test/test-activities.ts';
 import { listGlowAround } from '../../../test/test-glow.ts';
-import { createRunArchive, importFiles, listActivities, RECORDING_STARTED_AT } from '../../../test/test-imports.ts';
+import { createRunArchive, importFiles, RECORDING_STARTED_AT } from '../../../test/test-imports.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { createTestUser, type TestUser } from '../../../test/test-users.ts';
 

@@ -4,7 +4,8 @@ import { writeGpx } from '@streetglow/core/gpx';
 import { encodeFitFile, encodeTcxFile } from '@streetglow/dev/simulation/activity-files.ts';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createGpxFile } from '../../../test/activity-files.ts';
-import { buildRecording, importFiles, listActivities } from '../../../test/test-imports.ts';
+import { listActivities } from '../../../test/test-activities.ts';
+import { buildRecording, importFiles } from '../../../test/test-imports.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { createTestUser, type TestUser } from '../../../test/test-users.ts';
 

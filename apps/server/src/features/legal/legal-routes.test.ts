@@ -115,13 +115,20 @@ describe('the deletion form', () => {
     await expect(signIn).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
   });
 
-  it('keeps the account and the code after a mistyped confirmation', async () => {
+  it('keeps the account after a mistyped confirmation', async () => {
+    const { email } = await createTestUser(server);
+
+    await submitCode(email, await requestCode(email), 'DELET');
+
+    expect(await hasAccount(email)).toBe(true);
+  });
+
+  it('keeps the code valid after a mistyped confirmation', async () => {
     const { email } = await createTestUser(server);
     const code = await requestCode(email);
 
     await submitCode(email, code, 'DELET');
 
-    expect(await hasAccount(email)).toBe(true);
     expect((await submitCode(email, code)).status).toBe(200);
   });
 

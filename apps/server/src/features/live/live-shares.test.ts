@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@streetglow/core/clock';
 import { describe, expect, it } from 'vitest';
 import { TEST_ORIGIN } from '../../../test/test-activities.ts';
-import { createFriendPair, listLiveLocationRows } from '../../../test/test-live.ts';
+import { listLiveLocationRows } from '../../../test/test-live.ts';
+import { createFriendPair } from '../../../test/test-relationships.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { buildLiveUpdate } from '../../../test/test-social.ts';
 import { createApiWithToken, createTestUser } from '../../../test/test-users.ts';
+import { buildZoneEdit } from '../../../test/test-zones.ts';
 import { signInUser } from '../auth/sessions.ts';
 import { expireLiveLocationsJob } from './live-jobs.ts';
 
@@ -56,13 +57,7 @@ describe('an update', () => {
 
   it('stores no position inside a privacy zone', async () => {
     const user = await createTestUser(server);
-    await user.api.account.savePrivacyZone({
-      ...TEST_ORIGIN,
-      id: randomUUID(),
-      kind: 'home',
-      radiusMeters: 200,
-      editedAt: 1,
-    });
+    await user.api.account.savePrivacyZone(buildZoneEdit());
     await user.api.live.updateShare(buildLiveUpdate());
     expect(await listLiveLocationRows(server, user)).toEqual([{ lat: null, lon: null }]);
   });

@@ -143,7 +143,7 @@ describe('an uploaded photo', () => {
     await expect(otherUser.api.media.deleteMedia({ key })).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
-  it('leaves its post when it is deleted', async () => {
+  it('is detached from its post when it is deleted', async () => {
     const { id } = await createTestPost(user, { photoKey: key });
 
     await user.api.media.deleteMedia({ key });
@@ -169,7 +169,7 @@ describe('an uploaded photo', () => {
     ['its post is deleted', (id) => user.api.posts.deletePost({ id })],
     ['an edit removes it', (id) => createTestPost(user, { id, photoKey: null, editedAt: 2 })],
     ['its uploader is deleted', () => server.database.deleteFrom('users').where('id', '=', user.id).execute()],
-  ])('leaves the disk when %s', async (_description, removePhoto) => {
+  ])('has its files deleted when %s', async (_description, removePhoto) => {
     const post = await createTestPost(user, { photoKey: key });
 
     await removePhoto(post.id);
@@ -208,7 +208,7 @@ describe('an avatar', () => {
     ['it is replaced', async () => user.api.media.setAvatar({ key: await uploadTestPhoto(user) })],
     ['it is removed', () => user.api.media.removeAvatar()],
     ['its user is deleted', () => server.database.deleteFrom('users').where('id', '=', user.id).execute()],
-  ])('leaves the disk when %s', async (_description, removeAvatar) => {
+  ])('has its files deleted when %s', async (_description, removeAvatar) => {
     await removeAvatar();
 
     expect(await countFiles(key)).toBe(0);

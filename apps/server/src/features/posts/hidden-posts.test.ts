@@ -5,6 +5,7 @@ import { TEST_ORIGIN, uploadTestActivity } from '../../../test/test-activities.t
 import { createTestPost } from '../../../test/test-posts.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { createTestUser, type TestUser } from '../../../test/test-users.ts';
+import { buildZoneEdit } from '../../../test/test-zones.ts';
 
 const ZONE_ID = randomUUID();
 const ROUTE_MIDDLE = offsetCoordinate(TEST_ORIGIN, 1500, 0);
@@ -19,13 +20,7 @@ beforeEach(async () => {
 });
 
 function saveZoneAtOrigin() {
-  return author.api.account.savePrivacyZone({
-    id: ZONE_ID,
-    kind: 'home',
-    ...TEST_ORIGIN,
-    radiusMeters: 400,
-    editedAt: 1,
-  });
+  return author.api.account.savePrivacyZone(buildZoneEdit({ id: ZONE_ID }));
 }
 
 async function isShared({ id }: { id: string }) {

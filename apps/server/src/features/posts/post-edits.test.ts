@@ -96,7 +96,7 @@ describe('deleting a post', () => {
     await expect(author.api.posts.getPost({ id })).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
-  it('wins over a delayed upload', async () => {
+  it('refuses a delayed upload', async () => {
     const id = randomUUID();
     await author.api.posts.deletePost({ id });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@streetglow/core/clock';
 import { expect, it } from 'vitest';
-import { createFriendPair } from '../../../test/test-live.ts';
+import { createFriendPair } from '../../../test/test-relationships.ts';
 import { startSecondInstance, startTestServer } from '../../../test/test-server.ts';
 import { buildLiveUpdate } from '../../../test/test-social.ts';
 import { connectTestSocket } from '../../../test/test-socket.ts';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@streetglow/core/clock';
-import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
-import { createFriendPair } from '../../../test/test-live.ts';
+import { skipRetryDelays } from '../../../test/test-jobs.ts';
+import { createFriendPair, createUserPair } from '../../../test/test-relationships.ts';
 import { startSecondInstance, startTestServer } from '../../../test/test-server.ts';
 import { buildLiveUpdate, sendTestMessage } from '../../../test/test-social.ts';
 import { createApiWithToken, createTestUser, type TestUser } from '../../../test/test-users.ts';
@@ -27,12 +27,6 @@ async function createRecipient() {
 async function deliverPushes(token: string) {
   await worker.runDueJobs();
   return worker.pushSender.sentPushes.filter(({ target }) => target.token === token).map(({ message }) => message);
-}
-
-async function skipRetryDelays() {
-  await sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`.execute(
-    server.database,
-  );
 }
 
 describe('a message', () => {
@@ -68,7 +62,7 @@ describe('a message', () => {
 
 describe('a friend request', () => {
   async function sendFriendRequest() {
-    const [sender, recipient] = [await createTestUser(server), await createTestUser(server)];
+    const [sender, recipient] = await createUserPair(server);
     const token = await registerToken(recipient);
     await sender.api.friends.sendRequest({ userId: recipient.id });
     return { sender, recipient, token };
@@ -167,6 +161,6 @@ it('retries a push after an outage', async () => {
   sendPushSpy.mockRejectedValueOnce(new Error('simulated outage'));
   await sendTestMessage(sender, recipient);
   expect(await deliverPushes(token)).toHaveLength(0);
-  await skipRetryDelays();
+  await skipRetryDelays(server);
   expect(await deliverPushes(token)).toHaveLength(1);
 });

@@ -3,10 +3,10 @@ import { MINUTE_MS } from '@streetglow/core/clock';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { TEST_ORIGIN } from '../../../test/test-activities.ts';
-import { createFriendPair, flushSocket } from '../../../test/test-live.ts';
+import { createFriendPair } from '../../../test/test-relationships.ts';
 import { startSecondInstance, startTestServer } from '../../../test/test-server.ts';
 import { buildLiveUpdate, createFriendship, sendTestMessage } from '../../../test/test-social.ts';
-import { connectTestSocket } from '../../../test/test-socket.ts';
+import { connectTestSocket, flushSocket } from '../../../test/test-socket.ts';
 import { createTestUser, type TestUser } from '../../../test/test-users.ts';
 import { expireLiveLocationsJob } from '../live/live-jobs.ts';
 

@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
-import { createFriendPair, flushSocket } from '../../../test/test-live.ts';
+import { createFriendPair } from '../../../test/test-relationships.ts';
 import { startTestServer } from '../../../test/test-server.ts';
-import { connectTestSocket } from '../../../test/test-socket.ts';
+import { connectTestSocket, flushSocket } from '../../../test/test-socket.ts';
 import { createTestUser } from '../../../test/test-users.ts';
 
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });

@@ -1,6 +1,6 @@
 import { createRandomGenerator } from '@streetglow/dev/simulation/random.ts';
 import { expect, it } from 'vitest';
-import { createFriendPair } from '../../../test/test-live.ts';
+import { createFriendPair } from '../../../test/test-relationships.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { openTestSocket } from '../../../test/test-socket.ts';
 import { createTestUser } from '../../../test/test-users.ts';

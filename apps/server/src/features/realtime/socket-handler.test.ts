@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createFriendPair } from '../../../test/test-live.ts';
+import { createFriendPair } from '../../../test/test-relationships.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { sendTestMessage } from '../../../test/test-social.ts';
 import { connectTestSocket, openTestSocket } from '../../../test/test-socket.ts';

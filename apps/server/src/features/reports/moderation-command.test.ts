@@ -141,14 +141,25 @@ describe('suspend', () => {
     expect(await closeCode).toBe(CLOSE_CODES.unauthorized);
   });
 
-  it("hides the user's profile, posts and messages", async () => {
+  it("hides the user's profile", async () => {
+    await runModeration('suspend', await createTestReport());
+
+    await expect(getRelationship(reporter, author)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  it("hides the user's posts", async () => {
     const post = await createTestPost(author, { visibility: 'everyone' });
+
+    await runModeration('suspend', await createTestReport());
+
+    await expect(getPost(database, reporter.id, post.id)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  it("hides the user's messages", async () => {
     await sendTestMessage(author, reporter);
 
     await runModeration('suspend', await createTestReport());
 
-    await expect(getRelationship(reporter, author)).rejects.toMatchObject({ code: 'NOT_FOUND' });
-    await expect(getPost(database, reporter.id, post.id)).rejects.toMatchObject({ code: 'NOT_FOUND' });
     expect(await reporter.api.messages.findThread({ userId: author.id })).toEqual({ thread: null });
   });
 

@@ -62,7 +62,7 @@ it('accepts the revocation of an invalid refresh token', async () => {
 
 it.each([
   ['is not PEM', 'text'],
-  ['is not P-256', generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' })],
+  ['is not P-256', String(generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' }))],
 ])('throws ConfigurationError for a privateKey that %s', (_name, privateKey) => {
   expect(() => createClient({ privateKey })).toThrow(ConfigurationError);
 });
