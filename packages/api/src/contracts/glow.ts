@@ -1,9 +1,8 @@
 import type { BoundingBox } from '@streetglow/core/geometry';
 import { activityTypeSchema, coordinateSchema, defineRoute, type } from '../schema.ts';
 
-export const GLOW_LEVELS = [0, 1, 2, 3] as const;
 /** 0 is the dimmest. */
-export type GlowLevel = (typeof GLOW_LEVELS)[number];
+export type GlowLevel = 0 | 1 | 2 | 3;
 
 export const MAX_NEAREST_SEGMENT_RADIUS_METERS = 1000;
 

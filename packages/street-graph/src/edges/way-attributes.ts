@@ -4,7 +4,7 @@ import type { OsmTags } from '../map-records.ts';
 export type WayClass = 'major_road' | 'minor_road' | 'service_road' | 'path' | 'sidewalk' | 'steps';
 
 /** `forward` follows the order of the way's nodes. */
-export type RideDirection = 'both' | 'forward' | 'backward' | 'none';
+type RideDirection = 'both' | 'forward' | 'backward' | 'none';
 
 export type WayAttributes = {
   name: string | null;
