@@ -19,7 +19,6 @@ export type Job<Payload = object> = {
 type EnqueueOptions = {
   /** Replaces a pending run of the same job with the same key. */
   deduplicationKey?: string;
-  runAt?: Date;
 };
 
 /** Inside a transaction, the job is enqueued only when that commits. A payload holds ids, never user data. */
@@ -27,14 +26,13 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
-  { deduplicationKey, runAt }: EnqueueOptions = {},
+  { deduplicationKey }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
       identifier => ${job.name},
       payload => ${JSON.stringify(payload)},
       job_key => ${deduplicationKey ? `${job.name}:${deduplicationKey}` : null},
-      run_at => ${runAt ?? null},
       priority => ${job.priority ?? null},
       max_attempts => ${job.maxAttempts ?? null}
     )`.execute(database);
