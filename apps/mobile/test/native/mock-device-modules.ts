@@ -28,7 +28,7 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-location', () => jest.requireActual('./expo-location-mock.ts'));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
-  getNetworkStateAsync: async () => ({ isConnected: false }),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: false })),
 }));
 jest.mock('expo-notifications', () => jest.requireActual('./expo-notifications-mock.ts'));
 jest.mock('expo-secure-store', () => jest.requireActual('./expo-secure-store-mock.ts'));

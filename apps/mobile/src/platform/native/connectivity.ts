@@ -1,8 +1,13 @@
 import * as Network from 'expo-network';
 import type { AppLifecycle, Connectivity } from '../device-state.ts';
 
+export type NativeConnectivity = Connectivity & {
+  /** Reads the system's current state. It never rejects. */
+  refreshNetworkState(): Promise<void>;
+};
+
 /** Reports online until the first network state arrives. Its native subscriptions last as long as the process. */
-export function createConnectivity(appLifecycle: AppLifecycle): Connectivity {
+export function createConnectivity(appLifecycle: AppLifecycle): NativeConnectivity {
   const listeners = new Set<() => void>();
   let isOnline = true;
 
@@ -14,18 +19,19 @@ export function createConnectivity(appLifecycle: AppLifecycle): Connectivity {
     for (const listener of listeners) listener();
   }
 
-  function refreshNetworkState(): void {
-    Network.getNetworkStateAsync().then(applyNetworkState, (error: unknown) =>
+  function refreshNetworkState(): Promise<void> {
+    return Network.getNetworkStateAsync().then(applyNetworkState, (error: unknown) =>
       console.warn('getNetworkStateAsync failed', error),
     );
   }
 
   Network.addNetworkStateListener(applyNetworkState);
   // Android sends no event to an app that launches offline, and a suspended app can miss one.
-  refreshNetworkState();
-  appLifecycle.subscribeToChanges(refreshNetworkState);
+  void refreshNetworkState();
+  appLifecycle.subscribeToChanges(() => void refreshNetworkState());
 
   return {
+    refreshNetworkState,
     isOnline: () => isOnline,
     subscribeToChanges(listener) {
       listeners.add(listener);

@@ -6,7 +6,7 @@ import type { Platform } from '../platform.ts';
 import { createAndroidStepCounter } from './android-step-counter.ts';
 import { appLifecycle } from './app-lifecycle.ts';
 import { appleSignIn } from './apple-sign-in.ts';
-import { createConnectivity } from './connectivity.ts';
+import { createConnectivity, type NativeConnectivity } from './connectivity.ts';
 import { deviceLocale } from './device-locale.ts';
 import { documentPicker } from './document-picker.ts';
 import { fileStore } from './file-store.ts';
@@ -22,6 +22,8 @@ import { photoPicker } from './photo-picker.ts';
 import { secureStorage } from './secure-storage.ts';
 import { shareSheet } from './share-sheet.ts';
 import { androidSpeech, createIosSpeech } from './speech.ts';
+
+export type NativePlatform = Platform & { connectivity: NativeConnectivity };
 
 type SystemAdapters = Pick<Platform, 'appleSignIn' | 'MapView' | 'speech' | 'stepCounter'>;
 
@@ -41,7 +43,7 @@ function createAndroidAdapters(): SystemAdapters {
 }
 
 /** Throws when the database cannot be opened. */
-export function createNativePlatform(): Platform {
+export function createNativePlatform(): NativePlatform {
   const database = openLocalDatabase();
   const systemAdapters = ReactNativePlatform.OS === 'ios' ? createIosAdapters() : createAndroidAdapters();
   return {

@@ -92,6 +92,22 @@ it('processes the upload queue in the scheduled task', async () => {
   expect(processUploads).toHaveBeenCalledTimes(1);
 });
 
+it('detects a reconnection that the suspended process missed before it processes the upload queue', async () => {
+  launchHeadless();
+  await runBackgroundTask('process-uploads');
+  const { platform, uploadQueue } = getProductionServices();
+  const onlineStates: boolean[] = [];
+  jest.spyOn(uploadQueue, 'processUploads').mockImplementation(async () => {
+    onlineStates.push(platform.connectivity.isOnline());
+  });
+  const Network = jest.requireMock<typeof import('expo-network')>('expo-network');
+  jest.mocked(Network.getNetworkStateAsync).mockResolvedValue({ isConnected: true });
+
+  await runBackgroundTask('process-uploads');
+
+  expect(onlineStates).toEqual([true]);
+});
+
 it('throws at launch without a server address', () => {
   expect(() => launchHeadless('')).toThrow('EXPO_PUBLIC_API_URL must be set');
 });
