@@ -1,4 +1,5 @@
 import { expect, it, jest } from '@jest/globals';
+import { openDatabaseSync } from 'expo-sqlite';
 import { openLocalDatabase } from './local-database.ts';
 
 jest.mock('expo-sqlite', () => jest.requireActual('../../../test/native/expo-sqlite-mock.ts'));
@@ -12,6 +13,12 @@ function openTestDatabase() {
   `);
   return database;
 }
+
+it('shares no native handle with an earlier attempt', () => {
+  openLocalDatabase();
+
+  expect(openDatabaseSync).toHaveBeenLastCalledWith('streetglow.db', { useNewConnection: true });
+});
 
 it('enforces foreign keys', () => {
   expect(() => openTestDatabase().runStatement('INSERT INTO children VALUES (9)')).toThrow('FOREIGN KEY');

@@ -3,7 +3,9 @@ import type { LocalDatabase } from '../local-database.ts';
 
 /** Throws when the file cannot be opened or written, as on a full disk. */
 export function openLocalDatabase(): LocalDatabase {
-  const connection = openDatabaseSync('streetglow.db');
+  // Without useNewConnection, a retry shares the failed attempt's native handle, which Android closes when that
+  // attempt's object is garbage-collected.
+  const connection = openDatabaseSync('streetglow.db', { useNewConnection: true });
   // secure_delete overwrites deleted rows, so that deleted track points do not remain in free pages.
   connection.execSync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
   return {
