@@ -1,7 +1,13 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import type { PermissionName, PermissionStatus } from '../platform/permissions.ts';
+import { logBackgroundError } from './errors.ts';
 import { useServices, type Services } from './services.ts';
+
+/** `app` has the app's permissions, and `locationService` the system-wide location switch. */
+type SettingsPage = 'app' | 'locationService';
+
+type SettingsAction = { label: string; onPress: () => void };
 
 export function useIsOnline(): boolean {
   const { connectivity } = useServices().platform;
@@ -27,4 +33,14 @@ export async function requestPermission(services: Services, name: PermissionName
   const status = await services.platform.permissions.requestPermission(name);
   await services.queryClient.invalidateQueries({ queryKey: ['permissions'] });
   return status;
+}
+
+/** Returns the props of a button that opens the system settings. */
+export function createSettingsAction({ platform }: Services, page: SettingsPage = 'app'): SettingsAction {
+  const openPage = page === 'app' ? platform.permissions.openSettings : platform.location.openServiceSettings;
+  return { label: 'Open Settings', onPress: () => void openPage().catch(logBackgroundError) };
+}
+
+export function useSettingsAction(page?: SettingsPage): SettingsAction {
+  return createSettingsAction(useServices(), page);
 }

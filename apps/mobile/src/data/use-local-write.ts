@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useShowToast } from '../ui/toast.ts';
 
 export const LOCAL_WRITE_ERROR_MESSAGE = 'Your phone couldn’t store this change. Free up some space and try again.';
 
@@ -9,7 +10,7 @@ type LocalWrite = {
   clearError: () => void;
 };
 
-/** Reports the failure of a synchronous SQLite write, which a full disk causes. */
+/** A full disk makes a SQLite write throw, and an exception in a press handler terminates a release build. */
 export function useLocalWrite(): LocalWrite {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -26,4 +27,15 @@ export function useLocalWrite(): LocalWrite {
   }
 
   return { runWrite, errorMessage, clearError: () => setErrorMessage(null) };
+}
+
+/** Returns a `runWrite` for a control that has no room for an error message. */
+export function useLocalWriteWithToast(): LocalWrite['runWrite'] {
+  const showToast = useShowToast();
+  const { runWrite } = useLocalWrite();
+  return (write) => {
+    const isWritten = runWrite(write);
+    if (!isWritten) showToast({ message: LOCAL_WRITE_ERROR_MESSAGE, tone: 'danger' });
+    return isWritten;
+  };
 }

@@ -22,6 +22,8 @@ export type LocationProvider = {
   watchPosition(onFix: (fix: LocationFix) => void, onError: (error: unknown) => void): Unsubscribe;
   /** False when the system-wide location switch is off. */
   isLocationServiceEnabled(): Promise<boolean>;
+  /** Opens the page of the system-wide switch on Android. iOS can open only the app's own page. */
+  openServiceSettings(): Promise<void>;
   /** True when Android's battery optimization can delay fixes. Always false on iOS. */
   isBatteryOptimizationEnabled(): Promise<boolean>;
 };

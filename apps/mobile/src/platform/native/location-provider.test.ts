@@ -1,6 +1,6 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import * as ExpoLocation from 'expo-location';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { setAppState } from '../../../test/native/app-state.ts';
 import { createLocationObject } from '../../../test/native/expo-responses.ts';
 import { flushPromises } from '../../../test/native/flush-promises.ts';
@@ -91,4 +91,18 @@ it('reports a watch that fails to start', async () => {
   await flushPromises();
 
   expect(onError).toHaveBeenCalledWith(new Error('Not authorized'));
+});
+
+it("opens the location settings on Android and the app's settings on iOS", async () => {
+  await locationProvider.openServiceSettings();
+
+  expect({
+    intents: jest.mocked(Linking).sendIntent.mock.calls.flat(),
+    appSettingsCount: jest.mocked(Linking).openSettings.mock.calls.length,
+  }).toEqual(
+    Platform.select({
+      ios: { intents: [], appSettingsCount: 1 },
+      android: { intents: ['android.settings.LOCATION_SOURCE_SETTINGS'], appSettingsCount: 0 },
+    }),
+  );
 });

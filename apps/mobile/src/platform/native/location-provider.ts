@@ -1,6 +1,6 @@
 import * as Battery from 'expo-battery';
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { colors } from '../../ui/tokens.ts';
 import type { Unsubscribe } from '../device-state.ts';
 import type { LocationFix, LocationProvider } from '../location-provider.ts';
@@ -56,10 +56,17 @@ function watchPosition(onFix: (fix: LocationFix) => void, onError: (error: unkno
   };
 }
 
+function openServiceSettings(): Promise<void> {
+  return Platform.OS === 'android'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings();
+}
+
 export const locationProvider: LocationProvider = {
   startRecordingUpdates,
   stopRecordingUpdates,
   watchPosition,
+  openServiceSettings,
   isLocationServiceEnabled: () => Location.hasServicesEnabledAsync(),
   isBatteryOptimizationEnabled: () => Battery.isBatteryOptimizationEnabledAsync(),
 };
