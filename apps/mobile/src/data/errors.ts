@@ -1,4 +1,5 @@
 import { MalformedResponseError, ORPCError } from '@orpc/client';
+import { CancelledError } from '@tanstack/react-query';
 
 /** A request got no response: the device is offline, the server is unreachable or the timeout passed. */
 export class NetworkError extends Error {}
@@ -56,5 +57,7 @@ export function getErrorCodeMessage(errorCode: string, overrides: Record<string,
 
 /** For work that has no screen and is retried later. Network and server errors are expected there, and not logged. */
 export function logBackgroundError(error: unknown): void {
+  // Sign-out cancels the queries in flight.
+  if (error instanceof CancelledError) return;
   if (getErrorCode(error) === 'UNKNOWN') console.warn('background work failed', error);
 }
