@@ -7,7 +7,7 @@ export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: 
 export const addPushTokenListener = jest.fn(() => ({ remove: jest.fn() }));
 export const clearLastNotificationResponse = jest.fn();
 export const getDevicePushTokenAsync = jest.fn();
-export const getLastNotificationResponse = jest.fn(() => null);
+export const getLastNotificationResponse = jest.fn((): object | null => null);
 export const getPermissionsAsync = jest.fn(() => Promise.resolve(DENIED_RESPONSE));
 export const requestPermissionsAsync = jest.fn(() => Promise.resolve(DENIED_RESPONSE));
 export const setNotificationChannelAsync = jest.fn();
