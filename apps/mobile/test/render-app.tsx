@@ -2,7 +2,7 @@ import { jest } from '@jest/globals';
 import { createFakeConnectivity } from '@streetglow/dev/fakes/phone/fake-connectivity.ts';
 import { createFakePlaceSearch } from '@streetglow/dev/fakes/phone/fake-place-search.ts';
 import { createFakePlatform, type FakePlatform } from '@streetglow/dev/fakes/phone/fake-platform.ts';
-import { configure, render } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import { createURL, getLinkingURL } from 'expo-linking';
 import { AppRoot } from '../src/AppRoot.tsx';
 import { createServices } from '../src/create-services.ts';
@@ -47,4 +47,11 @@ export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 export async function renderApp(services: Services, path = '/') {
   jest.mocked(getLinkingURL).mockReturnValue(createURL(path));
   await render(<AppRoot services={services} />);
+}
+
+/** Discards the screens and the query cache, so only stored data survives. */
+export async function remountApp(services: Services, path?: string) {
+  await screen.unmount();
+  services.queryClient.clear();
+  await renderApp(services, path);
 }

@@ -1,6 +1,4 @@
 import type { Account, Settings } from '@streetglow/api/contracts/account';
-import { createFakePlatform, type FakePlatform } from '@streetglow/dev/fakes/phone/fake-platform.ts';
-import { createServices } from '../src/create-services.ts';
 import { userServicesAtom, type Services } from '../src/data/services.ts';
 import { beginSession } from '../src/data/session.ts';
 
@@ -36,11 +34,4 @@ export function buildTestAccount({ settings, ...overrides }: TestAccountOverride
 export async function signInTestAccount(services: Services, account = buildTestAccount()) {
   await beginSession(services, { tokens: TEST_TOKENS, account });
   return services.store.get(userServicesAtom)!;
-}
-
-/** Creates the services of a signed-in phone that is offline, for tests that need no server. */
-export async function createOfflinePhone(account = buildTestAccount(), platform: FakePlatform = createFakePlatform()) {
-  platform.connectivity.setOnline(false);
-  const services = await signInTestAccount(createServices({ platform, apiUrl: TEST_API_URL }), account);
-  return { ...services, platform };
 }

@@ -28,13 +28,6 @@ export async function renderGlowingMap(app: TestApp) {
   await screen.findByRole('img', { name: /^Legend/ });
 }
 
-/** Discards the screens and the query cache, so only stored data survives. */
-export async function remountApp(app: TestApp) {
-  await screen.unmount();
-  app.queryClient.clear();
-  await renderApp(app);
-}
-
 export function listPolylineIds({ platform }: TestApp) {
   return platform.map.getProps().polylines.map(({ id }) => id);
 }

@@ -1,9 +1,6 @@
 import type { ActivityType } from '@streetglow/core/activity';
 import { SECOND_MS } from '@streetglow/core/clock';
 import { offsetCoordinate } from '@streetglow/core/geometry';
-import type { FakePlatform } from '@streetglow/dev/fakes/phone/fake-platform.ts';
-import { createServices } from '../src/create-services.ts';
-import { userServicesAtom, type UserServices } from '../src/data/services.ts';
 import { findActivity, findUnsavedActivity } from '../src/features/activities/local-activities.ts';
 import { readTrackPoints } from '../src/features/activities/local-track-points.ts';
 import { finishRecording } from '../src/features/recording/finish-recording.ts';
@@ -12,9 +9,7 @@ import { getRecording } from '../src/features/recording/recording-state.ts';
 import { computeRecordingMetrics } from '../src/features/recording/recording-metrics.ts';
 import { handleLocationUpdate } from '../src/handle-location-update.ts';
 import type { LocationFix } from '../src/platform/location-provider.ts';
-import { createOfflinePhone } from './test-account.ts';
-
-export type TestPhone = UserServices & { platform: FakePlatform };
+import { createOfflinePhone, type TestPhone } from './test-phone.ts';
 
 type Movement = { seconds: number; startMeters?: number; metersPerSecond?: number };
 
@@ -24,11 +19,6 @@ export async function createRecordingPhone(type: ActivityType = 'run'): Promise<
   const phone = await createOfflinePhone();
   await startRecording(phone, type);
   return phone;
-}
-
-/** Creates new services over the same storage, as a launch after a kill does. */
-export function restartProcess({ platform, apiUrl }: TestPhone): TestPhone {
-  return { ...createServices({ platform, apiUrl }).store.get(userServicesAtom)!, platform };
 }
 
 /** Returns a fix at the clock's time, `eastMeters` east of `ROUTE_ORIGIN`. */

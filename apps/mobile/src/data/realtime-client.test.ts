@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { createOnlinePhone } from '../../test/test-live.ts';
+import { createOnlinePhone } from '../../test/test-phone.ts';
 import { isReconnectingAtom, type RealtimeEvent } from './realtime-client.ts';
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] }));

@@ -1,6 +1,7 @@
 import { ORPCError } from '@orpc/client';
 import { afterEach, expect, it, vi } from 'vitest';
-import { buildTestAccount, createOfflinePhone, signInTestAccount } from '../../test/test-account.ts';
+import { buildTestAccount, signInTestAccount } from '../../test/test-account.ts';
+import { createOfflinePhone } from '../../test/test-phone.ts';
 import { NetworkError } from './errors.ts';
 import { endSession } from './session.ts';
 import { startUploadRetries } from './sync-triggers.ts';

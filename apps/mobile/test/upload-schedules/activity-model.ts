@@ -35,13 +35,13 @@ export function createActivityModel(user: TestUser): UploadModel {
       }
     },
     downloadChanges: downloadActivityChanges,
-    getExpectedState: () => toState(activities),
-    readLocalState: (services) => toState(listSavedActivities(services, 100)),
-    loadServerState: async () => toState((await user.api.activities.listChanges({})).activities),
+    getExpectedState: () => extractState(activities),
+    readLocalState: (services) => extractState(listSavedActivities(services, 100)),
+    loadServerState: async () => extractState((await user.api.activities.listChanges({})).activities),
   };
 }
 
-function toState(activities: Activity[]) {
+function extractState(activities: Activity[]) {
   return new Set(
     activities.map(({ id, title, traceVisibility, pointCount }) => [id, title, traceVisibility, pointCount]),
   );

@@ -4,8 +4,8 @@ import type { TestUser } from '../../../server/test/test-users.ts';
 import { readActivityPosts } from '../../src/features/posts/post-cache.ts';
 import type { PostDraft } from '../../src/features/posts/post-draft.ts';
 import { enqueuePost, enqueuePostDeletion } from '../../src/features/posts/post-uploads.ts';
+import type { TestPhone } from '../test-phone.ts';
 import { buildTestDraft, listQueuedDrafts } from '../test-posts.ts';
-import type { TestPhone } from '../test-recording.ts';
 import { selectItem, type UploadModel } from './schedules.ts';
 
 const CHANGES = ['create', 'edit', 'edit', 'edit', 'delete'] as const;

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@streetglow/core/clock';
 import * as fc from 'fast-check';
 import { logBackgroundError } from '../../src/data/errors.ts';
 import { countUploads } from '../../src/data/uploads.ts';
-import type { TestPhone } from '../test-recording.ts';
+import type { TestPhone } from '../test-phone.ts';
 import { waitUntilAppIsIdle, type ScheduledPhone } from './scheduled-phone.ts';
 
 /** The user's changes to one kind of data, with the state that they must lead to. */

@@ -16,7 +16,7 @@ const VISIBILITIES = ['everyone', 'friends', 'only_me'] as const;
 
 export function createSettingsModel(user: TestUser): UploadModel {
   const zoneId = randomUUID();
-  const state: ReturnType<typeof toState> = { defaultPostVisibility: 'friends', zones: [] };
+  const state: ReturnType<typeof extractState> = { defaultPostVisibility: 'friends', zones: [] };
   return {
     applyChange(services, choice) {
       switch (selectItem(CHANGES, choice)) {
@@ -33,11 +33,11 @@ export function createSettingsModel(user: TestUser): UploadModel {
     },
     downloadChanges: downloadAccount,
     getExpectedState: () => state,
-    readLocalState: (services) => toState(getAccount(services)),
-    loadServerState: async () => toState(await user.api.account.getAccount()),
+    readLocalState: (services) => extractState(getAccount(services)),
+    loadServerState: async () => extractState(await user.api.account.getAccount()),
   };
 }
 
-function toState({ settings, zones }: Account) {
+function extractState({ settings, zones }: Account) {
   return { defaultPostVisibility: settings.defaultPostVisibility, zones };
 }

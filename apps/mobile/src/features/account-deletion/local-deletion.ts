@@ -1,5 +1,5 @@
 import { logBackgroundError } from '../../data/errors.ts';
-import { userServicesAtom, type UserServices } from '../../data/services.ts';
+import { isSignedIn, type UserServices } from '../../data/services.ts';
 import { endSession } from '../../data/session.ts';
 import { deleteTokens, isAccountDeletedAtom } from '../../data/token-manager.ts';
 import type { Unsubscribe } from '../../platform/device-state.ts';
@@ -20,7 +20,7 @@ export async function deleteLocalAccount(services: UserServices): Promise<void> 
   const { platform, store, userId } = services;
   await deleteLocalPhotos(services);
   // The response and the closed socket can both report the same deletion.
-  if (store.get(userServicesAtom)?.userId !== userId) return;
+  if (!isSignedIn(services)) return;
 
   platform.database.runStatement('delete from accounts where user_id = ?', [userId]);
   endSession(services);

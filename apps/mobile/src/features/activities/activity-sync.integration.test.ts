@@ -1,21 +1,28 @@
+import type { Activity } from '@streetglow/api/contracts/activities';
 import { analyzeActivity } from '@streetglow/core/activity-analysis';
 import { expect, it } from 'vitest';
 import { buildTestActivity, uploadTestActivity } from '../../../../server/test/test-activities.ts';
 import { startTestServer } from '../../../../server/test/test-server.ts';
 import { createTestUser } from '../../../../server/test/test-users.ts';
 import { createConnectedPhone, relaunchPhone } from '../../../test/connected-phone.ts';
+import type { TestPhone } from '../../../test/test-phone.ts';
 import { deleteActivity, saveActivity, setActivityTitle, setTraceVisibility } from './activity-actions.ts';
 import { downloadActivityChanges } from './activity-sync.ts';
-import { loadTrackPoints } from './track-point-loading.ts';
 import { listSavedActivities, writeActivity } from './local-activities.ts';
 import { insertTrackPoint } from './local-track-points.ts';
+import { loadTrackPoints } from './track-point-loading.ts';
 
 const server = await startTestServer();
 
-const createPhone = async () => createConnectedPhone(server, await createTestUser(server));
-const listServerActivities = async (phone) => (await phone.api.activities.listChanges({})).activities;
+async function createPhone(): Promise<TestPhone> {
+  return createConnectedPhone(server, await createTestUser(server));
+}
 
-function storeFinishedActivity(phone) {
+async function listServerActivities(phone: TestPhone): Promise<Activity[]> {
+  return (await phone.api.activities.listChanges({})).activities;
+}
+
+function storeFinishedActivity(phone: TestPhone): string {
   const { upload, points } = buildTestActivity();
   const { statistics } = analyzeActivity({ ...upload, points });
   writeActivity(phone, { ...upload, source: 'recorded', statistics, routePreview: [] }, 'finished');

@@ -1,10 +1,7 @@
 import { sliceBatch } from '@streetglow/api/contracts/activities';
-import { createFakeConnectivity } from '@streetglow/dev/fakes/phone/fake-connectivity.ts';
-import { createFakePlatform } from '@streetglow/dev/fakes/phone/fake-platform.ts';
 import { expect, it } from 'vitest';
-import { createFakeApi } from '../../../test/fake-api.ts';
-import { buildTestAccount, createOfflinePhone } from '../../../test/test-account.ts';
 import { storeTestActivity } from '../../../test/test-activities.ts';
+import { createOfflinePhone, createOnlinePhone } from '../../../test/test-phone.ts';
 import { loadTrackPoints } from './track-point-loading.ts';
 
 it('reads stored points that span several pages, while offline', async () => {
@@ -15,10 +12,8 @@ it('reads stored points that span several pages, while offline', async () => {
 });
 
 it('resumes an interrupted download at the batch that failed', async () => {
-  const fakeApi = createFakeApi();
-  const connectivity = createFakeConnectivity({ sendRequest: fakeApi.sendRequest });
-  const phone = await createOfflinePhone(buildTestAccount(), createFakePlatform({ connectivity }));
-  connectivity.setOnline(true);
+  const phone = await createOnlinePhone();
+  const { fakeApi } = phone;
   const { activity, points } = storeTestActivity(phone, { hasLocalPoints: false });
   fakeApi.setHandler('activities.getTrackPoints', () => {
     fakeApi.setError('activities.getTrackPoints', 'SERVICE_UNAVAILABLE');

@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
 import type { FriendLists } from '@streetglow/api/contracts/friends';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press-button.ts';
-import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
+import { createTestApp, remountApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { buildProfile, OTHER_USER_ID } from '../../../test/test-social.ts';
 
 let app: TestApp;
@@ -70,6 +70,17 @@ it.each([
   await pressButton(confirmLabel);
 
   expect(await screen.findByRole('heading', { name: 'No friends yet' })).toBeOnTheScreen();
+});
+
+it('lists the last known friends after a launch without a network', async () => {
+  setFriendLists({ friends: [buildProfile()] });
+  await renderApp(app, '/friends');
+  await screen.findByText('Lucía P.');
+  await act(() => app.platform.connectivity.setOnline(false));
+
+  await remountApp(app, '/friends');
+
+  expect(await screen.findByRole('button', { name: 'Message Lucía P.' })).toBeOnTheScreen();
 });
 
 it('unblocks a user from the blocked list', async () => {

@@ -9,13 +9,30 @@ import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult }
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { patchQueries, refreshQueries } from '../../data/query-cache.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
+import { readStoredValue, tryWriteStoredValue, type StorageKey } from '../../data/stored-values.ts';
 
 const FRIEND_LISTS_KEY = ['friends', 'lists'];
 const BLOCKED_USERS_KEY = ['friends', 'blocked'];
 const HANDLE_SEARCH_KEY = ['friends', 'search'];
 
-export function getFriendListsQuery({ api }: UserServices): UseQueryOptions<FriendLists> {
-  return { queryKey: FRIEND_LISTS_KEY, queryFn: () => api.friends.list() };
+/** The last response without presence, so that a post's audience can be picked after a launch without a network. */
+const STORED_LISTS_KEY: StorageKey<FriendLists> = { name: 'friendLists' };
+
+export function getFriendListsQuery(services: UserServices): UseQueryOptions<FriendLists> {
+  return {
+    queryKey: FRIEND_LISTS_KEY,
+    async queryFn({ signal }) {
+      const lists = await services.api.friends.list();
+      if (!signal.aborted) storeFriendLists(services, lists);
+      return lists;
+    },
+    initialData: () => readStoredValue(services, STORED_LISTS_KEY) ?? undefined,
+  };
+}
+
+function storeFriendLists(services: UserServices, lists: FriendLists): void {
+  const friends = lists.friends.map((friend) => ({ ...friend, presence: null }));
+  tryWriteStoredValue(services, STORED_LISTS_KEY, { ...lists, friends });
 }
 
 export function useFriendLists(): UseQueryResult<FriendLists> {
@@ -65,12 +82,15 @@ export function storePresence({ queryClient }: UserServices, userId: string, pre
 }
 
 /** Removes the user from the friend lists at once, and fetches every list of users again. */
-export function evictFromFriendLists({ queryClient }: UserServices, userId: string): Promise<void> {
+export function evictFromFriendLists(services: UserServices, userId: string): Promise<void> {
+  const { queryClient } = services;
   const isOtherUser = ({ id }: Profile): boolean => id !== userId;
   patchQueries<FriendLists>(queryClient, FRIEND_LISTS_KEY, ({ friends, incoming, outgoing }) => ({
     friends: friends.filter(isOtherUser),
     incoming: incoming.filter(isOtherUser),
     outgoing: outgoing.filter(isOtherUser),
   }));
+  const lists = queryClient.getQueryData<FriendLists>(FRIEND_LISTS_KEY);
+  if (lists) storeFriendLists(services, lists);
   return refreshQueries(queryClient, ['friends']);
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
 import { storeTestActivity } from '../../../test/test-activities.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import { listHistoryItems } from './history-list.ts';
 
 it('groups activities by the month of their own time zone, newest first', async () => {

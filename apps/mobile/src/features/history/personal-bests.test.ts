@@ -1,7 +1,7 @@
 import { BEST_EFFORT_DISTANCES_METERS } from '@streetglow/core/best-efforts';
 import { expect, it } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
 import { storeTestActivity } from '../../../test/test-activities.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import { listPersonalBests } from './personal-bests.ts';
 
 function buildStatistics(...durationsSeconds: number[]) {

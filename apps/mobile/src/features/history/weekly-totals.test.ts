@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
 import { storeTestActivity } from '../../../test/test-activities.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import { deleteActivity } from '../activities/activity-actions.ts';
 import { getWeekStart } from '../activities/activity-totals.ts';
 import { listWeeklyTotals } from './weekly-totals.ts';

@@ -6,7 +6,8 @@ import { createFriendPair } from '../../../../server/test/test-relationships.ts'
 import { startSecondInstance, startTestServer } from '../../../../server/test/test-server.ts';
 import { createConnectedPhone, relaunchPhone } from '../../../test/connected-phone.ts';
 import { startSharedRecording } from '../../../test/test-live.ts';
-import { recordMovement, ROUTE_ORIGIN, type TestPhone } from '../../../test/test-recording.ts';
+import type { TestPhone } from '../../../test/test-phone.ts';
+import { recordMovement, ROUTE_ORIGIN } from '../../../test/test-recording.ts';
 import type { RealtimeEvent } from '../../data/realtime-client.ts';
 import { endSession } from '../../data/session.ts';
 import { finishRecording } from '../recording/finish-recording.ts';

@@ -1,19 +1,9 @@
 import { offsetCoordinate } from '@streetglow/core/geometry';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { TestAccountOverrides } from '../../../test/test-account.ts';
-import {
-  acceptLiveRequests,
-  createOnlinePhone,
-  listLiveUpdates,
-  startSharedRecording,
-} from '../../../test/test-live.ts';
-import {
-  buildFix,
-  recordMovement,
-  restartProcess,
-  ROUTE_ORIGIN,
-  type TestPhone,
-} from '../../../test/test-recording.ts';
+import { acceptLiveRequests, listLiveUpdates, startSharedRecording } from '../../../test/test-live.ts';
+import { createOnlinePhone, restartProcess, type TestPhone } from '../../../test/test-phone.ts';
+import { buildFix, recordMovement, ROUTE_ORIGIN } from '../../../test/test-recording.ts';
 import { downloadRemoteConfig } from '../../data/remote-config.ts';
 import { handleLocationUpdate } from '../../handle-location-update.ts';
 import { pauseRecording, startRecording } from '../recording/recording-actions.ts';

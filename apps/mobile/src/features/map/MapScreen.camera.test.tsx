@@ -1,9 +1,9 @@
 import { describe, expect, it } from '@jest/globals';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createTestApp, renderApp } from '../../../test/render-app.tsx';
+import { createTestApp, remountApp, renderApp } from '../../../test/render-app.tsx';
 import { storeTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
-import { createMapTestApp, dragMapTo, remountApp, renderGlowingMap } from '../../../test/test-map.ts';
+import { createMapTestApp, dragMapTo, renderGlowingMap } from '../../../test/test-map.ts';
 
 const LONDON = { lat: 51.5, lon: -0.12 };
 
@@ -20,6 +20,14 @@ describe('first camera', () => {
     await act(() => app.platform.location.setPosition({ lat: 51.6, lon: -0.12 }));
 
     expect(app.platform.map.animatedRegions).toMatchObject([LONDON]);
+  });
+
+  it('moves on from a first fix that was cached before a journey', async () => {
+    const app = await createMapTestApp();
+    await renderGlowingMap(app);
+    await act(() => app.platform.location.setPosition({ ...TEST_ROUTE_START, recordedAt: 0 }));
+    await act(() => app.platform.location.setPosition(LONDON));
+    expect(app.platform.map.animatedRegions).toMatchObject([TEST_ROUTE_START, LONDON]);
   });
 
   it('ignores a first fix that arrives after a drag', async () => {
@@ -120,8 +128,8 @@ describe('locate button', () => {
   });
 
   it.each([
-    ['denied', 'Location isn’t allowed'],
-    ['approximate', 'Approximate location'],
+    ['denied', 'Location access is off'],
+    ['approximate', 'Precise location is off'],
   ] as const)('offers the settings when the permission is %s', async (status, expectedTitle) => {
     const app = await createMapTestApp();
     app.platform.permissions.setStatus('location', status);

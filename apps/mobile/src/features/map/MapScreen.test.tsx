@@ -2,14 +2,13 @@ import { describe, expect, it } from '@jest/globals';
 import { DAY_MS } from '@streetglow/core/clock';
 import { offsetCoordinate } from '@streetglow/core/geometry';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../../../test/render-app.tsx';
+import { remountApp, renderApp } from '../../../test/render-app.tsx';
 import { storeTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
 import {
   createMapTestApp,
   dragMapTo,
   listPolylineIds,
   pressMap,
-  remountApp,
   renderGlowingMap,
   TEST_GLOW,
 } from '../../../test/test-map.ts';

@@ -1,8 +1,8 @@
 import { offsetCoordinate } from '@streetglow/core/geometry';
 import { encodePolyline } from '@streetglow/core/polyline';
 import { expect, it } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
 import { storeTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import type { UserServices } from '../../data/services.ts';
 import { createRegionAround } from './map-region.ts';
 import { buildOwnTraceOverlays, listTraceExtents } from './own-traces.ts';

@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from '@jest/globals';
 import type { Thread } from '@streetglow/api/contracts/messages';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { layOutList } from '../../../test/lay-out-list.ts';
 import { pressButton } from '../../../test/press-button.ts';
-import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
+import { createTestApp, remountApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { buildProfile, buildThread } from '../../../test/test-social.ts';
 
 let app: TestApp;
@@ -62,11 +62,9 @@ it('lists the last known threads after a launch without a network', async () => 
   setThreads({ accepted: [buildThread()] });
   await renderApp(app, '/inbox');
   await screen.findByLabelText('Conversations');
-  await screen.unmount();
-  app.queryClient.clear();
-  app.platform.connectivity.setOnline(false);
+  await act(() => app.platform.connectivity.setOnline(false));
 
-  await renderApp(app, '/inbox');
+  await remountApp(app, '/inbox');
   await layOutList('Conversations');
 
   expect(await screen.findByRole('button', { name: /^Lucía P\./ })).toBeOnTheScreen();

@@ -1,9 +1,8 @@
 import type { Thread, ThreadCategory, ThreadPage } from '@streetglow/api/contracts/messages';
 import { useInfiniteQuery, useQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { logBackgroundError } from '../../data/errors.ts';
 import { patchQueries, refreshQueries } from '../../data/query-cache.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
-import { readStoredValue, useStoredValue, writeStoredValue, type StorageKey } from '../../data/stored-values.ts';
+import { readStoredValue, tryWriteStoredValue, useStoredValue, type StorageKey } from '../../data/stored-values.ts';
 
 const INBOX_KEY = ['inbox'];
 const THREADS_KEY = [...INBOX_KEY, 'threads'];
@@ -58,10 +57,5 @@ function storeThreads(services: UserServices, threads: Thread[]): void {
     ...thread,
     otherUser: { ...thread.otherUser, presence: null },
   }));
-  try {
-    writeStoredValue(services, STORED_THREADS_KEY, threadsWithoutPresence);
-  } catch (error) {
-    // A full disk must not fail the request whose response is being cached.
-    logBackgroundError(error);
-  }
+  tryWriteStoredValue(services, STORED_THREADS_KEY, threadsWithoutPresence);
 }

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useIsInForeground } from '../../data/device-hooks.ts';
-import { logBackgroundError } from '../../data/errors.ts';
 import { useUserServices } from '../../data/services.ts';
-import { readStoredValue, writeStoredValue, type StorageKey } from '../../data/stored-values.ts';
+import { readStoredValue, tryWriteStoredValue, type StorageKey } from '../../data/stored-values.ts';
 
 /** Each write makes every mounted `useStoredValue` read SQLite again, which is too slow for each keystroke. */
 const SAVE_DELAY_MS = 400;
@@ -16,12 +15,7 @@ export function useMessageDraft(recipientId: string): [string, (text: string) =>
 
   const saveDraft = useEffectEvent(() => {
     const value = text === '' ? null : text;
-    try {
-      if (value !== readStoredValue(services, storageKey)) writeStoredValue(services, storageKey, value);
-    } catch (error) {
-      // The text stays in the field, and sending it reports the full disk.
-      logBackgroundError(error);
-    }
+    if (value !== readStoredValue(services, storageKey)) tryWriteStoredValue(services, storageKey, value);
   });
 
   useEffect(() => {

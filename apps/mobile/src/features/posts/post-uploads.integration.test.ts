@@ -6,8 +6,9 @@ import { createTestImage } from '../../../../server/test/test-posts.ts';
 import { startTestServer } from '../../../../server/test/test-server.ts';
 import { createTestUser, type TestUser } from '../../../../server/test/test-users.ts';
 import { createConnectedPhone, relaunchPhone } from '../../../test/connected-phone.ts';
+import type { TestPhone } from '../../../test/test-phone.ts';
 import { buildTestDraft, createPickedPhoto, listQueuedDrafts } from '../../../test/test-posts.ts';
-import { buildFix, recordMovement, type TestPhone } from '../../../test/test-recording.ts';
+import { buildFix, recordMovement } from '../../../test/test-recording.ts';
 import { getAccount, storeAccount } from '../../data/account.ts';
 import { endSession } from '../../data/session.ts';
 import { listUploads } from '../../data/uploads.ts';
@@ -126,6 +127,16 @@ it('keeps a post whose file is not an image, as failed', async () => {
 
   expect(listUploads(phone, postUploadHandler)).toMatchObject([
     { state: 'failed', errorCode: 'UNSUPPORTED_MEDIA_TYPE', payload: { draft: { text: 'Worth the alarm.' } } },
+  ]);
+});
+
+it('stops retrying a post whose photo file is missing', async () => {
+  enqueuePost(phone, { ...draft, photoFileName: 'missing.jpg' });
+
+  await syncPosts();
+
+  expect(listUploads(phone, postUploadHandler)).toMatchObject([
+    { state: 'failed', errorCode: 'UNPROCESSABLE_CONTENT' },
   ]);
 });
 

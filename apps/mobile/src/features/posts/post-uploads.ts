@@ -3,7 +3,7 @@ import { computeZoneCircles } from '@streetglow/core/hidden-circles';
 import { getTrimSettings } from '../../data/account.ts';
 import { computeEditTime } from '../../data/edit-time.ts';
 import { getErrorCode, isPermanentError, logBackgroundError } from '../../data/errors.ts';
-import { userServicesAtom, type UserServices } from '../../data/services.ts';
+import { isSignedIn, type UserServices } from '../../data/services.ts';
 import { cancelUpload, enqueueUpload, type UploadHandler } from '../../data/uploads.ts';
 import { toastAtom } from '../../ui/toast.ts';
 import { uploadPhoto } from '../media/upload-photo.ts';
@@ -52,8 +52,7 @@ async function sendChange(services: UserServices, change: PostChange): Promise<v
   if (!change.draft) await services.api.posts.deletePost({ id: change.id });
   const post = change.draft && (await sendDraft(services, change.draft));
   // The query cache is shared between sign-ins.
-  const isStillSignedIn = services.store.get(userServicesAtom)?.userId === services.userId;
-  if (isStillSignedIn) await storeConfirmedPost(services, change, post);
+  if (isSignedIn(services)) await storeConfirmedPost(services, change, post);
 }
 
 /** Returns the server's version, or null when the post was deleted elsewhere. */

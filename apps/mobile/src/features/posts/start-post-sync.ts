@@ -2,7 +2,7 @@ import { computeHiddenCircles } from '@streetglow/core/hidden-circles';
 import { getTrimSettings } from '../../data/account.ts';
 import { logBackgroundError } from '../../data/errors.ts';
 import { subscribeToLocalChanges } from '../../data/local-data.ts';
-import { userServicesAtom, type UserServices } from '../../data/services.ts';
+import { isSignedIn, type UserServices } from '../../data/services.ts';
 import { listUploads } from '../../data/uploads.ts';
 import type { Unsubscribe } from '../../platform/device-state.ts';
 import { deleteLocalPhotos } from '../media/local-photos.ts';
@@ -27,16 +27,12 @@ export function startPostSync(services: UserServices): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-/** Sign-out empties the recording and composer atoms too, although their data stays on the phone. */
-function isSignedIn({ store, userId }: UserServices): boolean {
-  return store.get(userServicesAtom)?.userId === userId;
-}
-
 function subscribeToRecordingEnd(services: UserServices, listener: (recording: Recording) => void): Unsubscribe {
   let recording = getRecording(services);
   return services.store.sub(recordingAtom, () => {
     const previousRecording = recording;
     recording = getRecording(services);
+    // Sign-out empties the atom too.
     if (previousRecording && !recording && isSignedIn(services)) listener(previousRecording);
   });
 }
@@ -54,6 +50,7 @@ function hidePostsNearFinish(services: UserServices, { activityId, track }: Reco
 }
 
 function deleteUnusedPhotos(services: UserServices): void {
+  // Sign-out empties `composerAtom`, although the draft stays on the phone.
   if (!isSignedIn(services)) return;
   const queuedDrafts = listUploads(services, postUploadHandler).map(({ payload }) => payload.draft);
   const usedFileNames = [getComposer(services)?.draft, ...queuedDrafts].flatMap((draft) => draft?.photoFileName ?? []);

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import { locateDevice } from './locate-device.ts';
 
 const POSITION = { lat: 51.34, lon: 12.37 };

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, it, onTestFinished } from 'vitest';
-import { createOnlinePhone } from '../../../test/test-live.ts';
+import { createOnlinePhone } from '../../../test/test-phone.ts';
 import { requestPermission } from '../../data/device-hooks.ts';
 import type { PermissionStatus } from '../../platform/permissions.ts';
 import { startDeviceTokenSync } from './start-device-token-sync.ts';

@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS } from '@streetglow/core/clock';
 import { describe, expect, it } from 'vitest';
+import { restartProcess } from '../../../test/test-phone.ts';
 import {
   createRecordingPhone,
   finishActivity,
   getMetrics,
   readStoredPoints,
   recordMovement,
-  restartProcess,
   simulateMovement,
 } from '../../../test/test-recording.ts';
 import { handleLocationUpdate } from '../../handle-location-update.ts';

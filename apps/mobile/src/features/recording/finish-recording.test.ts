@@ -1,11 +1,11 @@
 import { computeDistanceMeters } from '@streetglow/core/geometry';
 import { expect, it, vi } from 'vitest';
+import { restartProcess } from '../../../test/test-phone.ts';
 import {
   createRecordingPhone,
   finishActivity,
   readStoredPoints,
   recordMovement,
-  restartProcess,
   ROUTE_ORIGIN,
   simulateMovement,
 } from '../../../test/test-recording.ts';

@@ -1,12 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
+import { createOfflinePhone, restartProcess } from '../../../test/test-phone.ts';
 import {
   buildFix,
   createRecordingPhone,
   getMetrics,
   readStoredPoints,
   recordMovement,
-  restartProcess,
   simulateMovement,
 } from '../../../test/test-recording.ts';
 import { handleLocationUpdate } from '../../handle-location-update.ts';

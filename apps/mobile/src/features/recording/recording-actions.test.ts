@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import { createRecordingPhone, finishActivity, getMetrics, recordMovement } from '../../../test/test-recording.ts';
 import { findUnsavedActivity } from '../activities/local-activities.ts';
 import { discardRecording, skipCountdown, startRecording } from './recording-actions.ts';

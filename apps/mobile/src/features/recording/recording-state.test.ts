@@ -1,12 +1,11 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
+import { createOfflinePhone, restartProcess } from '../../../test/test-phone.ts';
 import {
   createRecordingPhone,
   finishActivity,
   getMetrics,
   readStoredPoints,
   recordMovement,
-  restartProcess,
 } from '../../../test/test-recording.ts';
 import { finishRecording } from './finish-recording.ts';
 import { pauseRecording, startRecording } from './recording-actions.ts';

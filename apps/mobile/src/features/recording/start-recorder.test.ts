@@ -1,13 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@streetglow/core/clock';
 import { describe, expect, it, vi } from 'vitest';
-import { buildTestAccount, createOfflinePhone, signInTestAccount } from '../../../test/test-account.ts';
-import {
-  createRecordingPhone,
-  finishActivity,
-  getMetrics,
-  recordMovement,
-  restartProcess,
-} from '../../../test/test-recording.ts';
+import { buildTestAccount, signInTestAccount } from '../../../test/test-account.ts';
+import { createOfflinePhone, restartProcess } from '../../../test/test-phone.ts';
+import { createRecordingPhone, finishActivity, getMetrics, recordMovement } from '../../../test/test-recording.ts';
 import { endSession } from '../../data/session.ts';
 import { pauseRecording } from './recording-actions.ts';
 import { getRecording } from './recording-state.ts';

@@ -2,13 +2,8 @@ import { HOUR_MS } from '@streetglow/core/clock';
 import { encodePolyline } from '@streetglow/core/polyline';
 import { buildOffsetLine } from '@streetglow/dev/streets/street-grid.ts';
 import { describe, expect, it } from 'vitest';
-import {
-  createRecordingPhone,
-  finishActivity,
-  recordMovement,
-  restartProcess,
-  ROUTE_ORIGIN,
-} from '../../../test/test-recording.ts';
+import { restartProcess } from '../../../test/test-phone.ts';
+import { createRecordingPhone, finishActivity, recordMovement, ROUTE_ORIGIN } from '../../../test/test-recording.ts';
 import { updateSetting } from '../../data/account.ts';
 import { discardRecording, pauseRecording } from '../recording/recording-actions.ts';
 import { followedRouteAtom, setFollowedRoute } from './followed-route.ts';

@@ -1,8 +1,8 @@
 import type { Activity } from '@streetglow/api/contracts/activities';
 import { computeDistanceMeters, offsetCoordinate, type Coordinate } from '@streetglow/core/geometry';
 import { beforeEach, expect, it } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
 import { buildTestActivity, storeTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import { savePrivacyZone } from '../../data/account.ts';
 import { buildGpxFileName, shareActivityAsGpx, type GpxScope } from './gpx-sharing.ts';
 

@@ -2,8 +2,8 @@ import { offsetCoordinate } from '@streetglow/core/geometry';
 import { computeLineLengthMeters } from '@streetglow/core/polyline';
 import type { TrimSettings } from '@streetglow/core/privacy';
 import { expect, it } from 'vitest';
-import { createOfflinePhone } from '../../../test/test-account.ts';
 import { buildTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
+import { createOfflinePhone } from '../../../test/test-phone.ts';
 import { getTrimSettings } from '../../data/account.ts';
 import { buildRouteDetails, type RouteDetails } from './route-details.ts';
 

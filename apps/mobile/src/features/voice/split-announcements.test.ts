@@ -1,6 +1,7 @@
 import type { ActivityType } from '@streetglow/core/activity';
 import { expect, it } from 'vitest';
-import { createRecordingPhone, recordMovement, restartProcess } from '../../../test/test-recording.ts';
+import { restartProcess } from '../../../test/test-phone.ts';
+import { createRecordingPhone, recordMovement } from '../../../test/test-recording.ts';
 import { updateSetting } from '../../data/account.ts';
 import { discardRecording, startRecording } from '../recording/recording-actions.ts';
 import { startSplitAnnouncements } from './split-announcements.ts';

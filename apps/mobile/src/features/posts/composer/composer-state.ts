@@ -1,8 +1,7 @@
 import type { Coordinate } from '@streetglow/core/geometry';
 import { atom } from 'jotai';
-import { logBackgroundError } from '../../../data/errors.ts';
 import { userServicesAtom, type UserServices } from '../../../data/services.ts';
-import { readStoredValue, writeStoredValue, type StorageKey } from '../../../data/stored-values.ts';
+import { readStoredValue, tryWriteStoredValue, type StorageKey } from '../../../data/stored-values.ts';
 import type { PickedPhoto } from '../../../platform/files.ts';
 import { registerLocalPhoto } from '../../media/local-photos.ts';
 import type { PostDraft } from '../post-draft.ts';
@@ -35,11 +34,7 @@ export function hasPersistedComposer(services: UserServices): boolean {
 
 /** On a full disk the draft stays in memory, and Post reports the error. */
 export function persistComposer(services: UserServices, composer: Composer | null): void {
-  try {
-    writeStoredValue(services, COMPOSER_KEY, composer);
-  } catch (error) {
-    logBackgroundError(error);
-  }
+  tryWriteStoredValue(services, COMPOSER_KEY, composer);
 }
 
 export function updateDraft(services: UserServices, changes: Partial<PostDraft>): void {
