@@ -80,6 +80,6 @@ test('live: friends on the Map', async ({ user, createUser, openPhone, captureSc
   await captureScreen('map', 'live-ended');
   await phone.failRequests('/live-locations');
   await refreshByUnlocking();
-  await expect(page.getByText('Can’t load their location')).toBeVisible();
+  await expect(page.getByText('Couldn’t load their location')).toBeVisible();
   await captureScreen('map', 'live-error');
 });

@@ -54,7 +54,7 @@ test('loops: no result', async ({ createUser, openPhone, captureScreen }) => {
   await expect(page.getByText('Finding your location…')).toBeVisible();
   await captureScreen('loops', 'no-position');
   await phone.setPermission('location', 'denied');
-  await expect(page.getByText('Location isn’t allowed')).toBeVisible();
+  await expect(page.getByText('Location access is off')).toBeVisible();
   await captureScreen('loops', 'permission-refused');
 
   await phone.setPermission('location', 'granted');

@@ -27,7 +27,7 @@ test('map: glow, streets and layers', async ({ user, openPhone, captureScreen })
 
   const restoreRequests = await phone.failRequests('/glow/nearest');
   await pressBrightestStreet(phone);
-  await expect(page.getByText('Can’t load this street')).toBeVisible();
+  await expect(page.getByText('Couldn’t load this street')).toBeVisible();
   await captureScreen('map', 'street-error');
 
   restoreRequests();
@@ -109,7 +109,7 @@ test('map: errors and location', async ({ user, openPhone, captureScreen }) => {
   await waitForGlow(phone);
 
   await locateButton.click();
-  await expect(page.getByText('Location isn’t allowed')).toBeVisible();
+  await expect(page.getByText('Location access is off')).toBeVisible();
   await captureScreen('map', 'permission-refused');
 
   await phone.setPermission('location', 'granted');
@@ -120,7 +120,7 @@ test('map: errors and location', async ({ user, openPhone, captureScreen }) => {
   await phone.updateSettings({ hasGpsSignal: true });
   await phone.setPermission('location', 'approximate');
   await locateButton.click();
-  await expect(page.getByText('Approximate location')).toBeVisible();
+  await expect(page.getByText('Precise location is off')).toBeVisible();
   await captureScreen('map', 'approximate-location');
 
   await phone.updateSettings({ isLocationServiceEnabled: false });

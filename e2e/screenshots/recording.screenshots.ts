@@ -64,7 +64,7 @@ test('record: permissions', async ({ user, openPhone, captureScreen }) => {
   await captureScreen('record', 'location-approximate');
   await phone.setPermission('location', 'granted');
   await phone.updateSettings({ isLocationServiceEnabled: false });
-  await expect(page.getByText('Location is switched off')).toBeVisible();
+  await expect(page.getByText('Location is turned off')).toBeVisible();
   await captureScreen('record', 'location-switched-off');
 
   await phone.updateSettings({ isLocationServiceEnabled: true });

@@ -25,8 +25,23 @@ test('summary of a finished run', async ({ user, openPhone, captureScreen }) => 
   await page.getByRole('button', { name: 'Discard' }).click();
   await captureScreen('summary', 'discard');
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  const saveButton = page.getByRole('button', { name: 'Save', exact: true });
+  await phone.updateSettings({ isStorageFull: true });
+  await saveButton.click();
+  await expect(page.getByText('Free up some space')).toBeVisible();
+  await captureScreen('summary', 'storage-full');
+
+  await phone.updateSettings({ isStorageFull: false });
+  await saveButton.click();
   await captureScreen('summary', 'saved-on-device');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await phone.updateSettings({ hasGpsSignal: false });
+  await startRecording(phone);
+  await page.getByRole('button', { name: 'Hold to finish' }).press('Enter');
+  await page.getByRole('button', { name: 'Finish anyway' }).click();
+  await expect(page.getByText('No route was recorded')).toBeVisible();
+  await captureScreen('summary', 'no-route');
 });
 
 test('summary of a saved run', async ({ user, openPhone, captureScreen }) => {

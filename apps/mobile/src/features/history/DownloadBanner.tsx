@@ -1,15 +1,15 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner.tsx';
+import { OfflineBanner } from '../query-status/OfflineBanner.tsx';
 import type { HistoryDownload } from './use-history-download.ts';
 
 /** Says why the list may be incomplete. */
 export function DownloadBanner({ download }: { download: HistoryDownload }): ReactNode {
   switch (download.status) {
     case 'offline':
-      return <Banner icon={CloudOff} message="Offline. Showing what’s on this phone." />;
+      return <OfflineBanner consequence="Showing what’s on this phone." />;
     case 'loading':
       return <Banner icon={CloudDownload} tone="neutral" message="Updating your history…" />;
     case 'error':

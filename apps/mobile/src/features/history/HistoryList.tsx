@@ -61,7 +61,7 @@ export function HistoryList({ download }: { download: HistoryDownload }): ReactN
         value={type ?? 'all'}
         onChange={changeFilter}
       />
-      <WeeklyCard type={type} />
+      {items.length > 0 && <WeeklyCard type={type} />}
       {(type === null || type === 'run') && <PersonalBestsCard />}
     </View>
   );

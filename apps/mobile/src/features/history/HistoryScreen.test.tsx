@@ -1,7 +1,8 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { beforeEach, describe, expect, it } from '@jest/globals';
 import type { Activity } from '@streetglow/api/contracts/activities';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { layOutList } from '../../../test/lay-out-list.ts';
+import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { buildTestActivity, storeTestActivity } from '../../../test/test-activities.ts';
 import { saveActivity } from '../activities/activity-actions.ts';
@@ -21,16 +22,9 @@ function setServerActivities(activities: Activity[]): void {
   app.fakeApi.setHandler('activities.listChanges', () => changes);
 }
 
-/** LegendList renders no row before it has a size, and ignores presses until its rows have one. */
 async function renderList(): Promise<void> {
-  jest.spyOn(View.prototype, 'measure').mockImplementation((onMeasure) => onMeasure(0, 0, 390, 92, 0, 0));
   await renderApp(app, '/history');
-  const layout = { x: 0, y: 0, width: 390, height: 800 };
-  await fireEvent(await screen.findByLabelText('Activities'), 'layout', { nativeEvent: { layout } });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await layOutList('Activities', 92);
 }
 
 describe('without activities', () => {

@@ -18,7 +18,7 @@ export function PersonalBestsCard(): ReactNode {
   return (
     <Card>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="label">
+        <Text role="heading" variant="label" style={styles.title}>
           Fastest runs
         </Text>
         <Icon icon={Trophy} color="warning" size={18} />
@@ -62,6 +62,7 @@ function PersonalBestTile({ label, shortLabel, effort }: PersonalBest): ReactNod
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
   tiles: { flexDirection: 'row', gap: 6 },
   tile: {
     flexGrow: 1,

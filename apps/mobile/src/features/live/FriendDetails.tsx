@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { MAX_FONT_SCALE, spacing } from '../../ui/tokens.ts';
+import { spacing } from '../../ui/tokens.ts';
 import { useFriendLists } from '../friends/friend-queries.ts';
 import { PanelTitle } from '../map/panel/PanelTitle.tsx';
 import { UserAvatar } from '../media/UserAvatar.tsx';
@@ -17,7 +17,7 @@ const AVATAR_SIZE = 48;
 
 function describeMissingLocation({ isFetching, isError }: { isFetching: boolean; isError: boolean }): string {
   if (isFetching) return 'Finding their location…';
-  return isError ? 'Can’t load their location' : 'No longer sharing live';
+  return isError ? 'Couldn’t load their location' : 'No longer sharing live';
 }
 
 /** The Map panel's content for a selected friend. It stays after the share ends, to say why the dot is gone. */
@@ -35,11 +35,7 @@ export function FriendDetails({ friendId, onClose }: FriendDetailsProps): ReactN
         {user && <UserAvatar user={user} size={AVATAR_SIZE} />}
         <View style={styles.text}>
           <PanelTitle title={user?.displayName ?? 'Live location'} onClose={onClose} />
-          <Text
-            variant="callout"
-            color={isCurrent ? 'success' : 'textSecondary'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-          >
+          <Text variant="callout" color={isCurrent ? 'success' : 'textSecondary'}>
             {friend ? describeLiveFriend(friend) : describeMissingLocation(locationsQuery)}
           </Text>
         </View>

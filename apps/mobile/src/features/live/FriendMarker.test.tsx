@@ -2,6 +2,7 @@ import { afterEach, describe, expect, it } from '@jest/globals';
 import type { LiveLocation } from '@streetglow/api/contracts/live';
 import { createFakeConnectivity } from '@streetglow/dev/fakes/phone/fake-connectivity.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createFakeApi } from '../../../test/fake-api.ts';
 import { createFakeSocketServer } from '../../../test/fake-socket-server.ts';
 import { pressButton } from '../../../test/press-button.ts';
@@ -120,6 +121,13 @@ describe('a link to a friend', () => {
 
   it('says that the request failed', async () => {
     await renderLiveMap(null, FRIEND_LINK);
-    expect(await screen.findByText('Can’t load their location')).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t load their location')).toBeOnTheScreen();
   });
+});
+
+it('returns from a linked Nearby screen to the Map below it', async () => {
+  await renderLiveMap([LOCATION], '/nearby?lat=52.5&lon=13.4');
+  await pressButton(/^Lucía P\..*Running now/);
+  await screen.findByRole('heading', { name: 'Lucía P.' });
+  expect(router.canGoBack()).toBe(false);
 });

@@ -1,6 +1,5 @@
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
@@ -12,11 +11,11 @@ import { useLiveFriends } from './use-live-friends.ts';
 const AVATAR_SIZE = 40;
 
 /** Lists every friend who is sharing, also those outside the map's region. */
-export function LiveFriendList({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function LiveFriendList(): ReactNode {
   const friends = useLiveFriends();
   if (friends.length === 0) return null;
   return (
-    <RowGroup style={style}>
+    <RowGroup>
       {friends.map((friend) => (
         <ListRow
           key={friend.user.id}

@@ -8,7 +8,7 @@ const STATUSES = {
   off: {
     label: 'Share live',
     tone: 'neutral',
-    description: 'Friends get a notification and can follow you on their map. Your privacy zones stay hidden.',
+    description: 'Friends get a notification and can follow you on their map, except in your hidden zones.',
   },
   starting: { label: 'Going live…', tone: 'success', description: 'Letting your friends know.' },
   visible: { label: 'Sharing live', tone: 'success', description: 'Your friends can see where you are right now.' },
@@ -16,7 +16,7 @@ const STATUSES = {
     label: 'Live · hidden here',
     tone: 'success',
     description:
-      'Friends know you’re out, but not where. They’ll see you once you’re away from your start and your privacy zones.',
+      'Friends know you’re out, but not where. They’ll see you once you’re away from your start and your hidden zones.',
   },
   noGps: {
     label: 'Live · waiting',

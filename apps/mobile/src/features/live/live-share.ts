@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { logBackgroundError } from '../../data/errors.ts';
 import { userServicesAtom, type UserServices } from '../../data/services.ts';
-import { readStoredValue, writeStoredValue, type StorageKey } from '../../data/stored-values.ts';
+import { readStoredValue, tryWriteStoredValue, writeStoredValue, type StorageKey } from '../../data/stored-values.ts';
 import { enqueueUpload, type UploadHandler } from '../../data/uploads.ts';
 
 type StoredLiveShare = { shareId: string; activityId: string };
@@ -47,12 +47,8 @@ export function beginLiveShare(services: UserServices, activityId: string): void
   if (getLiveShare(services)) return;
   const storedShare = { shareId: services.platform.createUuid(), activityId };
   setLiveShare(services, { ...storedShare, ...INITIAL_PROGRESS });
-  try {
-    writeStoredValue(services, LIVE_SHARE_KEY, storedShare);
-  } catch (error) {
-    // On a full disk, the share lasts as long as the process.
-    logBackgroundError(error);
-  }
+  // On a full disk, the share lasts as long as the process.
+  tryWriteStoredValue(services, LIVE_SHARE_KEY, storedShare);
 }
 
 /** Does nothing once the share with `shareId` has ended. */

@@ -4,22 +4,23 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserServices } from '../../data/services.ts';
-import type { MapCircle, MapHandle, MapMarker, MapRegion } from '../../platform/map.ts';
+import type { MapHandle, MapMarker, MapRegion } from '../../platform/map.ts';
+import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { sizes, spacing, traceStyles } from '../../ui/tokens.ts';
 import { useGlowOverlays } from '../glow/use-glow-overlays.ts';
-import { findInitialRegion, NEIGHBORHOOD_SPAN_METERS, GLOBAL_REGION } from '../map/initial-region.ts';
+import { DOCKED_PANEL_OVERLAP } from '../map/DockedPanel.tsx';
+import { findInitialRegion, GLOBAL_REGION, NEIGHBORHOOD_SPAN_METERS } from '../map/initial-region.ts';
 import { createPositionMarker, createSelectionMarker } from '../map/map-markers.tsx';
 import { createRegionAround, fitRegionToLines } from '../map/map-region.ts';
-import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
+import { useMapFrame } from '../map/use-map-frame.ts';
+import { NO_CIRCLES } from '../map/zone-overlays.tsx';
 import { useRouteOverlays } from '../route-following/use-route-overlays.ts';
-import { LOOPS_PANEL_OVERLAP } from './LoopsPanel.tsx';
 import { StartPointControls } from './StartPointControls.tsx';
 import type { LoopStart } from './use-loop-start.ts';
 
 type LoopsMapProps = { type: ActivityType; start: LoopStart; line: readonly Coordinate[] | undefined };
 
 const HEADER_HEIGHT = spacing.sm + sizes.touchTarget;
-const NO_CIRCLES: MapCircle[] = [];
 
 function createStartMarkers({ point, isUserPosition }: LoopStart): MapMarker[] {
   if (!point) return [];
@@ -38,10 +39,11 @@ export function LoopsMap({ type, start, line }: LoopsMapProps): ReactNode {
   );
   const [initialRegion] = useState(() => startRegion ?? findInitialRegion(services) ?? GLOBAL_REGION);
   const [region, setRegion] = useState<MapRegion | null>(null);
+  const frame = useMapFrame(region ?? initialRegion, { top: paddingTop, bottom: DOCKED_PANEL_OVERLAP });
   // The camera frames each new loop or start, which ends the effect of an earlier drag.
   const framedContent = line ?? start.point;
   const [draggedContent, setDraggedContent] = useState<typeof framedContent>(null);
-  const isCenterOffered = !start.point || draggedContent === framedContent;
+  const canStartAtCenter = !start.point || draggedContent === framedContent;
 
   useEffect(() => {
     if (startRegion) mapRef.current?.animateToRegion(startRegion);
@@ -51,7 +53,7 @@ export function LoopsMap({ type, start, line }: LoopsMapProps): ReactNode {
     if (loopRegion) mapRef.current?.animateToRegion(loopRegion);
   }, [line]);
 
-  const glowOverlays = useGlowOverlays(region, type, { isDimmed: true }).overlays;
+  const glowOverlays = useGlowOverlays(region && frame.visibleRegion, type, { isDimmed: true }).overlays;
   const loopOverlays = useRouteOverlays(line, region, traceStyles.own);
   const polylines = useMemo(() => [...glowOverlays, ...loopOverlays], [glowOverlays, loopOverlays]);
 
@@ -61,12 +63,12 @@ export function LoopsMap({ type, start, line }: LoopsMapProps): ReactNode {
   }
 
   return (
-    <View style={[styles.container, { paddingTop }]}>
+    <View style={[styles.container, { paddingTop }]} onLayout={frame.handleLayout}>
       <View style={StyleSheet.absoluteFill}>
         <MapView
           ref={mapRef}
           initialRegion={initialRegion}
-          padding={{ top: paddingTop, right: 0, bottom: LOOPS_PANEL_OVERLAP, left: 0 }}
+          padding={frame.padding}
           isInteractive
           circles={NO_CIRCLES}
           polylines={polylines}
@@ -77,9 +79,9 @@ export function LoopsMap({ type, start, line }: LoopsMapProps): ReactNode {
         />
       </View>
       <StatusBarScrim />
-      <StartPointControls start={start} center={isCenterOffered ? region : null} />
+      <StartPointControls start={start} center={canStartAtCenter ? region : null} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1, minHeight: 200, paddingBottom: LOOPS_PANEL_OVERLAP } });
+const styles = StyleSheet.create({ container: { flex: 1, minHeight: 200, paddingBottom: DOCKED_PANEL_OVERLAP } });

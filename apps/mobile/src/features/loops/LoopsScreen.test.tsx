@@ -114,7 +114,7 @@ describe('the start', () => {
     const app = await createLoopsApp();
     app.platform.permissions.setStatus('location', 'denied');
     await renderApp(app, '/loops');
-    await screen.findByText('Location isn’t allowed');
+    await screen.findByText('Location access is off');
     await dragMapTo(app, OTHER_POINT);
     await pressButton(/^Start here/);
     await expectLastRequest(app, { start: OTHER_POINT });

@@ -1,4 +1,4 @@
-import { ACTIVITY_TYPES, type ActivityType } from '@streetglow/core/activity';
+import type { ActivityType } from '@streetglow/core/activity';
 import { METERS_PER_DISTANCE_UNIT } from '@streetglow/core/units';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { useUnitSystem } from '../../data/account.ts';
 import { ChipGroup } from '../../ui/ChipGroup.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { mapColors } from '../../ui/tokens.ts';
-import { ACTIVITY_TYPE_LABELS } from '../activities/activity-labels.ts';
+import { ACTIVITY_TYPE_OPTIONS } from '../activities/activity-labels.ts';
 import { useSelectedActivityType } from '../recording/selected-activity-type.ts';
 import { DistanceControl } from './DistanceControl.tsx';
 import { LocationMessage } from './LocationMessage.tsx';
@@ -16,8 +16,6 @@ import { LoopResults } from './LoopResults.tsx';
 import { LoopsMap } from './LoopsMap.tsx';
 import { LoopsPanel } from './LoopsPanel.tsx';
 import { useLoopStart } from './use-loop-start.ts';
-
-const TYPE_OPTIONS = ACTIVITY_TYPES.map((type) => ({ value: type, label: ACTIVITY_TYPE_LABELS[type] }));
 
 export function LoopsScreen(): ReactNode {
   const unitSystem = useUnitSystem();
@@ -36,7 +34,7 @@ export function LoopsScreen(): ReactNode {
     <View style={styles.screen}>
       <Header
         isFloating
-        trailing={<ChipGroup label="Loop type" options={TYPE_OPTIONS} value={type} onChange={setType} />}
+        trailing={<ChipGroup label="Loop type" options={ACTIVITY_TYPE_OPTIONS} value={type} onChange={setType} />}
       />
       <LoopsMap type={type} start={start} line={selectedLoop?.line} />
       <LoopsPanel>

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@streetglow/core/clock';
 import { wrapLongitude, type Coordinate } from '@streetglow/core/geometry';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -6,6 +5,7 @@ import { useServices } from '../../data/services.ts';
 import type { LocationFix } from '../../platform/location-provider.ts';
 import type { LocationIssue } from '../map/location-issues.ts';
 import { parseLinkedPoint, type MapLinkParameters } from '../map/map-link.ts';
+import { isRecentFix } from '../map/use-current-position.ts';
 import { useMapLocation } from '../map/use-map-location.ts';
 
 export type LoopStart = {
@@ -17,12 +17,11 @@ export type LoopStart = {
   startAtUserPosition: () => void;
 };
 
-/** The first fix can be cached from another place, or come from a cell tower. */
-const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
+/** The first fix can come from a cell tower. */
 const MAX_FIX_ACCURACY_METERS = 150;
 
 function isUsableStart(fix: LocationFix, nowMs: number): boolean {
-  return fix.accuracyMeters <= MAX_FIX_ACCURACY_METERS && nowMs - fix.recordedAt <= MAX_FIX_AGE_MS;
+  return fix.accuracyMeters <= MAX_FIX_ACCURACY_METERS && isRecentFix(fix, nowMs);
 }
 
 /** Starts at the linked point, or else at the first usable fix. Later fixes are ignored, so the loops stay the same. */

@@ -1,9 +1,8 @@
 import { getAccount } from '../../data/account.ts';
 import type { UserServices } from '../../data/services.ts';
-import { readStoredValue, type StorageKey } from '../../data/stored-values.ts';
+import { readStoredValue, tryWriteStoredValue, type StorageKey } from '../../data/stored-values.ts';
 import type { MapRegion } from '../../platform/map.ts';
 import { createRegionAround } from './map-region.ts';
-import { storeMapValue } from './map-storage.ts';
 import { listTraceExtents } from './own-traces.ts';
 
 export const NEIGHBORHOOD_SPAN_METERS = 3000;
@@ -16,7 +15,7 @@ const MAX_STORED_LON_DELTA = 10;
 const LAST_REGION_KEY: StorageKey<MapRegion> = { name: 'lastMapRegion' };
 
 export function storeLastRegion(services: UserServices, region: MapRegion): void {
-  if (region.lonDelta <= MAX_STORED_LON_DELTA) storeMapValue(services, LAST_REGION_KEY, region);
+  if (region.lonDelta <= MAX_STORED_LON_DELTA) tryWriteStoredValue(services, LAST_REGION_KEY, region);
 }
 
 /** Returns the region to show until the position is known: the last region, the newest activity or home. */

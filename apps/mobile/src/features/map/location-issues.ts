@@ -5,9 +5,9 @@ import type { ButtonProps } from '../../ui/Button.tsx';
 export type LocationIssue = 'permissionDenied' | 'serviceDisabled' | 'approximate' | 'unavailable' | 'awaitingFix';
 
 export const LOCATION_ISSUE_TITLES: Record<LocationIssue, string> = {
-  permissionDenied: 'Location isn’t allowed',
+  permissionDenied: 'Location access is off',
   serviceDisabled: 'Location is turned off',
-  approximate: 'Approximate location',
+  approximate: 'Precise location is off',
   unavailable: 'Can’t find your location',
   awaitingFix: 'Finding your location…',
 };

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@streetglow/core/clock';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useIsInForeground, usePermissionStatus } from '../../data/device-hooks.ts';
@@ -13,6 +14,13 @@ export type CurrentPosition = {
 };
 
 const NO_POSITION: CurrentPosition = { position: null, hasError: false };
+
+const MAX_RECENT_FIX_AGE_MS = 2 * MINUTE_MS;
+
+/** The first fix of a watch can be cached from before a journey. */
+export function isRecentFix(fix: LocationFix, nowMs: number): boolean {
+  return nowMs - fix.recordedAt <= MAX_RECENT_FIX_AGE_MS;
+}
 
 export function isLocationPermitted(status: PermissionStatus | undefined): boolean {
   return status === 'granted' || status === 'approximate';

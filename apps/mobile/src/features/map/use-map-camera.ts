@@ -3,10 +3,12 @@ import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { subscribeToLocalChanges } from '../../data/local-data.ts';
 import { useUserServices } from '../../data/services.ts';
+import type { LocationFix } from '../../platform/location-provider.ts';
 import type { MapHandle, MapRegion } from '../../platform/map.ts';
-import { findInitialRegion, NEIGHBORHOOD_SPAN_METERS, storeLastRegion, GLOBAL_REGION } from './initial-region.ts';
+import { findInitialRegion, GLOBAL_REGION, NEIGHBORHOOD_SPAN_METERS, storeLastRegion } from './initial-region.ts';
 import { parseLinkedPoint, type MapLinkParameters } from './map-link.ts';
 import { createRegionAround } from './map-region.ts';
+import { isRecentFix } from './use-current-position.ts';
 
 export const STREET_SPAN_METERS = 1200;
 
@@ -22,7 +24,7 @@ export type MapCamera = {
   handleRegionChange(region: MapRegion): void;
 };
 
-export function useMapCamera(mapRef: RefObject<MapHandle | null>, position: Coordinate | null): MapCamera {
+export function useMapCamera(mapRef: RefObject<MapHandle | null>, position: LocationFix | null): MapCamera {
   const services = useUserServices();
   const navigation = useNavigation<{ setParams(parameters: MapLinkParameters): void }>();
   const { lat, lon } = useLocalSearchParams<MapLinkParameters>();
@@ -52,8 +54,10 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>, position: Coor
   );
 
   useEffect(() => {
-    if (position && isAutoCenteringRef.current) centerOn(position, NEIGHBORHOOD_SPAN_METERS);
-  }, [position, centerOn]);
+    if (!position || !isAutoCenteringRef.current) return;
+    centerOn(position, NEIGHBORHOOD_SPAN_METERS);
+    isAutoCenteringRef.current = !isRecentFix(position, services.platform.clock.getTimeMs());
+  }, [services, position, centerOn]);
 
   // On a new phone, the activities arrive after the map has opened on the world.
   useEffect(() => {

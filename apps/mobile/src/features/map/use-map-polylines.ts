@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { useLocalData } from '../../data/local-data.ts';
 import { useUserServices } from '../../data/services.ts';
+import { tryWriteStoredValue } from '../../data/stored-values.ts';
 import type { MapPolyline, MapRegion } from '../../platform/map.ts';
 import { getGlowStorageKey } from '../glow/glow-queries.ts';
 import { useGlowOverlays, type GlowLayer } from '../glow/use-glow-overlays.ts';
-import { storeMapValue } from './map-storage.ts';
 import { buildOwnTraceOverlays, listTraceExtents } from './own-traces.ts';
 import type { MapSettings } from './use-map-settings.ts';
 
@@ -16,7 +16,7 @@ function useGlowLayer(region: MapRegion, { filter, isGlowVisible }: MapSettings)
 
   useEffect(() => {
     if (!fetchedSnapshot?.polylines.length) return;
-    storeMapValue(services, getGlowStorageKey(fetchedSnapshot.filter), fetchedSnapshot);
+    tryWriteStoredValue(services, getGlowStorageKey(fetchedSnapshot.filter), fetchedSnapshot);
   }, [services, fetchedSnapshot]);
 
   return isGlowVisible ? glow : null;

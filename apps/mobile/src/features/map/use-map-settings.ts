@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useUserServices } from '../../data/services.ts';
-import { readStoredValue, type StorageKey } from '../../data/stored-values.ts';
+import { readStoredValue, tryWriteStoredValue, type StorageKey } from '../../data/stored-values.ts';
 import type { GlowFilter } from '../glow/glow-queries.ts';
-import { storeMapValue } from './map-storage.ts';
 
 export type MapSettings = {
   filter: GlowFilter;
@@ -27,7 +26,7 @@ export function useMapSettings(): [MapSettings, (changes: Partial<MapSettings>) 
   function updateSettings(changes: Partial<MapSettings>): void {
     const nextSettings = { ...settings, ...changes };
     setSettings(nextSettings);
-    storeMapValue(services, SETTINGS_KEY, nextSettings);
+    tryWriteStoredValue(services, SETTINGS_KEY, nextSettings);
   }
 
   return [settings, updateSettings];

@@ -14,7 +14,7 @@ export const ZONE_ICONS: Record<PrivacyZoneKind, LucideIcon> = { home: House, wo
 const ZONE_MARKER_LABELS: Record<PrivacyZoneKind, string> = {
   home: 'Home zone',
   work: 'Work zone',
-  other: 'Privacy zone',
+  other: 'Hidden zone',
 };
 
 export function createZoneCircle({ id, lat, lon, radiusMeters }: PrivacyZone): MapCircle {

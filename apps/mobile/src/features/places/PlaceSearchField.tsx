@@ -31,7 +31,7 @@ export function PlaceSearchField({
   center,
   onSelect,
   label = 'Search places',
-  unavailableHint = 'You can still move the map by hand.',
+  unavailableHint = 'You can still move the map.',
   trailing,
   children,
   style,

@@ -1,8 +1,8 @@
 import type { Coordinate } from '@streetglow/core/geometry';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import type { Place } from '../../data/place-search.ts';
 import { useServices, type Services } from '../../data/services.ts';
+import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { searchCenterAtom } from './search-center.ts';
 
 const DEBOUNCE_DELAY_MS = 300;
@@ -24,12 +24,7 @@ async function searchPlaces(services: Services, text: string, center: Coordinate
 
 export function usePlaceSearch(text: string, center: Coordinate | null): PlaceSearchState {
   const services = useServices();
-  const [debouncedText, setDebouncedText] = useState(text);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text, DEBOUNCE_DELAY_MS);
 
   // `center` is not part of the key, so that a moving position does not reorder the results under the user's finger.
   const { data, isFetching, isError, refetch } = useQuery({

@@ -55,7 +55,7 @@ describe('before Start', () => {
     const app = await createTestApp();
     app.platform.location.setLocationServiceEnabled(false);
     await renderApp(app, '/record');
-    await screen.findByRole('heading', { name: 'Location is switched off' });
+    await screen.findByRole('heading', { name: 'Location is turned off' });
     expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   });
 

@@ -8,16 +8,16 @@ const ASSUMED_UPDATE_INTERVAL_MS = 5 * SECOND_MS;
 /** Longer than a batch, so that the fixes of one batch are shifted together. */
 const MAX_FIX_SKEW_MS = 30 * SECOND_MS;
 
-function shiftTimestamp<Item extends { recordedAt: number }>(item: Item, offsetMs: number): Item {
+function addTimeOffset<Item extends { recordedAt: number }>(item: Item, offsetMs: number): Item {
   return { ...item, recordedAt: item.recordedAt + offsetMs };
 }
 
 /** After the clock was set back, shifts the whole recording into the new clock's past, preserving every duration. */
-export function rebaseRecording(recording: Recording, nowMs: number): Recording {
+export function applyClockCorrection(recording: Recording, nowMs: number): Recording {
   if (nowMs >= recording.updatedAt) return recording;
 
   const offsetMs = nowMs - recording.updatedAt - ASSUMED_UPDATE_INTERVAL_MS;
-  const points = recording.track.points.map((point) => shiftTimestamp(point, offsetMs));
+  const points = recording.track.points.map((point) => addTimeOffset(point, offsetMs));
   return {
     ...recording,
     startedAt: recording.startedAt + offsetMs,
@@ -26,8 +26,8 @@ export function rebaseRecording(recording: Recording, nowMs: number): Recording 
       endedAt: endedAt === null ? null : endedAt + offsetMs,
     })),
     track: createLiveTrack(recording.type, points),
-    stepSamples: recording.stepSamples.map((sample) => shiftTimestamp(sample, offsetMs)),
-    lastFix: recording.lastFix && shiftTimestamp(recording.lastFix, offsetMs),
+    stepSamples: recording.stepSamples.map((sample) => addTimeOffset(sample, offsetMs)),
+    lastFix: recording.lastFix && addTimeOffset(recording.lastFix, offsetMs),
     checkpoint: null,
   };
 }
@@ -36,5 +36,5 @@ export function rebaseRecording(recording: Recording, nowMs: number): Recording 
 export function alignFutureFixes(fixes: readonly LocationFix[], nowMs: number): readonly LocationFix[] {
   const skewMs = fixes.reduce((maxSkewMs, fix) => Math.max(maxSkewMs, fix.recordedAt - nowMs), 0);
   if (skewMs <= MAX_FIX_SKEW_MS) return fixes;
-  return fixes.map((fix) => (fix.recordedAt > nowMs ? shiftTimestamp(fix, -skewMs) : fix));
+  return fixes.map((fix) => (fix.recordedAt > nowMs ? addTimeOffset(fix, -skewMs) : fix));
 }

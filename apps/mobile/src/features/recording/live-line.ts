@@ -18,15 +18,15 @@ const TOLERANCE_METERS = 2;
 
 export function extendLiveLine(line: LiveLine, { lat, lon, connection }: RoutePoint): LiveLine {
   const coordinate = { lat, lon };
-  if (connection === 'none') return { ...line, frozenLines: freezeTail(line), tail: [coordinate] };
+  if (connection === 'none') return { ...line, frozenLines: appendTailToFrozenLines(line), tail: [coordinate] };
 
   const hasSignalGap = line.hasSignalGap || connection === 'signal_gap';
   const extendedLine = { ...line, tail: [...line.tail, coordinate], hasSignalGap };
   if (extendedLine.tail.length < MAX_TAIL_POINT_COUNT) return extendedLine;
-  return { ...extendedLine, frozenLines: freezeTail(extendedLine), tail: [coordinate] };
+  return { ...extendedLine, frozenLines: appendTailToFrozenLines(extendedLine), tail: [coordinate] };
 }
 
-function freezeTail({ frozenLines, tail }: LiveLine): LiveLine['frozenLines'] {
+function appendTailToFrozenLines({ frozenLines, tail }: LiveLine): LiveLine['frozenLines'] {
   if (tail.length < 2) return frozenLines;
   const chunk = simplifyLine(tail, TOLERANCE_METERS);
   const lastLine = frozenLines.at(-1) ?? [];

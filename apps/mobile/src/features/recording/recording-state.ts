@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@streetglow/core/clock';
 import { atom, useAtomValue } from 'jotai';
 import { userServicesAtom, type Services, type UserServices } from '../../data/services.ts';
-import { rebaseRecording } from './clock-corrections.ts';
+import { applyClockCorrection } from './clock-corrections.ts';
 import { readRecording, writeRecording } from './recording-storage.ts';
 import type { Recording } from './recording.ts';
 
@@ -51,7 +51,7 @@ export function updateRecording(
   const currentRecording = getRecording(services);
   if (!currentRecording) return;
   const nowMs = Math.floor(services.platform.clock.getTimeMs());
-  const recording = rebaseRecording(currentRecording, nowMs);
+  const recording = applyClockCorrection(currentRecording, nowMs);
   setRecording(services, { ...recording, ...computeChanges(recording, nowMs), updatedAt: nowMs });
 }
 

@@ -17,8 +17,11 @@ import { Text } from '../../ui/Text.tsx';
 import { getActivityTitle } from '../activities/activity-labels.ts';
 import { hasRoute } from '../activities/activity-route.ts';
 import { listSavedActivities } from '../activities/local-activities.ts';
+import { openLoops } from '../loops/open-loops.ts';
 
 type PastActivitySheetProps = { isVisible: boolean; onSelect: (activity: Activity) => void; onClose: () => void };
+
+type PastActivityListProps = { onSelect: (activity: Activity) => void; onFindLoop: () => void };
 
 const MAX_ACTIVITY_COUNT = 30;
 
@@ -32,14 +35,19 @@ export function PastActivitySheet({ isVisible, onSelect, onClose }: PastActivity
     onSelect(activity);
   }
 
+  function findLoop(): void {
+    onClose();
+    openLoops();
+  }
+
   return (
     <Sheet isVisible={isVisible} title="Past activities" onClose={onClose}>
-      <PastActivityList onSelect={selectActivity} />
+      <PastActivityList onSelect={selectActivity} onFindLoop={findLoop} />
     </Sheet>
   );
 }
 
-function PastActivityList({ onSelect }: Pick<PastActivitySheetProps, 'onSelect'>): ReactNode {
+function PastActivityList({ onSelect, onFindLoop }: PastActivityListProps): ReactNode {
   const recentActivities = useLocalData('activities', readRecentActivities);
   const activities = recentActivities.filter(hasRoute);
   const isTruncated = recentActivities.length === MAX_ACTIVITY_COUNT;
@@ -49,6 +57,7 @@ function PastActivityList({ onSelect }: Pick<PastActivitySheetProps, 'onSelect'>
         icon={History}
         title="No routes yet"
         message="Save a run, walk or ride, and you can follow it again from here."
+        action={{ label: 'Find a loop instead', onPress: onFindLoop }}
       />
     );
   }

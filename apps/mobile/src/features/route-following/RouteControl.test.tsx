@@ -32,3 +32,11 @@ it('clears the route', async () => {
   await pressButton('Clear route');
   expect(await screen.findByRole('button', { name: 'Route' })).toBeOnTheScreen();
 });
+
+it('leads a user without past activities to the loops', async () => {
+  await renderApp(await createTestApp(), '/record');
+  await pressButton('Route');
+  await pressButton(/^Repeat a past activity/);
+  await pressButton('Find a loop instead');
+  expect(await screen.findByRole('heading', { name: 'Loops from here' })).toBeOnTheScreen();
+});

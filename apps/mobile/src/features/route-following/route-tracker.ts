@@ -31,19 +31,19 @@ export function createRouteTracker(line: readonly Coordinate[], firstPointIndex 
   const findPasses = createPassSearch(line);
   const matcher = createRouteMatcher(lengthMeters);
   let status: RouteStatus = 'approaching';
-  let contraryFixCount = 0;
+  let transitionFixCount = 0;
   let nextPointIndex = firstPointIndex;
   let lastRecordedAt = -Infinity;
 
   function updateStatus(passes: readonly RoutePass[]): void {
     const isOnRoute = status === 'on_route';
-    const isContrary = isOnRoute
+    const isTransitionFix = isOnRoute
       ? passes.length === 0
       : passes.some((pass) => pass.offsetMeters <= JOINING_DISTANCE_METERS);
-    contraryFixCount = isContrary ? contraryFixCount + 1 : 0;
-    if (contraryFixCount < (isOnRoute ? DEPARTURE_FIX_COUNT : JOINING_FIX_COUNT)) return;
+    transitionFixCount = isTransitionFix ? transitionFixCount + 1 : 0;
+    if (transitionFixCount < (isOnRoute ? DEPARTURE_FIX_COUNT : JOINING_FIX_COUNT)) return;
     status = isOnRoute ? 'off_route' : 'on_route';
-    contraryFixCount = 0;
+    transitionFixCount = 0;
   }
 
   function addPoint(point: Position): void {

@@ -7,7 +7,6 @@ import { useUserServices } from '../../data/services.ts';
 import { Text } from '../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, radii, spacing, traceStyles } from '../../ui/tokens.ts';
 import { fitRegionToLines } from '../map/map-region.ts';
-import { StatusBarScrim } from '../map/StatusBarScrim.tsx';
 import { buildLineOverlays, buildTraceOverlays } from '../map/trace-overlays.ts';
 import { NO_CIRCLES } from '../map/zone-overlays.tsx';
 import { useActivityPinMarkers } from '../posts/use-pin-markers.tsx';
@@ -47,7 +46,7 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
         circles={NO_CIRCLES}
         markers={[...createEndpointMarkers(previewLines), ...pinMarkers]}
       />
-      <StatusBarScrim />
+
       {hasHiddenParts && (
         <View style={[styles.legend, { bottom: legendBottom }]}>
           <View style={styles.legendLine} />

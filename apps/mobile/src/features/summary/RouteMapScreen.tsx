@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { useActivity } from '../activities/use-activity.ts';
 import { MissingActivityScreen } from './MissingActivityScreen.tsx';
@@ -15,6 +16,7 @@ export function RouteMapScreen(): ReactNode {
   return (
     <Screen isFullBleed header={<Header isFloating leading="close" />}>
       <RouteMap activity={activity} isInteractive legendBottom={bottomPadding} />
+      <StatusBarScrim />
     </Screen>
   );
 }

@@ -67,7 +67,7 @@ export function SplitsChart({ bars, type }: { bars: readonly SplitBar[]; type: A
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
   rows: { gap: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   barArea: { flex: 1 },

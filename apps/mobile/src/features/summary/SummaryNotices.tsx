@@ -44,7 +44,7 @@ export function SummaryNotices({ activity }: { activity: Activity }): ReactNode 
         <Notice
           icon={EyeOff}
           title="This whole route is hidden"
-          message="It stayed close to your start, your finish or a privacy zone. Only you see it, and it adds no glow."
+          message="It stayed close to your start, your finish or a hidden zone. Only you see it, and it adds no glow."
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { sliceBatch } from '@streetglow/api/contracts/activities';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { storeTestActivity } from '../../../test/test-activities.ts';
 import { colors } from '../../ui/tokens.ts';
@@ -20,10 +21,6 @@ async function renderSummary(options?: StorageOptions) {
   await renderApp(app, `/activity/${activity.id}`);
   await waitFor(() => expect(screen.queryByLabelText('Loading splits')).not.toBeOnTheScreen());
   return { id: activity.id, points };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('a finished activity', () => {

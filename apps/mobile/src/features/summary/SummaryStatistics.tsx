@@ -2,7 +2,7 @@ import type { Activity } from '@streetglow/api/contracts/activities';
 import { SECOND_MS } from '@streetglow/core/clock';
 import { computeSpeed, formatDistance, formatDuration, formatElevation } from '@streetglow/core/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUnitSystem } from '../../data/account.ts';
 import { Numeral } from '../../ui/Numeral.tsx';
 import { Statistic } from '../../ui/Statistic.tsx';
@@ -12,10 +12,12 @@ import { formatPaceOrSpeed } from '../activities/activity-labels.ts';
 import { SummaryBadges } from './SummaryBadges.tsx';
 
 const SMALL_SCREEN_DISTANCE_SIZE = 56;
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 export function SummaryStatistics({ activity, isSaved }: { activity: Activity; isSaved: boolean }): ReactNode {
   const unitSystem = useUnitSystem();
   const isSmallScreen = useIsSmallScreen();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
   const { type, stepCount, startedAt, endedAt } = activity;
   const { distanceMeters, movingSeconds, elevationGainMeters } = activity.statistics;
   const distance = formatDistance(distanceMeters, unitSystem);
@@ -36,6 +38,8 @@ export function SummaryStatistics({ activity, isSaved }: { activity: Activity; i
     statistics.push({ label: 'Elevation gain', ...formatElevation(elevationGainMeters, unitSystem) });
   }
 
+  const cellStyle = hasLargeText || statistics.length === 4 ? styles.halfCell : styles.thirdCell;
+
   return (
     <View style={styles.container}>
       <View style={styles.distanceRow}>
@@ -46,7 +50,7 @@ export function SummaryStatistics({ activity, isSaved }: { activity: Activity; i
       </View>
       <View style={styles.grid}>
         {statistics.map((statistic) => (
-          <View key={statistic.label} style={statistics.length === 4 ? styles.halfCell : styles.thirdCell}>
+          <View key={statistic.label} style={cellStyle}>
             <Statistic size={isSmallScreen ? 'sm' : 'md'} {...statistic} />
           </View>
         ))}

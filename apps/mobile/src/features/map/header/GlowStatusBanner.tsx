@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
@@ -21,8 +21,7 @@ export function GlowStatusBanner({ glow }: { glow: Glow | null }): ReactNode {
     const retryAction = { label: 'Retry', onPress: glow.refetch, isPending: glow.isFetching };
     return (
       <Banner
-        icon={CircleAlert}
-        tone="danger"
+        icon={CloudAlert}
         message={snapshot ? 'Couldn’t update the glow.' : 'Couldn’t load the glow.'}
         action={retryAction}
       />

@@ -9,15 +9,19 @@ import { spacing } from '../../../ui/tokens.ts';
 import { useLiveFriends } from '../../live/use-live-friends.ts';
 import { LoopsButton } from '../../loops/LoopsButton.tsx';
 import { NearbySummary } from '../../posts/NearbySummary.tsx';
+import { useIsRecording } from '../../recording/recording-state.ts';
 
-/** The bottom panel's content while nothing is selected. */
+/** The bottom panel's content while nothing is selected. During a recording, `RecordingBar` replaces Record. */
 export function MapActions({ position, region }: { position: Coordinate | null; region: MapRegion }): ReactNode {
   const liveCount = useLiveFriends().length;
+  const isRecording = useIsRecording();
   return (
     <View style={styles.row}>
       <NearbySummary center={position ?? region} liveCount={liveCount} />
       <LoopsButton position={position} region={region} />
-      <Button label="Record" icon={CircleDot} size="medium" onPress={() => router.navigate('/record')} />
+      {!isRecording && (
+        <Button label="Record" icon={CircleDot} size="medium" onPress={() => router.navigate('/record')} />
+      )}
     </View>
   );
 }

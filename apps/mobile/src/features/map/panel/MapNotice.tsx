@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '../../../ui/Button.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { colors, MAX_FONT_SCALE, spacing, type ColorName } from '../../../ui/tokens.ts';
+import { colors, spacing, type ColorName } from '../../../ui/tokens.ts';
 import { useAnnouncement } from '../../../ui/use-announcement.ts';
 
 type MapNoticeProps = {
@@ -25,7 +25,7 @@ export function MapNotice({ icon, iconColor, title, message, action, onDismiss }
     <View role="status" style={styles.notice}>
       <View style={styles.titleRow}>
         <Icon icon={icon} color={iconColor} size={18} />
-        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={styles.title}>
+        <Text variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
         <IconButton
@@ -37,7 +37,7 @@ export function MapNotice({ icon, iconColor, title, message, action, onDismiss }
           style={styles.dismissButton}
         />
       </View>
-      <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+      <Text variant="footnote" color="textSecondary">
         {message}
       </Text>
       {action && <Button variant="secondary" size="small" style={styles.action} {...action} />}

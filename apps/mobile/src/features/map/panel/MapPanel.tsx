@@ -2,7 +2,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { colors, radii, sizes, spacing } from '../../../ui/tokens.ts';
+import { MaxFontScaleContext } from '../../../ui/Text.tsx';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../../../ui/tokens.ts';
 import { GlowLegend } from '../../glow/GlowLegend.tsx';
 
 type MapPanelProps = { hasLegend: boolean; onLocate: () => void; children: ReactNode };
@@ -20,7 +21,9 @@ export function MapPanel({ hasLegend, onLocate, children }: MapPanelProps): Reac
         {hasLegend && <GlowLegend />}
         <IconButton icon={LocateFixed} label="Show my location" onPress={onLocate} style={styles.locateButton} />
       </View>
-      <View style={styles.sheet}>{children}</View>
+      <View style={styles.sheet}>
+        <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>{children}</MaxFontScaleContext>
+      </View>
     </View>
   );
 }

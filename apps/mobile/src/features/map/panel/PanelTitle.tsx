@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Skeleton } from '../../../ui/Skeleton.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { MAX_FONT_SCALE, spacing } from '../../../ui/tokens.ts';
+import { spacing } from '../../../ui/tokens.ts';
 
 /** A null `title` is still loading. */
 export function PanelTitle({ title, onClose }: { title: string | null; onClose: () => void }): ReactNode {
@@ -14,7 +14,7 @@ export function PanelTitle({ title, onClose }: { title: string | null; onClose: 
         {title === null ? (
           <Skeleton width="60%" height={22} />
         ) : (
-          <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+          <Text role="heading" variant="heading" numberOfLines={2}>
             {title}
           </Text>
         )}

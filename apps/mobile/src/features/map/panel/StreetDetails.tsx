@@ -7,7 +7,7 @@ import { LoadingState } from '../../../ui/LoadingState.tsx';
 import { Numeral } from '../../../ui/Numeral.tsx';
 import { Skeleton } from '../../../ui/Skeleton.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { MAX_FONT_SCALE, spacing } from '../../../ui/tokens.ts';
+import { spacing } from '../../../ui/tokens.ts';
 import { useNearestSegment, type GlowFilter, type SegmentSearchArea } from '../../glow/glow-queries.ts';
 import { formatUserCountCaption } from '../../glow/glow-text.ts';
 import { PanelTitle } from './PanelTitle.tsx';
@@ -39,12 +39,7 @@ export function StreetDetails({ area, filter, onClose }: StreetDetailsProps): Re
         <PanelTitle title={segment.name ?? 'Unnamed path'} onClose={onClose} />
         <View accessible aria-label={[countText, ...captionLines].join(' ')} style={styles.row}>
           <Numeral value={countText} color="glow" size={COUNT_FONT_SIZE} />
-          <Text
-            variant="callout"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-            style={styles.text}
-          >
+          <Text variant="callout" color="textSecondary" style={styles.text}>
             {captionLines.join('\n')}
           </Text>
         </View>
@@ -53,14 +48,9 @@ export function StreetDetails({ area, filter, onClose }: StreetDetailsProps): Re
   }
   return (
     <>
-      <PanelTitle title={error ? 'Can’t load this street' : 'Too far out'} onClose={onClose} />
+      <PanelTitle title={error ? 'Couldn’t load this street' : 'Too far out'} onClose={onClose} />
       <View style={styles.row}>
-        <Text
-          variant="callout"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-          style={styles.text}
-        >
+        <Text variant="callout" color="textSecondary" style={styles.text}>
           {error ? getErrorMessage(error) : 'Zoom in and tap a glowing street to see how many people use it.'}
         </Text>
         {error && <Button label="Retry" variant="secondary" size="small" onPress={() => void refetch()} />}

@@ -1,7 +1,8 @@
 import Square from 'lucide-react-native/icons/square';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useServices } from '../../../data/services.ts';
 import { durationsMs } from '../../../ui/tokens.ts';
 import { RoundControl } from '../controls/RoundControl.tsx';
 import { useControlDiameters } from '../controls/use-control-diameters.ts';
@@ -23,25 +24,27 @@ const RING_OUTSET = 7;
 const FILL_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 export function HoldToFinishButton({ isPending, onHoldComplete, onTap }: HoldToFinishButtonProps): ReactNode {
+  const { haptics } = useServices().platform;
   const diameter = useControlDiameters().secondary;
   const fraction = useSharedValue(0);
-  const [isHeld, setIsHeld] = useState(false);
+  const holdTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(holdTimerRef.current), []);
+
+  // `onLongPress` cannot time the hold, because a finger that moves by 10 points cancels it.
+  function startHold(): void {
+    fraction.set(withTiming(1, FILL_TIMING));
+    holdTimerRef.current = setTimeout(completeHold, HOLD_DURATION_MS);
+  }
 
   function resetHold(): void {
-    setIsHeld(false);
+    clearTimeout(holdTimerRef.current);
     fraction.set(withTiming(0, { duration: durationsMs.short }));
   }
 
-  const completeHold = useEffectEvent(() => {
+  function completeHold(): void {
     resetHold();
     onHoldComplete();
-  });
-
-  useEffect(() => {
-    if (!isHeld) return undefined;
-    const timer = setTimeout(() => completeHold(), HOLD_DURATION_MS - MAX_TAP_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isHeld]);
+  }
 
   return (
     <RoundControl
@@ -52,8 +55,8 @@ export function HoldToFinishButton({ isPending, onHoldComplete, onTap }: HoldToF
       isPending={isPending}
       disabled={isPending}
       delayLongPress={MAX_TAP_DURATION_MS}
-      onPressIn={() => fraction.set(withTiming(1, FILL_TIMING))}
-      onLongPress={() => setIsHeld(true)}
+      onPressIn={startHold}
+      onLongPress={() => haptics.triggerHaptic('selection')}
       onPressOut={resetHold}
       onPress={() => onTap()}
     >

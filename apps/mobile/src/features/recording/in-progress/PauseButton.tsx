@@ -13,7 +13,7 @@ export function PauseButton({ recording }: { recording: Recording }): ReactNode 
   const services = useUserServices();
   const { label, icon, runAction } = isPaused(recording) ? RESUME_ACTION : PAUSE_ACTION;
 
-  function handlePress(): void {
+  function togglePause(): void {
     services.platform.haptics.triggerHaptic('impact');
     runAction(services);
   }
@@ -25,7 +25,7 @@ export function PauseButton({ recording }: { recording: Recording }): ReactNode 
       isFilled
       label={label}
       disabled={recording.pauseReason === 'finishing'}
-      onPress={handlePress}
+      onPress={togglePause}
     />
   );
 }

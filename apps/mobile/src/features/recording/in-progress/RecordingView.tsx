@@ -12,7 +12,7 @@ import { RecordingPanel } from './RecordingPanel.tsx';
 
 /** The Record screen from Start until Finish. The map loads behind the countdown. */
 export function RecordingView({ recording }: { recording: Recording }): ReactNode {
-  // `updatedAt` is later when the clock was set back, until the next change rebases the recording.
+  // `updatedAt` is later when the clock was set back, until the next change corrects the recording.
   const nowMs = Math.max(useCurrentTime(computeTimerOrigin(recording)), recording.updatedAt);
   const metrics = computeRecordingMetrics(recording, nowMs);
   const isCountingDown = nowMs < recording.startedAt;

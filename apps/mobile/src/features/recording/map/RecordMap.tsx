@@ -8,12 +8,12 @@ import { useLocalData } from '../../../data/local-data.ts';
 import { useServices } from '../../../data/services.ts';
 import type { MapHandle, MapRegion } from '../../../platform/map.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
+import { StatusBarScrim } from '../../../ui/StatusBarScrim.tsx';
 import { sizes, spacing, traceStyles } from '../../../ui/tokens.ts';
 import { useGlowOverlays } from '../../glow/use-glow-overlays.ts';
 import { findInitialRegion, GLOBAL_REGION } from '../../map/initial-region.ts';
 import { createPositionMarker } from '../../map/map-markers.tsx';
 import { createRegionAround, fitRegionToLines } from '../../map/map-region.ts';
-import { StatusBarScrim } from '../../map/StatusBarScrim.tsx';
 import { useMapFrame } from '../../map/use-map-frame.ts';
 import { NO_CIRCLES } from '../../map/zone-overlays.tsx';
 import { useFollowedRoute } from '../../route-following/followed-route.ts';
@@ -35,6 +35,8 @@ type RecordMapProps = {
 const SPAN_METERS_BY_TYPE: Record<ActivityType, number> = { run: 1100, walk: 700, ride: 2200 };
 /** Before Start, a wider view shows where the glow leads. */
 const READY_SPAN_FACTOR = 2;
+/** On a followed route, a closer view shows the next turn. */
+const ROUTE_SPAN_FACTOR = 0.5;
 /** The camera moves only after this fraction of its span, so that it rests between moves and glow can load. */
 const MIN_CAMERA_MOVE_FRACTION = 0.03;
 
@@ -53,11 +55,12 @@ export function RecordMap({ type, position, line, isRecording, paddingBottom, ch
   const target = position ?? lastKnownCenter;
   const [center, setCenter] = useState(target);
 
-  const spanMeters = SPAN_METERS_BY_TYPE[type] * (isRecording ? 1 : READY_SPAN_FACTOR);
+  const routeLine = useFollowedRoute()?.line;
+  const recordingSpanFactor = routeLine ? ROUTE_SPAN_FACTOR : 1;
+  const spanMeters = SPAN_METERS_BY_TYPE[type] * (isRecording ? recordingSpanFactor : READY_SPAN_FACTOR);
   if (target && (!center || computeDistanceMeters(center, target) > spanMeters * MIN_CAMERA_MOVE_FRACTION)) {
     setCenter(target);
   }
-  const routeLine = useFollowedRoute()?.line;
   const cameraRegion = useMemo(() => {
     if (routeLine && !isRecording) return fitRegionToLines([routeLine]);
     return center && createRegionAround(center, spanMeters);

@@ -26,7 +26,7 @@ const PERMISSION_WARNING_DURATION_MS = 20 * SECOND_MS;
 
 const WARNINGS = {
   serviceDisabled: {
-    title: 'Location is switched off',
+    title: 'Location is turned off',
     message: 'Turn on location in your phone’s settings so Streetglow can record your route.',
     isCritical: true,
     resolution: 'locationService',
