@@ -33,6 +33,11 @@ export const ServicesContext = createContext<Services | null>(null);
 /** Null while signed out. */
 export const userServicesAtom = atom<UserServices | null>(null);
 
+/** False once the user of these services has signed out. */
+export function isSignedIn({ store, userId }: UserServices): boolean {
+  return store.get(userServicesAtom)?.userId === userId;
+}
+
 export function useServices(): Services {
   const services = use(ServicesContext);
   if (!services) throw new Error('useServices was called outside ServicesContext');

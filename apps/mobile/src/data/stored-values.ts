@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { logBackgroundError } from './errors.ts';
 import { notifyLocalChange, useLocalData } from './local-data.ts';
 import type { UserServices } from './services.ts';
 
@@ -22,6 +23,15 @@ export function writeStoredValue<Value>(services: UserServices, key: StorageKey<
     ]);
   }
   notifyLocalChange(services, 'storedValues');
+}
+
+/** For a value that only the next launch needs, so that a full disk does not interrupt the screen. */
+export function tryWriteStoredValue<Value>(services: UserServices, key: StorageKey<Value>, value: Value | null): void {
+  try {
+    writeStoredValue(services, key, value);
+  } catch (error) {
+    logBackgroundError(error);
+  }
 }
 
 export function useStoredValue<Value>({ name }: StorageKey<Value>): Value | null {

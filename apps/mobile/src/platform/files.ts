@@ -16,6 +16,7 @@ export type FileStore = {
   /** Moves a temporary file into persistent storage. */
   persistFile(temporaryUri: string, fileName: string): Promise<void>;
   getFileUri(fileName: string): string;
+  hasFile(uri: string): boolean;
   /** Succeeds when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
   /** Writes UTF-8 text to a temporary file and returns its URI. */

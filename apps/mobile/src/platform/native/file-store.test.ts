@@ -31,6 +31,15 @@ it('deletes a persisted file', async () => {
   expect(new File(fileStore.getFileUri('photo.jpg')).exists).toBe(false);
 });
 
+it('reports that a file exists until it is deleted', async () => {
+  const uri = await fileStore.writeTemporaryFile('picked.jpg', 'pixels');
+  expect(fileStore.hasFile(uri)).toBe(true);
+
+  await fileStore.deleteTemporaryFile(uri);
+
+  expect(fileStore.hasFile(uri)).toBe(false);
+});
+
 it('succeeds in deleting a file that does not exist', async () => {
   await expect(fileStore.deleteFile('missing.jpg')).resolves.toBeUndefined();
 });

@@ -43,6 +43,8 @@ export const fileStore: FileStore = {
 
   getFileUri: (fileName) => resolveFile(Paths.document, fileName).uri,
 
+  hasFile: (uri) => new File(uri).exists,
+
   deleteFile: async (fileName) => deleteIfExists(resolveFile(Paths.document, fileName)),
 
   async writeTemporaryFile(fileName, text) {
