@@ -32,6 +32,9 @@ jest.mock('../src/route-context.ts', () => {
 
 // A query can settle between two steps of a test. `waitFor` clears the flag, and `act` must not be called then.
 notifyManager.setNotifyFunction((notifyObserver) => {
-  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void notifyObserver());
+  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT'))
+    act(() => {
+      notifyObserver();
+    });
   else notifyObserver();
 });

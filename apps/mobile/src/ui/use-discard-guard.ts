@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { ConfirmDialogProps } from './ConfirmDialog.tsx';
 import { navigateBack } from './navigate-back.ts';
 
@@ -13,7 +13,7 @@ type DiscardGuard = {
 /** While `hasChanges` is true, the Back button, the swipe back and Android's back button all ask first. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const [stage, setStage] = useState<'editing' | 'confirming' | 'closing'>('editing');
-  const closeScreen = (): void => setStage('closing');
+  const closeScreen = useCallback(() => setStage('closing'), []);
 
   usePreventRemove(hasChanges && stage !== 'closing', () => setStage('confirming'));
 

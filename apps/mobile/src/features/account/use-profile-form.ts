@@ -15,6 +15,7 @@ export type ProfileForm = {
   /** An error that concerns neither field. */
   submitError: string | null;
   isPending: boolean;
+  isSaved: boolean;
   submitForm: () => void;
 };
 
@@ -30,7 +31,7 @@ function validateHandle(handle: string): string | null {
 }
 
 /** Until the account has a handle or the user types one, the handle follows the name. */
-export function useProfileForm(onSaved?: () => void): ProfileForm {
+export function useProfileForm(): ProfileForm {
   const services = useUserServices();
   const account = useAccount();
   const [displayName, setDisplayName] = useState(account.displayName ?? '');
@@ -67,9 +68,10 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
     },
     submitError: saveProfile.error && !isHandleTaken ? getErrorMessage(saveProfile.error) : null,
     isPending: saveProfile.isPending,
+    isSaved: saveProfile.isSuccess,
     submitForm() {
       setIsSubmitted(true);
-      if (!nameError && !handleError) saveProfile.mutate(undefined, { onSuccess: () => onSaved?.() });
+      if (!nameError && !handleError) saveProfile.mutate();
     },
   };
 }

@@ -1,5 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '../../data/account.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ConfirmDialog } from '../../ui/ConfirmDialog.tsx';
@@ -14,9 +14,13 @@ import { AvatarEditor } from './AvatarEditor.tsx';
 
 export function EditProfileScreen(): ReactNode {
   const account = useAccount();
-  const form = useProfileForm(() => discardGuard.closeScreen());
+  const form = useProfileForm();
   const hasChanges = form.nameField.value !== account.displayName || form.handleField.value !== account.handle;
-  const discardGuard = useDiscardGuard(hasChanges);
+  const { closeScreen, dialogProps } = useDiscardGuard(hasChanges);
+
+  useEffect(() => {
+    if (form.isSaved) closeScreen();
+  }, [form.isSaved, closeScreen]);
 
   const footer = (
     <>
@@ -29,11 +33,7 @@ export function EditProfileScreen(): ReactNode {
       <AvatarEditor />
       <ProfileFields form={form} />
       <Notice icon={Globe} message="Anyone on Streetglow can see your name, handle and photo." />
-      <ConfirmDialog
-        {...discardGuard.dialogProps}
-        title="Discard changes?"
-        message="Your name and handle won’t change."
-      />
+      <ConfirmDialog {...dialogProps} title="Discard changes?" message="Your name and handle won’t change." />
     </ScrollScreen>
   );
 }
