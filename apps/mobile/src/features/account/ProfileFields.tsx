@@ -12,6 +12,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
       <TextField
         {...form.nameField}
         label="Name"
+        placeholder="Your name"
         icon={UserRound}
         autoComplete="name"
         autoCapitalize="words"
@@ -24,6 +25,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
         {...form.handleField}
         ref={handleInputRef}
         label="Handle"
+        placeholder="your_handle"
         hint="Friends find you by your handle."
         icon={AtSign}
         autoComplete="off"

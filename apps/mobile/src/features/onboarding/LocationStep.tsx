@@ -52,7 +52,7 @@ export function LocationStep({ onComplete }: StepProps): ReactNode {
       artworkSource={require('../../../assets/onboarding-location.webp')}
       topic="Location"
       title={'Press Start,\npocket your phone'}
-      description={`${DISCLOSURE} ${PROMPT_ADVICE}`}
+      description={`${DISCLOSURE}\n${PROMPT_ADVICE}`}
       warning={getLocationWarning(status, backgroundStatus)}
       requestAccess={() => requestLocationAccess(services)}
       onComplete={onComplete}

@@ -71,3 +71,11 @@ it('reports a change that a full disk prevents', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t store this change/);
   expect(getHideEndsSwitch()).toBeChecked();
 });
+
+it('offers another place before home and work are set', async () => {
+  await renderPrivacyScreen();
+
+  await pressButton('Add other zone');
+
+  expect(await screen.findByRole('heading', { name: 'Hidden zone' })).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { PRIVACY_ZONE_KINDS, type PrivacyZone, type PrivacyZoneKind } from '@str
 import { joinMeasurement } from '@streetglow/core/units';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAccount, useUnitSystem } from '../../data/account.ts';
 import { useServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -11,15 +11,20 @@ import { Card } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { Touchable } from '../../ui/Touchable.tsx';
 import { fitRegionToCircle } from '../map/map-region.ts';
 import { createZoneCircle, createZoneMarker, ZONE_ICONS } from '../map/zone-overlays.tsx';
 import { formatHiddenRadius, ZONE_LABELS } from './privacy-labels.ts';
 
-/** Home and work are offered once each, and other places after both. */
+/** Home and work are offered once each. */
 function listAddableKinds(zones: readonly PrivacyZone[]): PrivacyZoneKind[] {
   if (zones.length >= MAX_PRIVACY_ZONE_COUNT) return [];
   const missingKinds = (['home', 'work'] as const).filter((kind) => !zones.some((zone) => zone.kind === kind));
-  return missingKinds.length > 0 ? missingKinds : ['other'];
+  return [...missingKinds, 'other'];
+}
+
+function openZone({ id }: PrivacyZone): void {
+  router.navigate({ pathname: '/privacy-zone', params: { zoneId: id } });
 }
 
 export function ZonesSection(): ReactNode {
@@ -50,7 +55,7 @@ function ZoneMap({ zone }: { zone: PrivacyZone }): ReactNode {
   const { MapView } = useServices().platform;
   // The map reads `initialRegion` once, so the key remounts it after an edit.
   return (
-    <View aria-hidden style={styles.map}>
+    <Touchable aria-hidden tabIndex={-1} onPress={() => openZone(zone)} style={styles.map}>
       <MapView
         key={`${zone.lat},${zone.lon},${zone.radiusMeters}`}
         initialRegion={fitRegionToCircle(zone, zone.radiusMeters)}
@@ -59,7 +64,7 @@ function ZoneMap({ zone }: { zone: PrivacyZone }): ReactNode {
         polylines={[]}
         markers={[createZoneMarker(zone)]}
       />
-    </View>
+    </Touchable>
   );
 }
 
@@ -70,7 +75,7 @@ function ZoneRow({ zone }: { zone: PrivacyZone }): ReactNode {
       icon={ZONE_ICONS[zone.kind]}
       title={ZONE_LABELS[zone.kind]}
       subtitle={`At least ${joinMeasurement(radius)} hidden`}
-      onPress={() => router.navigate({ pathname: '/privacy-zone', params: { zoneId: zone.id } })}
+      onPress={() => openZone(zone)}
     />
   );
 }
@@ -88,4 +93,4 @@ function AddZoneRow({ kind }: { kind: PrivacyZoneKind }): ReactNode {
   return <ListRow icon={ZONE_ICONS[kind]} title={ZONE_LABELS[kind]} actions={addButton} />;
 }
 
-const styles = StyleSheet.create({ map: { height: 140, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ map: { height: 140, pointerEvents: 'box-only' } });
