@@ -53,6 +53,7 @@ export function createFakeFileStore(
     addFile,
     getFile,
     getFileUri,
+    hasFile: (uri) => filesByUri.has(uri),
     listFiles: () => [...filesByUri.values()],
     subscribeToChanges: listeners.addListener,
     async persistFile(temporaryUri, fileName) {
