@@ -25,6 +25,10 @@ export async function uploadFile(
   uri: string,
   { path, contentType, signal, onProgress = () => undefined }: FileUploadOptions,
 ): Promise<string> {
+  // A transfer error does not say whether the file or the network failed, and only the network is worth a retry.
+  if (!platform.fileStore.hasFile(uri))
+    throw new ORPCError('UNPROCESSABLE_CONTENT', { message: 'no file exists at uri' });
+
   const { status, body } = await tokenManager.sendWithToken(async (sessionToken) => {
     const headers = { Authorization: `Bearer ${sessionToken}`, 'Content-Type': contentType };
     try {
