@@ -1,7 +1,5 @@
 import { expect } from '@playwright/test';
 import { HOUR_MS } from '@streetglow/core/clock';
-import { DEMO_HOME } from '@streetglow/dev/demo/demo-constants.ts';
-import { buildLoopRoute } from '@streetglow/dev/simulation/routes.ts';
 import { finishRecording, startRecording } from '../support/recording.ts';
 import { buildStreetRoute, splitRoute } from '../support/routes.ts';
 import { test } from './support/fixtures.ts';
@@ -114,8 +112,10 @@ test('record: long ride with faults', async ({ user, openPhone, captureScreen })
   const phone = await openPhone(user, { path: '/record', unitSystem: 'imperial' });
   const { page } = phone;
   await startRecording(phone, 'Ride');
-  await phone.moveAlongRoute(buildLoopRoute({ start: DEMO_HOME, lengthMeters: 28_000, bearingDegrees: 270 }), 'ride');
-  const [routeBeforeGap, remainingRoute] = splitRoute(buildStreetRoute({ bearingDegrees: 50 }), 1500);
+  const route = buildStreetRoute({ bearingDegrees: 50 });
+  const laps = Array.from({ length: 4 }, () => [...route, ...route.toReversed()]);
+  await phone.moveAlongRoute(laps.flat(), 'ride');
+  const [routeBeforeGap, remainingRoute] = splitRoute(route, 1500);
   const [gapRoute, routeAfterGap] = splitRoute(remainingRoute, 800);
   await phone.moveAlongRoute(routeBeforeGap, 'ride');
   await captureScreen('record', 'ride-in-miles');

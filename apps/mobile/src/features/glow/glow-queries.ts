@@ -2,7 +2,7 @@ import { formatBoundingBox, snapToGlowArea, type GlowPolyline, type GlowSegment 
 import type { ActivityType } from '@streetglow/core/activity';
 import { SECOND_MS } from '@streetglow/core/clock';
 import type { Coordinate } from '@streetglow/core/geometry';
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { useUserServices, type UserServices } from '../../data/services.ts';
@@ -52,8 +52,9 @@ export function useGlow(region: MapRegion | null, filter: GlowFilter): Glow {
     queryKey: ['glow', 'area', filter, bbox],
     queryFn: bbox ? () => fetchGlow(services, bbox, filter) : skipToken,
     enabled: isOnline && isFocused,
-    // A disabled query keeps its placeholder indefinitely, and that can belong to another filter.
-    placeholderData: isOnline ? keepPreviousData : undefined,
+    // A disabled query keeps its placeholder indefinitely, so offline it must be glow of the same filter.
+    placeholderData: (previous) =>
+      isOnline || (previous?.filter === filter && previous.polylines.length > 0) ? previous : undefined,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
   return { snapshot: data ?? storedSnapshot, isFromStorage: !data, isError, isFetching, refetch: () => void refetch() };

@@ -40,7 +40,7 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
     <>
       <MapView
         initialRegion={region}
-        padding={{ top: insets.top, right: 0, bottom: legendBottom, left: 0 }}
+        padding={{ top: insets.top + spacing.sm, right: 0, bottom: legendBottom + spacing.sm, left: 0 }}
         isInteractive={isInteractive}
         polylines={polylines}
         circles={NO_CIRCLES}

@@ -20,7 +20,8 @@ export function SplitsSection({ activity }: { activity: Activity }): ReactNode {
   const { data: routeDetails, error, refetch } = useRouteDetails(activity);
 
   if (routeDetails) {
-    return routeDetails.splitBars.length > 0 && <SplitsChart bars={routeDetails.splitBars} type={activity.type} />;
+    // A single split only repeats the average pace.
+    return routeDetails.splitBars.length > 1 && <SplitsChart bars={routeDetails.splitBars} type={activity.type} />;
   }
   if (error && !isOnline) {
     return (

@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
+import { hasRoute } from '../activities/activity-route.ts';
 import { DeleteActivityDialog } from '../activities/DeleteActivityDialog.tsx';
 import { useActivity } from '../activities/use-activity.ts';
-import { hasRoute } from '../activities/activity-route.ts';
 import { ActivityPosts } from '../posts/ActivityPosts.tsx';
 import { MissingActivityScreen } from './MissingActivityScreen.tsx';
+import { PersonalBestBadges } from './PersonalBestBadges.tsx';
 import { SplitsSection } from './SplitsSection.tsx';
 import { SummaryActions } from './SummaryActions.tsx';
 import { SummaryFooter } from './SummaryFooter.tsx';
@@ -46,6 +47,7 @@ function ActivitySummary({ activityId }: { activityId: string }): ReactNode {
       <SummaryStatistics activity={activity} isSaved={isSaved} />
       <UploadFailureNotice activityId={activityId} />
       <SummaryNotices activity={activity} />
+      <PersonalBestBadges activityId={activityId} />
       {hasRoute(activity) && <VisibilityRow activity={activity} />}
       {hasRoute(activity) && <SplitsSection activity={activity} />}
       <ActivityPosts activity={activity} />

@@ -24,11 +24,11 @@ export function SummaryStatistics({ activity, isSaved }: { activity: Activity; i
 
   const statistics: { label: string; value: string; unit?: string }[] = [
     { label: 'Moving time', value: formatDuration(movingSeconds) },
+    { label: 'Elapsed time', value: formatDuration((endedAt - startedAt) / SECOND_MS) },
     {
       label: type === 'ride' ? 'Avg speed' : 'Avg pace',
       ...formatPaceOrSpeed(type, computeSpeed(distanceMeters, movingSeconds), unitSystem),
     },
-    { label: 'Elapsed time', value: formatDuration((endedAt - startedAt) / SECOND_MS) },
   ];
   if (type !== 'ride' && stepCount !== null) {
     // Every other number uses a decimal point, so the group separator is a comma in every locale.

@@ -3,6 +3,9 @@ import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { ActionSheet, type SheetAction } from '../../../ui/ActionSheet.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { Sheet } from '../../../ui/Sheet.tsx';
+import { Text } from '../../../ui/Text.tsx';
 import { useActivityPins } from '../../posts/post-queries.ts';
 import type { Recording } from '../recording.ts';
 import { useDiscardRecording, useFinishRecording } from '../use-recording-mutations.ts';
@@ -20,13 +23,17 @@ export function FinishControl({ recording: { activityId, type }, distanceMeters 
   const [visibleSheet, setVisibleSheet] = useState<'confirmation' | 'noDistance' | null>(null);
   const hasDistance = distanceMeters >= MIN_DISTANCE_METERS;
   const closeSheet = (): void => setVisibleSheet(null);
-  const cancelAction = { label: 'Keep going', icon: Play, onPress: closeSheet };
   const discardActions = hasPosts
     ? [
         createDiscardAction(`Discard ${type}, keep its pins`, { shouldDeletePosts: false }),
         createDiscardAction(`Discard ${type} and its pins`, { shouldDeletePosts: true }),
       ]
     : [createDiscardAction(`Discard ${type}`, { shouldDeletePosts: false })];
+
+  function confirmFinish(): void {
+    closeSheet();
+    finishMutation.mutate();
+  }
 
   function createDiscardAction(label: string, options: { shouldDeletePosts: boolean }): SheetAction {
     return { label, icon: Trash, isDestructive: true, onPress: () => discardMutation.mutate(options) };
@@ -39,13 +46,19 @@ export function FinishControl({ recording: { activityId, type }, distanceMeters 
         onHoldComplete={() => (hasDistance ? finishMutation.mutate() : setVisibleSheet('noDistance'))}
         onTap={() => setVisibleSheet(hasDistance ? 'confirmation' : 'noDistance')}
       />
-      <ActionSheet
+      <Sheet
         isVisible={visibleSheet === 'confirmation'}
         title={`Finish your ${type}?`}
-        message="Next time, hold the button to finish in one step."
-        actions={[{ label: `Finish ${type}`, icon: Flag, onPress: () => finishMutation.mutate() }, cancelAction]}
         onClose={closeSheet}
-      />
+        footer={
+          <>
+            <Button label={`Finish ${type}`} icon={Flag} onPress={confirmFinish} />
+            <Button label="Keep going" variant="secondary" onPress={closeSheet} />
+          </>
+        }
+      >
+        <Text color="textSecondary">Next time, hold the button to skip this.</Text>
+      </Sheet>
       <ActionSheet
         isVisible={visibleSheet === 'noDistance'}
         title="No distance yet"
@@ -53,7 +66,7 @@ export function FinishControl({ recording: { activityId, type }, distanceMeters 
         actions={[
           ...discardActions,
           { label: 'Finish anyway', icon: Flag, onPress: () => finishMutation.mutate() },
-          cancelAction,
+          { label: 'Keep going', icon: Play, onPress: closeSheet },
         ]}
         onClose={closeSheet}
       />

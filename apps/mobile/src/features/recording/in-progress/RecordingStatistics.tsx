@@ -15,8 +15,8 @@ import type { RecordingMetrics } from '../recording-metrics.ts';
 type RecordingStatisticsProps = { type: ActivityType; metrics: RecordingMetrics };
 
 const DISTANCE_UNIT_NAMES = { metric: 'Kilometres', imperial: 'Miles' };
-const REGULAR_FONT_SIZES = { distance: numeralSizes.hero, column: numeralSizes.lg };
-const SMALL_FONT_SIZES = { distance: 88, column: numeralSizes.md };
+const REGULAR_FONT_SIZES = { distance: numeralSizes.hero, column: 40 };
+const SMALL_FONT_SIZES = { distance: 88, column: 32 };
 const COLUMN_COUNT = 3;
 /** The mean advance width of the numeral font, as a fraction of its size, plus a margin. */
 const CHARACTER_WIDTH_RATIO = 0.48;

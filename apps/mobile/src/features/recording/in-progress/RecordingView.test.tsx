@@ -3,6 +3,7 @@ import type { ActivityType } from '@streetglow/core/activity';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../../test/render-app.tsx';
+import { dragMapTo, listPolylineIds, TEST_GLOW } from '../../../../test/test-map.ts';
 import { buildFix, finishActivity, recordMovement } from '../../../../test/test-recording.ts';
 import { findUnsavedActivity } from '../../activities/local-activities.ts';
 import { pauseRecording, startRecording } from '../recording-actions.ts';
@@ -46,6 +47,17 @@ describe('the map', () => {
     expect(app.platform.map.animatedRegions.at(-1)?.lon).toBe(buildFix(app, 2100).lon);
   });
 
+  it('keeps its glow when the runner enters another area offline', async () => {
+    const app = await createRecordingApp();
+    app.fakeApi.setHandler('glow.list', () => TEST_GLOW);
+    await renderApp(app, '/record');
+    await dragMapTo(app, buildFix(app, 0));
+    await waitFor(() => expect(listPolylineIds(app)).toContain('glow:street'));
+    await act(() => app.platform.connectivity.setOnline(false));
+    await dragMapTo(app, buildFix(app, 20_000));
+    expect(listPolylineIds(app)).toContain('glow:street');
+  });
+
   it('stops following after a drag', async () => {
     const app = await renderRecording();
     await act(() => app.platform.map.getProps().onDragStart?.());
@@ -64,7 +76,7 @@ describe('the map', () => {
 
 describe('pausing', () => {
   it('confirms Pause with a banner', async () => {
-    const app = await renderRecording();
+    await renderRecording();
     await pressButton('Pause');
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });

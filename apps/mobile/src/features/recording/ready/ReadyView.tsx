@@ -23,7 +23,7 @@ export function ReadyView(): ReactNode {
     <>
       <RecordMap
         type={type}
-        position={position}
+        position={access?.isLocationServiceEnabled ? position : null}
         line={EMPTY_LIVE_LINE}
         isRecording={false}
         paddingBottom={DOCKED_PANEL_OVERLAP}
