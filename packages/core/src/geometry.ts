@@ -86,6 +86,17 @@ export function findNearestPointOnSegment(target: Coordinate, start: Coordinate,
   return { coordinate, fraction, distanceMeters: computeDistanceMeters(target, coordinate) };
 }
 
+/** `line` has at least two vertices. The nearest point lies between those at `endIndex - 1` and `endIndex`. */
+export function findNearestPointOnLine(
+  target: Coordinate,
+  line: readonly Coordinate[],
+): NearestPoint & { endIndex: number } {
+  return line
+    .slice(1)
+    .map((end, index) => ({ ...findNearestPointOnSegment(target, line[index]!, end), endIndex: index + 1 }))
+    .reduce((nearest, next) => (next.distanceMeters < nearest.distanceMeters ? next : nearest));
+}
+
 /** Returns null for no coordinates. The coordinates must span less than 180° of longitude. */
 export function computeBoundingBox(coordinates: readonly Coordinate[]): BoundingBox | null {
   const first = coordinates[0];

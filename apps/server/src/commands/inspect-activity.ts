@@ -1,11 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { ACTIVITY_TYPES } from '@streetglow/core/activity';
 import { parseActivityFile } from '../features/imports/parsers/activity-file.ts';
 import { ActivityFileError, assertByteCount } from '../features/imports/parsers/activity-file-error.ts';
 import { analyzeImportedActivity, type ImportedActivity } from '../features/imports/parsers/imported-activity.ts';
 import { MAX_ACTIVITY_FILE_BYTES } from '../features/imports/parsers/limits.ts';
+import { resolveArgumentPath } from './argument-path.ts';
 
 const USAGE = 'Usage: npm run inspect-activity -- [--type run|walk|ride] [--step-count N] FILE';
 
@@ -26,8 +26,7 @@ function parseCommandOptions(): CommandOptions {
     throw new Error(`--step-count must be an integer from 0 to 999999999, received "${stepCountText}"`);
   }
   return {
-    // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
-    filePath: resolve(process.env.INIT_CWD ?? '.', fileName),
+    filePath: resolveArgumentPath(fileName),
     type,
     stepCount: stepCountText === undefined ? undefined : Number(stepCountText),
   };

@@ -42,13 +42,13 @@ function listWaypoints(
   { bearingDegrees, isClockwise, legCount, legMeters }: GuidePolygon,
 ): PlanarPoint[] {
   const radiusMeters = legMeters / (2 * Math.sin(Math.PI / legCount));
-  const bearing = bearingDegrees * RADIANS_PER_DEGREE;
-  const legAngle = ((isClockwise ? 2 : -2) * Math.PI) / legCount;
+  const bearingRadians = bearingDegrees * RADIANS_PER_DEGREE;
+  const legRadians = ((isClockwise ? 2 : -2) * Math.PI) / legCount;
   return Array.from({ length: legCount - CLOSING_LEG_COUNT }, (_, index) => {
-    const angle = bearing + (index + 1) * legAngle;
+    const angleRadians = bearingRadians + (index + 1) * legRadians;
     return {
-      x: start.x + radiusMeters * (Math.sin(bearing) - Math.sin(angle)),
-      y: start.y + radiusMeters * (Math.cos(bearing) - Math.cos(angle)),
+      x: start.x + radiusMeters * (Math.sin(bearingRadians) - Math.sin(angleRadians)),
+      y: start.y + radiusMeters * (Math.cos(bearingRadians) - Math.cos(angleRadians)),
     };
   });
 }

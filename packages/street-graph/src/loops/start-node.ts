@@ -1,4 +1,4 @@
-import { findNearestPointOnSegment, type NearestPoint } from '@streetglow/core/geometry';
+import { findNearestPointOnLine, type NearestPoint } from '@streetglow/core/geometry';
 import { computeLineLengthMeters } from '@streetglow/core/polyline';
 import { computePlanarDistance } from '../chords.ts';
 import type { RoutingEdge } from './routing-edges.ts';
@@ -43,13 +43,8 @@ function isConnectedToNetwork(graph: RoutingGraph, startNode: number, direction:
 function findNearestEdgePosition(graph: RoutingGraph, arc: number): EdgePosition {
   const start = graph.projection.unproject(ORIGIN);
   const edge = readArcEdge(graph, arc);
-  const candidates = edge.points
-    .slice(1)
-    .map((end, index) => findNearestPointOnSegment(start, edge.points[index]!, end));
-  const nearestPoint = candidates.reduce((first, second) =>
-    second.distanceMeters < first.distanceMeters ? second : first,
-  );
-  return { arc, edge, nextPointIndex: candidates.indexOf(nearestPoint) + 1, nearestPoint };
+  const nearestPoint = findNearestPointOnLine(start, edge.points);
+  return { arc, edge, nextPointIndex: nearestPoint.endIndex, nearestPoint };
 }
 
 function findStartPosition(graph: RoutingGraph, radiusMeters: number): EdgePosition | undefined {

@@ -1,6 +1,6 @@
 import { displayNameSchema, MAX_DISPLAY_NAME_CHARACTERS } from '@streetglow/api/contracts/account';
 import { type } from '@streetglow/api/schema';
-import { sql } from 'kysely';
+import { acquireLock } from '../../infrastructure/advisory-locks.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { findOrCreateUser, lockUser } from '../account/users.ts';
@@ -14,7 +14,7 @@ export function findOrCreateAppleUser(
 ): Promise<string> {
   return context.database.transaction().execute(async (transaction) => {
     // Without the lock, concurrent first sign-ins of one subject could each create a user.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`.execute(transaction);
+    await acquireLock(transaction, `apple-subject:${subject}`);
     const storedIdentity = await transaction
       .selectFrom('appleIdentities')
       .select('userId')

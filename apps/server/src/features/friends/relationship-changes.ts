@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { acquireLock } from '../../infrastructure/advisory-locks.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
 
@@ -14,7 +15,7 @@ export function runPairTransaction<Result>(
   action: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${userIds.toSorted().join()}, 0))`.execute(transaction);
+    await acquireLock(transaction, `user-pair:${userIds.toSorted().join()}`);
     return action(transaction);
   });
 }

@@ -6,11 +6,11 @@ import {
 } from '@streetglow/street-graph/matching/tile-contribution';
 import type { UserContribution } from '@streetglow/street-graph/publication/tile-publication';
 import { sql } from 'kysely';
+import { acquireSharedLock } from '../../infrastructure/advisory-locks.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { loadGlowSource, type GlowSource } from '../activities/glow-source.ts';
-import { acquireSharedLock, STREET_TILES_LOCK } from '../streets/advisory-locks.ts';
-import { loadSegmentGraph } from '../streets/street-tiles.ts';
+import { loadSegmentGraph, STREET_TILES_LOCK } from '../streets/street-tiles.ts';
 import type { TileFilter } from './glow-filter.ts';
 
 export type ActivityContribution = TileContribution & { tileId: number; type: GlowSource['type'] };

@@ -1,11 +1,10 @@
 import { gunzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
-import { ORPCError } from '@orpc/server';
 import { glowQuerySchema, snapToGlowArea } from '@streetglow/api/contracts/glow';
-import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
 import { authenticateRequest } from '../../infrastructure/authentication.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
+import { requireValidInput } from '../../infrastructure/input-validation.ts';
 import { authenticatedProcedures } from '../../infrastructure/procedures.ts';
 import { createGlowResponseCache, loadGlowArea } from './glow-responses.ts';
 import { findNearestSegment } from './nearest-segment.ts';
@@ -27,8 +26,7 @@ export function registerGlowRoutes(app: FastifyInstance, context: ServerContext)
 
   app.get('/glow', async (request, reply) => {
     await authenticateRequest(context, request);
-    const query = glowQuerySchema(request.query);
-    if (query instanceof type.errors) throw new ORPCError('BAD_REQUEST', { message: query.summary });
+    const query = requireValidInput(glowQuerySchema(request.query));
 
     const gzippedBody = await responseCache.getGzippedBody(query.type || 'all', snapToGlowArea(query.bbox));
     reply.type('application/json').header('vary', 'accept-encoding');

@@ -1,5 +1,5 @@
 import type { GlowSegment } from '@streetglow/api/contracts/glow';
-import { METERS_PER_LATITUDE_DEGREE, findNearestPointOnSegment, type Coordinate } from '@streetglow/core/geometry';
+import { findNearestPointOnLine, METERS_PER_LATITUDE_DEGREE, type Coordinate } from '@streetglow/core/geometry';
 import { decodePolyline } from '@streetglow/core/polyline';
 import { formatSegmentId } from '@streetglow/street-graph/publication/published-segment';
 import { listTileIdsNear } from '@streetglow/street-graph/tile-grid';
@@ -7,12 +7,6 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database.ts';
 import type { GlowFilter } from './glow-filter.ts';
 import { SEGMENT_COLUMNS } from './published-segments.ts';
-
-function findNearestLinePoint(target: Coordinate, line: readonly Coordinate[]): Coordinate {
-  const candidates = line.slice(1).map((end, index) => findNearestPointOnSegment(target, line[index]!, end));
-  return candidates.reduce((nearest, next) => (next.distanceMeters < nearest.distanceMeters ? next : nearest))
-    .coordinate;
-}
 
 /** Reads published segments only, so a tap reveals nothing that the map does not show. */
 export async function findNearestSegment(
@@ -41,6 +35,6 @@ export async function findNearestSegment(
     segmentId: formatSegmentId(segment.tileId, segment.key),
     name: segment.name,
     distinctUsers90d: segment.userCount,
-    position: findNearestLinePoint(target, decodePolyline(segment.geometry)),
+    position: findNearestPointOnLine(target, decodePolyline(segment.geometry)).coordinate,
   };
 }

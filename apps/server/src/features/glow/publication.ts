@@ -3,9 +3,9 @@ import {
   computeTileSegments,
   removePublishedParts,
 } from '@streetglow/street-graph/publication/tile-publication';
+import { acquireLock } from '../../infrastructure/advisory-locks.ts';
 import type { ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
-import { acquireLock } from '../streets/advisory-locks.ts';
 import { loadSegmentShapes } from '../streets/street-tiles.ts';
 import { getWindowStart, loadContributions, type ActivityContribution } from './contributions.ts';
 import { GLOW_FILTERS } from './glow-filter.ts';

@@ -7,9 +7,9 @@ import {
   type GlowTile,
 } from '@streetglow/street-graph/rendering/glow-tiles';
 import { getTileBounds, listTileIds } from '@streetglow/street-graph/tile-grid';
+import { acquireLock } from '../../infrastructure/advisory-locks.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
-import { acquireLock } from '../streets/advisory-locks.ts';
 import type { GlowFilter } from './glow-filter.ts';
 import { loadGlowTiles, saveGlowTiles } from './glow-tiles.ts';
 import { loadSurroundingSegments } from './published-segments.ts';

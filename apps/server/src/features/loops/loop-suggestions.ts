@@ -8,7 +8,7 @@ import { createKeyedQueue } from '../../infrastructure/keyed-queue.ts';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limit.ts';
 import { loadRoutingTile } from './routing-tiles.ts';
 
-const SEARCH_RATE_LIMIT: RateLimit = { name: 'loop-searches', maxCount: 20, windowSeconds: 60 };
+const SEARCH_RATE_LIMIT: RateLimit = { name: 'loop searches', maxCount: 20, windowSeconds: 60 };
 /** Longer searches have a queue of their own, so they never delay a short one. */
 const MAX_SHORT_SEARCH_METERS = 15_000;
 

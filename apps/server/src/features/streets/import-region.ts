@@ -1,12 +1,13 @@
 import { listRecordTileIds } from '@streetglow/street-graph/edges/record-tiles';
 import type { MapRecord } from '@streetglow/street-graph/map-records';
 import { sql } from 'kysely';
+import { acquireLock } from '../../infrastructure/advisory-locks.ts';
 import { ConfigurationError } from '../../infrastructure/command.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { rematchGlowTilesJob } from '../glow/glow-jobs.ts';
 import { insertRegionPlaces } from '../places/region-places.ts';
-import { acquireLock, STREET_TILES_LOCK } from './advisory-locks.ts';
+import { STREET_TILES_LOCK } from './street-tiles.ts';
 import { rebuildStreetTiles, type ImportProgress } from './tile-building.ts';
 
 type MapRecords = Iterable<MapRecord> | AsyncIterable<MapRecord>;

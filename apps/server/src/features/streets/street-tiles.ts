@@ -6,6 +6,9 @@ import type { SegmentShape, SegmentTile } from '@streetglow/street-graph/segment
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../infrastructure/database.ts';
 
+/** Matching holds this lock shared. An import takes it before committing, so no match spans the change of streets. */
+export const STREET_TILES_LOCK = 'street-tiles';
+
 /** Holds a few large cities. */
 const MAX_GRAPH_CACHE_BYTES = 128 * 1024 * 1024;
 

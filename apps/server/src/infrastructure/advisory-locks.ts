@@ -1,8 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../../infrastructure/database.ts';
-
-/** Matching holds this lock shared. An import takes it before committing, so no match spans the change of streets. */
-export const STREET_TILES_LOCK = 'street-tiles';
+import type { Database } from './database.ts';
 
 /** Waits for the named lock, and holds it until the transaction ends. */
 export async function acquireLock(transaction: Database, lockName: string): Promise<void> {
