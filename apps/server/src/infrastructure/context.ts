@@ -18,7 +18,7 @@ export type ServerSettings = {
   contactEmail: string;
   glowMinUsers: number;
   isLiveShareEnabled: boolean;
-  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** The limit per user, or per IP address before sign-in. */
   maxRequestsPerMinute: number;

@@ -3,11 +3,11 @@ import { startTestServer } from '../../test/test-server.ts';
 import { createTestUser } from '../../test/test-users.ts';
 import { createLogger } from './logger.ts';
 
-const logLines = [];
+const logLines: string[] = [];
 const logger = createLogger('info', { write: (line) => logLines.push(line) });
 const server = await startTestServer({ logger, settings: { maxRequestsPerMinute: 20 } });
 
-function postJson(path, body) {
+function postJson(path: string, body: string) {
   return fetch(server.url + path, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
 }
 

@@ -1,15 +1,15 @@
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import type { SMTPServerOptions } from 'smtp-server';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { startSmtpServer } from '../../test/test-smtp.ts';
 import { createSmtpMailer } from './mailer.ts';
 
 const mail = { to: 'sam@example.com', subject: 'Your code', text: 'The code is 123456.' };
 
-async function startSmtpServer(options) {
-  const smtpServer = new SMTPServer({ disabledCommands: ['STARTTLS'], authOptional: true, ...options });
-  await new Promise((resolve) => smtpServer.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-  return `smtp://127.0.0.1:${smtpServer.server.address().port}`;
+async function startSmtpServerForTest(options: SMTPServerOptions) {
+  const { url, close } = await startSmtpServer(options);
+  onTestFinished(close);
+  return url;
 }
 
 function createMailer(url: string, isTlsRequired = false) {
@@ -18,7 +18,7 @@ function createMailer(url: string, isTlsRequired = false) {
 
 it('sends no credentials to a server without STARTTLS when TLS is required', async () => {
   const onAuth = vi.fn((_credentials, _session, callback) => callback(null, { user: 'streetglow' }));
-  const smtpUrl = await startSmtpServer({ allowInsecureAuth: true, onAuth });
+  const smtpUrl = await startSmtpServerForTest({ allowInsecureAuth: true, onAuth });
 
   const result = createMailer(smtpUrl.replace('//', '//streetglow:password@'), true).sendMail(mail);
 
@@ -27,10 +27,10 @@ it('sends no credentials to a server without STARTTLS when TLS is required', asy
 });
 
 it('delivers a mail over SMTP', async () => {
-  const receivedMails = [];
-  const smtpUrl = await startSmtpServer({
+  const receivedMails: object[] = [];
+  const smtpUrl = await startSmtpServerForTest({
     async onData(stream, session, callback) {
-      receivedMails.push({ to: session.envelope.rcptTo[0].address, content: await text(stream) });
+      receivedMails.push({ to: session.envelope.rcptTo[0]?.address, content: await text(stream) });
       callback();
     },
   });
@@ -41,7 +41,9 @@ it('delivers a mail over SMTP', async () => {
 });
 
 it('rejects when the SMTP server refuses the recipient', async () => {
-  const smtpUrl = await startSmtpServer({ onRcptTo: (_address, _session, callback) => callback(new Error('unknown')) });
+  const smtpUrl = await startSmtpServerForTest({
+    onRcptTo: (_address, _session, callback) => callback(new Error('unknown')),
+  });
 
   const result = createMailer(smtpUrl).sendMail(mail);
 
