@@ -1,6 +1,13 @@
 import { SmartCoercionHandlerPlugin } from '@orpc/json-schema';
 import { OpenAPIHandler } from '@orpc/openapi/fetch';
-import { implement, ORPCError } from '@orpc/server';
+import {
+  implement,
+  ORPCError,
+  type AnyProcedure,
+  type AnySchema,
+  type ErrorMap,
+  type ProcedureContract,
+} from '@orpc/server';
 import { contract } from '@streetglow/api/contract';
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
@@ -13,7 +20,7 @@ export function createFakeApi() {
   const handlers = new Map<string, (input: unknown) => unknown>();
   const calls: { name: string; input: unknown }[] = [];
 
-  function implementProcedure(name: string, procedure) {
+  function implementProcedure(name: string, procedure: ProcedureContract<AnySchema, AnySchema, ErrorMap>) {
     return implement(procedure).handler(({ input }) => {
       calls.push({ name, input });
       const handler = handlers.get(name);
@@ -22,7 +29,7 @@ export function createFakeApi() {
     });
   }
 
-  const router = {};
+  const router: Record<string, AnyProcedure> = {};
   for (const [groupName, group] of Object.entries(contract)) {
     for (const [procedureName, procedure] of Object.entries(group)) {
       const name = `${groupName}.${procedureName}`;
@@ -32,7 +39,7 @@ export function createFakeApi() {
   const requestHandler = new OpenAPIHandler(router, { plugins: [new SmartCoercionHandlerPlugin()] });
 
   return {
-    setHandler(name: string, handler: (input) => unknown) {
+    setHandler(name: string, handler: (input: unknown) => unknown) {
       handlers.set(name, handler);
     },
     setError(name: string, errorCode: string) {
