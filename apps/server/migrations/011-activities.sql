@@ -29,7 +29,8 @@ create index on activities (user_id, started_at);
 create table track_point_batches (
   activity_id uuid not null references activities on delete cascade,
   batch_index integer not null,
-  recorded_at_ms bigint[] not null,
+  -- The first point's Unix time, then each point's difference from the previous one. Unlike times, these compress.
+  recorded_at_deltas_ms bigint[] not null,
   lat double precision[] not null,
   lon double precision[] not null,
   accuracy_meters real[] not null,

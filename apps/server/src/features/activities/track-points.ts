@@ -17,7 +17,7 @@ export async function insertTrackPointBatch(
     .values({
       activityId,
       batchIndex,
-      recordedAtMs: points.map((point) => point.recordedAt),
+      recordedAtDeltasMs: points.map((point, index) => point.recordedAt - (points[index - 1]?.recordedAt ?? 0)),
       lat: points.map((point) => point.lat),
       lon: points.map((point) => point.lon),
       accuracyMeters: points.map((point) => toSinglePrecision(point.accuracyMeters)),
@@ -69,8 +69,11 @@ export async function loadTrackPointBatch(
 }
 
 function toTrackPoints(batch: Selectable<Tables['trackPointBatches']>): TrackPoint[] {
-  return batch.recordedAtMs.map((recordedAt, index) => ({
-    recordedAt: Number(recordedAt),
+  const times: number[] = [];
+  for (const deltaMs of batch.recordedAtDeltasMs) times.push((times.at(-1) ?? 0) + Number(deltaMs));
+
+  return times.map((recordedAt, index) => ({
+    recordedAt,
     lat: batch.lat[index]!,
     lon: batch.lon[index]!,
     accuracyMeters: batch.accuracyMeters[index] ?? null,
