@@ -25,6 +25,10 @@ test('map: glow, streets and layers', async ({ user, openPhone, captureScreen })
   await waitForGlow(phone);
   await captureScreen('map', 'filled');
 
+  await page.getByRole('button', { name: 'Highlight my activities' }).click();
+  await captureScreen('map', 'own-routes');
+  await page.getByRole('button', { name: 'Stop highlighting my activities' }).click();
+
   const restoreRequests = await phone.failRequests('/glow/nearest');
   await pressBrightestStreet(phone);
   await expect(page.getByText('Couldn’t load this street')).toBeVisible();

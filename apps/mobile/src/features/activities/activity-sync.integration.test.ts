@@ -9,7 +9,7 @@ import type { TestPhone } from '../../../test/test-phone.ts';
 import { deleteActivity, saveActivity, setActivityTitle, setTraceVisibility } from './activity-actions.ts';
 import { downloadActivityChanges } from './activity-sync.ts';
 import { listSavedActivities, writeActivity } from './local-activities.ts';
-import { insertTrackPoint } from './local-track-points.ts';
+import { insertTrackPoints } from './local-track-points.ts';
 import { loadTrackPoints } from './track-point-loading.ts';
 
 const server = await startTestServer();
@@ -26,7 +26,7 @@ function storeFinishedActivity(phone: TestPhone): string {
   const { upload, points } = buildTestActivity();
   const { statistics } = analyzeActivity({ ...upload, points });
   writeActivity(phone, { ...upload, source: 'recorded', statistics, routePreview: [] }, 'finished');
-  for (const point of points) insertTrackPoint(phone.platform.database, upload.id, point);
+  insertTrackPoints(phone.platform.database, upload.id, points);
   return upload.id;
 }
 

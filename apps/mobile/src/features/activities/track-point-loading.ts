@@ -2,7 +2,7 @@ import { countBatches, type Activity } from '@streetglow/api/contracts/activitie
 import type { TrackPoint } from '@streetglow/core/activity';
 import type { UserServices } from '../../data/services.ts';
 import { findActivityState } from './local-activities.ts';
-import { insertTrackPoint, readTrackPoints } from './local-track-points.ts';
+import { insertTrackPoints, readTrackPoints } from './local-track-points.ts';
 import { CHUNK_POINT_COUNT, yieldToEventLoop } from './yield-to-event-loop.ts';
 
 export async function readTrackPointsInPages({ platform }: UserServices, activityId: string): Promise<TrackPoint[]> {
@@ -27,7 +27,7 @@ export async function loadTrackPoints(services: UserServices, { id, pointCount }
     const batch = await services.api.activities.getTrackPoints({ id, batchIndex });
     // The activity can be deleted during the request.
     if (findActivityState(services, id) === 'saved') {
-      database.runTransaction(() => batch.forEach((point) => insertTrackPoint(database, id, point)));
+      database.runTransaction(() => insertTrackPoints(database, id, batch));
     }
     points.push(...batch);
   }

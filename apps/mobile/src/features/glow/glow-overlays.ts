@@ -47,3 +47,19 @@ export function buildDimmedGlowOverlays(polylines: readonly GlowPolyline[]): Map
     width: glowStyles[level].line.width,
   }));
 }
+
+function isPopularLine({ color }: MapPolyline): boolean {
+  return glowStyles.some(({ line, halo }) => halo && line.color === color);
+}
+
+/** Orders `overlays` above the lower glow levels and below those that have a halo, so popular streets stay visible. */
+export function insertBelowPopularLines(
+  glowOverlays: readonly MapPolyline[],
+  overlays: readonly MapPolyline[],
+): MapPolyline[] {
+  return [
+    ...glowOverlays.filter((overlay) => !isPopularLine(overlay)),
+    ...overlays,
+    ...glowOverlays.filter(isPopularLine),
+  ];
+}

@@ -13,7 +13,7 @@ export function formatNoGlowHint(filter: GlowFilter, minUserCount: number): { ti
   const { glowName, noun, presentTense } = WORDS_BY_FILTER[filter];
   return {
     title: `No ${glowName} here yet`,
-    message: `A street lights up once ${minUserCount} different people ${presentTense} it. Record a ${noun} to get it started.`,
+    message: `A street lights up once ${minUserCount} different people ${presentTense} it. Your next ${noun} counts.`,
   };
 }
 

@@ -69,6 +69,7 @@ export function HistoryList({ download }: { download: HistoryDownload }): ReactN
     <EmptyState
       icon={ACTIVITY_TYPE_ICONS[type]}
       title={`No ${type}s yet`}
+      message={`Record or import a ${type}, and it will appear here.`}
       secondaryAction={{ label: 'Show all activities', onPress: () => changeFilter('all') }}
     />
   );

@@ -127,7 +127,7 @@ describe('a link to a friend', () => {
 
 it('returns from a linked Nearby screen to the Map below it', async () => {
   await renderLiveMap([LOCATION], '/nearby?lat=52.5&lon=13.4');
-  await pressButton(/^Lucía P\..*Running now/);
+  await pressButton(/Lucía P\. Running now/);
   await screen.findByRole('heading', { name: 'Lucía P.' });
   expect(router.canGoBack()).toBe(false);
 });

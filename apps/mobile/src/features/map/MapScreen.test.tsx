@@ -2,6 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { DAY_MS } from '@streetglow/core/clock';
 import { offsetCoordinate } from '@streetglow/core/geometry';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { remountApp, renderApp } from '../../../test/render-app.tsx';
 import { storeTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
 import {
@@ -138,6 +139,21 @@ describe('street selection', () => {
 });
 
 describe('layers', () => {
+  it.each([
+    { buttonNames: [], expectedTopId: /^glow:/ },
+    { buttonNames: ['Highlight my activities'], expectedTopId: /^own-trace:/ },
+  ])(
+    'draws $expectedTopId on top of a popular street after pressing $buttonNames',
+    async ({ buttonNames, expectedTopId }) => {
+      const app = await createMapTestApp();
+      app.fakeApi.setHandler('glow.list', () => [{ ...TEST_GLOW[0], intensity: 1 }]);
+      storeTestActivity(app, { hasLocalPoints: false });
+      await renderGlowingMap(app);
+      for (const name of buttonNames) await pressButton(name);
+      expect(listPolylineIds(app).at(-1)).toMatch(expectedTopId);
+    },
+  );
+
   it('draws only own routes of the selected type', async () => {
     const app = await createMapTestApp();
     storeTestActivity(app, { type: 'run', hasLocalPoints: false });

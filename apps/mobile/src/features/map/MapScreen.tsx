@@ -1,4 +1,5 @@
 import type { Coordinate } from '@streetglow/core/geometry';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import type { Place } from '../../data/place-search.ts';
 import { useServices } from '../../data/services.ts';
 import type { MapHandle, MapMarker } from '../../platform/map.ts';
 import { Banner } from '../../ui/Banner.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { mapColors } from '../../ui/tokens.ts';
 import { FriendDetails } from '../live/FriendDetails.tsx';
@@ -22,6 +24,7 @@ import { MAP_HEADER_HEIGHT, MapHeader } from './header/MapHeader.tsx';
 import { createPositionMarker, createSelectionMarker } from './map-markers.tsx';
 import { findStreetSelection, getSelectionLabel, type MapSelection } from './map-selection.ts';
 import { offsetFromPosition } from './marker-displacement.ts';
+import { HighlightTracesButton } from './panel/HighlightTracesButton.tsx';
 import { LocationNotice } from './panel/LocationNotice.tsx';
 import { MapActions } from './panel/MapActions.tsx';
 import { MAP_PANEL_HEIGHT, MapPanel } from './panel/MapPanel.tsx';
@@ -46,10 +49,11 @@ export function MapScreen(): ReactNode {
   const [settings, updateSettings] = useMapSettings();
   const [selection, setSelection] = useState<MapSelection | FriendSelection | null>(null);
   const [isHintDismissed, setIsHintDismissed] = useState(false);
+  const [areTracesHighlighted, setAreTracesHighlighted] = useState(false);
   const { position, issue: locationIssue, requestLocation, dismissIssue } = useMapLocation();
   const camera = useMapCamera(mapRef, position);
   const frame = useMapFrame(camera.region, { top: insets.top + MAP_HEADER_HEIGHT, bottom: MAP_PANEL_HEIGHT });
-  const { polylines, glow } = useMapPolylines(frame.visibleRegion, settings);
+  const { polylines, glow, hasOwnTraces } = useMapPolylines(frame.visibleRegion, settings, areTracesHighlighted);
   const pins = useMapPins(frame, camera, settings);
   const selectedFriendId = selection?.kind === 'friend' ? selection.friendId : null;
   const selectFriend = useCallback((friendId: string) => setSelection({ kind: 'friend', friendId }), []);
@@ -104,6 +108,15 @@ export function MapScreen(): ReactNode {
     clearSelection();
   }
 
+  const floatingButtons = (
+    <>
+      {hasOwnTraces && (
+        <HighlightTracesButton isHighlighted={areTracesHighlighted} onChange={setAreTracesHighlighted} />
+      )}
+      <IconButton icon={LocateFixed} label="Show my location" onPress={showPosition} />
+    </>
+  );
+
   return (
     <View style={styles.screen} onLayout={frame.handleLayout}>
       <MapView
@@ -132,13 +145,13 @@ export function MapScreen(): ReactNode {
         {isGlobalView && !position && !locationIssue && (
           <Banner
             tone="neutral"
-            message="Find routes near you."
+            message="Find routes nearby"
             action={{ label: 'Use my location', onPress: showPosition }}
           />
         )}
         <FailedPinBanner />
       </MapHeader>
-      <MapPanel hasLegend={hasGlow && !selection} onLocate={showPosition}>
+      <MapPanel hasLegend={hasGlow && !selection && !locationIssue} floatingButtons={floatingButtons}>
         {selection?.kind === 'street' && (
           <StreetDetails area={selection.target} filter={settings.filter} onClose={clearSelection} />
         )}

@@ -18,8 +18,8 @@ const MAX_OVERLAY_COUNT = 30;
 /** The first coordinate of an encoded polyline is never longer. */
 const ENCODED_COORDINATE_LENGTH = 12;
 
-/** Thinner than every glow line and translucent, so that the glow under a route stays visible. */
-const LINE_STYLE: LineStyle = { color: `${colors.ownTrace}B3`, width: 1.25 };
+/** Thinner than a single activity's trace, so that several routes do not dominate the glow. */
+const LINE_STYLE: LineStyle = { color: colors.ownTrace, width: 1.5 };
 
 /** Returns the extents of the newest `limit` saved activities that have a route. */
 export function listTraceExtents({ platform, userId }: UserServices, limit = MAX_EXTENT_COUNT): TraceExtent[] {

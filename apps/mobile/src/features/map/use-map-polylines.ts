@@ -8,10 +8,19 @@ import { useGlowOverlays, type GlowLayer } from '../glow/use-glow-overlays.ts';
 import { buildOwnTraceOverlays, listTraceExtents } from './own-traces.ts';
 import type { MapSettings } from './use-map-settings.ts';
 
+type MapPolylines = {
+  polylines: MapPolyline[];
+  /** Null while its layer is hidden. */
+  glow: GlowLayer | null;
+  hasOwnTraces: boolean;
+};
+
+const HIGHLIGHTED_TRACE_WIDTH = 3;
+
 /** Stores each fetched glow for offline use. An empty area does not replace it. */
-function useGlowLayer(region: MapRegion, { filter, isGlowVisible }: MapSettings): GlowLayer | null {
+function useGlowLayer(region: MapRegion, { filter, isGlowVisible }: MapSettings, isDimmed: boolean): GlowLayer | null {
   const services = useUserServices();
-  const glow = useGlowOverlays(isGlowVisible ? region : null, filter);
+  const glow = useGlowOverlays(isGlowVisible ? region : null, filter, { isDimmed });
   const fetchedSnapshot = glow.isFromStorage ? null : glow.snapshot;
 
   useEffect(() => {
@@ -32,14 +41,25 @@ function useOwnTraceOverlays(region: MapRegion, { filter, areOwnTracesVisible }:
   }, [services, extents, region, filter, areOwnTracesVisible]);
 }
 
-/** `glow` is null while its layer is hidden. */
+/** Own traces lie under popular streets. While highlighted, they lie on top and the glow is dimmed. */
 export function useMapPolylines(
   region: MapRegion,
   settings: MapSettings,
-): { polylines: MapPolyline[]; glow: GlowLayer | null } {
-  const glow = useGlowLayer(region, settings);
-  const glowOverlays = glow?.overlays;
+  shouldHighlightTraces: boolean,
+): MapPolylines {
   const traceOverlays = useOwnTraceOverlays(region, settings);
-  const polylines = useMemo(() => [...(glowOverlays ?? []), ...traceOverlays], [glowOverlays, traceOverlays]);
-  return { polylines, glow };
+  const hasOwnTraces = traceOverlays.length > 0;
+  const isHighlighted = shouldHighlightTraces && hasOwnTraces;
+  const glow = useGlowLayer(region, settings, isHighlighted);
+  const glowOverlays = glow?.overlays;
+
+  const polylines = useMemo(() => {
+    if (!isHighlighted) return insertBelowPopularLines(glowOverlays ?? [], traceOverlays);
+    return [
+      ...(glowOverlays ?? []),
+      ...traceOverlays.map((overlay) => ({ ...overlay, width: HIGHLIGHTED_TRACE_WIDTH })),
+    ];
+  }, [glowOverlays, traceOverlays, isHighlighted]);
+
+  return { polylines, glow, hasOwnTraces };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { finishActivity, ROUTE_ORIGIN } from '../../../test/test-recording.ts';
@@ -17,8 +17,9 @@ describe('before Start', () => {
     [31, 'Weak GPS'],
   ])('reports an accuracy of %d m as "%s"', async (accuracyMeters, expectedText) => {
     const app = await createTestApp();
-    await app.platform.location.setPosition({ ...ROUTE_ORIGIN, accuracyMeters });
     await renderApp(app, '/record');
+    await waitFor(() => expect(app.platform.location.getWatcherCount()).toBe(1));
+    await act(() => app.platform.location.setPosition({ ...ROUTE_ORIGIN, accuracyMeters }));
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 

@@ -4,7 +4,7 @@ import type { UserServices } from '../../data/services.ts';
 import type { LocalDatabase } from '../../platform/local-database.ts';
 import type { StepSample } from '../../platform/step-counter.ts';
 import { writeActivity } from '../activities/local-activities.ts';
-import { insertTrackPoint, readTrackPoints } from '../activities/local-track-points.ts';
+import { insertTrackPoints, readTrackPoints } from '../activities/local-track-points.ts';
 import { createLiveTrack } from './live-track.ts';
 import { isPaused, type Checkpoint, type Recording, type RecordingInterval } from './recording.ts';
 
@@ -50,7 +50,7 @@ export function writeRecording(services: UserServices, recording: Recording): Ch
   database.runTransaction(() => {
     if (!checkpoint) deleteSensorData(database, activityId);
     if (intervals !== checkpoint?.intervals) writeState(services, recording);
-    for (const point of track.points.slice(checkpoint?.pointCount)) insertTrackPoint(database, activityId, point);
+    insertTrackPoints(database, activityId, track.points.slice(checkpoint?.pointCount));
     for (const sample of stepSamples.slice(checkpoint?.stepSampleCount)) writeStepSample(database, activityId, sample);
   });
   return { intervals, pointCount: track.points.length, stepSampleCount: stepSamples.length };
@@ -67,7 +67,7 @@ export function writeFinishedActivity(
     writeState(services, recording);
     writeActivity(services, activity, 'finished');
     deleteSensorData(database, activity.id);
-    for (const point of points) insertTrackPoint(database, activity.id, point);
+    insertTrackPoints(database, activity.id, points);
   });
 }
 

@@ -1,25 +1,23 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/IconButton.tsx';
 import { MaxFontScaleContext } from '../../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../../../ui/tokens.ts';
 import { GlowLegend } from '../../glow/GlowLegend.tsx';
 
-type MapPanelProps = { hasLegend: boolean; onLocate: () => void; children: ReactNode };
+type MapPanelProps = { hasLegend: boolean; floatingButtons: ReactNode; children: ReactNode };
 
 const MIN_SHEET_HEIGHT = 80;
 
 /** The height with nothing selected. The map's padding stays at it, because a change would move the camera. */
 export const MAP_PANEL_HEIGHT = MIN_SHEET_HEIGHT + spacing.md + sizes.touchTarget;
 
-/** The bottom sheet, with the legend and the locate button floating above it. */
-export function MapPanel({ hasLegend, onLocate, children }: MapPanelProps): ReactNode {
+/** The bottom sheet, with the legend and `floatingButtons` above it. */
+export function MapPanel({ hasLegend, floatingButtons, children }: MapPanelProps): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.floatingRow}>
         {hasLegend && <GlowLegend />}
-        <IconButton icon={LocateFixed} label="Show my location" onPress={onLocate} style={styles.locateButton} />
+        <View style={styles.buttons}>{floatingButtons}</View>
       </View>
       <View style={styles.sheet}>
         <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>{children}</MaxFontScaleContext>
@@ -32,11 +30,12 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', left: 0, right: 0, bottom: 0, gap: spacing.md, pointerEvents: 'box-none' },
   floatingRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  locateButton: { marginLeft: 'auto' },
+  buttons: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
   sheet: {
     minHeight: MIN_SHEET_HEIGHT,
     paddingHorizontal: spacing.screenMargin,

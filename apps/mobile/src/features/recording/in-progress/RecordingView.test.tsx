@@ -48,7 +48,8 @@ describe('the map', () => {
   });
 
   it('keeps its glow when the runner enters another area offline', async () => {
-    const app = await createRecordingApp();
+    const app = await createTestApp();
+    await startRecording(app, 'run');
     app.fakeApi.setHandler('glow.list', () => TEST_GLOW);
     await renderApp(app, '/record');
     await dragMapTo(app, buildFix(app, 0));
