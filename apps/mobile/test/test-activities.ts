@@ -12,7 +12,7 @@ import { getTrimSettings } from '../src/data/account.ts';
 import { notifyLocalChange } from '../src/data/local-data.ts';
 import type { UserServices } from '../src/data/services.ts';
 import { writeActivity } from '../src/features/activities/local-activities.ts';
-import { insertTrackPoint } from '../src/features/activities/local-track-points.ts';
+import { insertTrackPoints } from '../src/features/activities/local-track-points.ts';
 
 export const TEST_ROUTE_START: Coordinate = { lat: 52.52, lon: 13.404 };
 
@@ -72,7 +72,7 @@ export function storeTestActivity(
   const { activity, points } = buildTestActivity(services, options);
   database.runTransaction(() => {
     writeActivity(services, activity, state);
-    if (hasLocalPoints) points.forEach((point) => insertTrackPoint(database, activity.id, point));
+    if (hasLocalPoints) insertTrackPoints(database, activity.id, points);
   });
   notifyLocalChange(services, 'activities');
   return { activity, points };
