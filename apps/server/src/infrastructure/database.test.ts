@@ -27,6 +27,12 @@ async function reconnectDatabase() {
   await reconnection.promise;
 }
 
+it('turns the JIT compiler off', async () => {
+  const { rows } = await server.context.pool.query('show jit');
+
+  expect(rows).toEqual([{ jit: 'off' }]);
+});
+
 it('answers a request that loses its connection with an error that the app retries', async () => {
   const { error } = await interruptUpload();
 

@@ -26,7 +26,12 @@ export function createPool(
   logger: Logger,
   maxConnectionCount = DEFAULT_MAX_CONNECTION_COUNT,
 ): Pool {
-  const pool = new Pool({ ...createConnectionOptions(databaseUrl), max: maxConnectionCount });
+  const pool = new Pool({
+    ...createConnectionOptions(databaseUrl),
+    max: maxConnectionCount,
+    // The access rules raise a query's estimated cost above `jit_above_cost`. Compiling takes far longer than running it.
+    onConnect: (client) => client.query('set jit = off'),
+  });
   // Without both listeners, a lost connection is an uncaught exception. The pool replaces the connection.
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
   pool.on('error', logError);
