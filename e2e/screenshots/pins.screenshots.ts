@@ -110,12 +110,18 @@ test('pin states', async ({ user, createUser, openPhone, captureScreen }) => {
   const phone = await openPhone(user, { path: `/pin/${randomUUID()}`, isOnline: false });
   const { page } = phone;
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen('pin', 'error');
+  await captureScreen('pin', 'offline');
 
+  const restoreRequests = await phone.failRequests('/posts', 503);
   const releaseRequests = await phone.holdRequests('/posts');
   await phone.setOnline(true);
   await captureScreen('pin', 'loading');
   releaseRequests();
+  await expect(page.getByText('Couldn’t load this pin')).toBeVisible();
+  await captureScreen('pin', 'error');
+
+  restoreRequests();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('Pin not available')).toBeVisible();
   await captureScreen('pin', 'unavailable');
 

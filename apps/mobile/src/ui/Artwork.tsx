@@ -7,14 +7,12 @@ import { colors, spacing } from './tokens.ts';
 type ArtworkProps = {
   /** A bundled image. */
   source: number;
-  /** Darkens more of the top edge, for controls that float over it. */
-  isUnderHeader?: boolean;
   /** Decorative views, drawn above the image's bottom edge. */
   children?: ReactNode;
 };
 
 /** An illustration that fills the free height of a full-bleed `ScrollScreen` and fades into the content below. */
-export function Artwork({ source, isUnderHeader = false, children }: ArtworkProps): ReactNode {
+export function Artwork({ source, children }: ArtworkProps): ReactNode {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.container}>
@@ -24,8 +22,8 @@ export function Artwork({ source, isUnderHeader = false, children }: ArtworkProp
           <Defs>
             <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
               <Stop offset={0} stopColor={colors.background} stopOpacity={0.9} />
-              <Stop offset={isUnderHeader ? 0.16 : 0.07} stopColor={colors.background} stopOpacity={0.8} />
-              <Stop offset={isUnderHeader ? 0.32 : 0.22} stopColor={colors.background} stopOpacity={0} />
+              <Stop offset={0.07} stopColor={colors.background} stopOpacity={0.8} />
+              <Stop offset={0.22} stopColor={colors.background} stopOpacity={0} />
               <Stop offset={0.78} stopColor={colors.background} stopOpacity={0} />
               <Stop offset={0.99} stopColor={colors.background} stopOpacity={1} />
             </LinearGradient>

@@ -53,7 +53,7 @@ export function ArchiveView({ archive }: { archive: ExportArchive }): ReactNode 
         icon={FileArchive}
         iconColor="success"
         title="Your export is ready"
-        message="Save it before you leave this screen."
+        message="Save it before you leave."
       />
       <SensitiveDataNotice />
     </ScrollScreen>

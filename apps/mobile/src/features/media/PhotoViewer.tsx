@@ -4,6 +4,7 @@ import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { Header } from '../../ui/Header.tsx';
+import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { colors } from '../../ui/tokens.ts';
 import { Photo } from './Photo.tsx';
 
@@ -27,6 +28,7 @@ export function PhotoViewer({ isVisible, source, onClose }: PhotoViewerProps): R
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
         <Header isFloating leading="close" onLeadingPress={onClose} />
         <ZoomablePhoto source={source} />
+        <StatusBarScrim />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -51,7 +51,7 @@ export function LocationStep({ onComplete }: StepProps): ReactNode {
     <PermissionStep
       artworkSource={require('../../../assets/onboarding-location.webp')}
       topic="Location"
-      title={'Press Start,\npocket your phone'}
+      title={'Press Start,\npocket your\u00a0phone'}
       description={`${DISCLOSURE}\n${PROMPT_ADVICE}`}
       warning={getLocationWarning(status, backgroundStatus)}
       requestAccess={() => requestLocationAccess(services)}

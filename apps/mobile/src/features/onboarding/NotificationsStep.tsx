@@ -21,7 +21,7 @@ export function NotificationsStep({ onComplete }: StepProps): ReactNode {
       artworkSource={require('../../../assets/onboarding-notifications.webp')}
       artworkOverlay={<ExampleNotification />}
       topic="Notifications"
-      title={'Know when\nfriends head out'}
+      title={'Know when\nfriends head\u00a0out'}
       description="Get a notification for a message, a friend request or a friend going live. Nothing else."
       warning={status === 'granted' ? null : WARNING}
       requestAccess={async () => (await requestPermission(services, 'notifications')) === 'granted'}

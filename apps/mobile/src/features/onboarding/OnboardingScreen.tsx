@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
+import { sizes } from '../../ui/tokens.ts';
 import { useAndroidBack } from '../../ui/use-android-back.ts';
 import { useUpdateSetting } from '../account/use-update-setting.ts';
 import { LocationStep } from './LocationStep.tsx';
@@ -28,6 +30,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <View style={styles.screen}>
       <CurrentStep onComplete={completeStep} />
+      <StatusBarScrim extraHeight={2 * sizes.header} />
       <OnboardingHeader
         stepIndex={stepIndex}
         stepCount={STEPS.length}

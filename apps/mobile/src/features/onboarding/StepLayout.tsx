@@ -29,9 +29,7 @@ export function StepLayout({
   useAnnouncement(`${topic}. ${title}`);
   return (
     <ScrollScreen isFullBleed footer={footer}>
-      <Artwork source={artworkSource} isUnderHeader>
-        {artworkOverlay}
-      </Artwork>
+      <Artwork source={artworkSource}>{artworkOverlay}</Artwork>
       <View style={styles.content}>
         <Text variant="control" color="accent" style={styles.topic}>
           {topic}

@@ -10,7 +10,7 @@ export function LocateErrorBanner({ status }: { status: LocateResult['status'] |
   const permissionStatus = usePermissionStatus('location');
 
   if (status === 'unavailable') {
-    return <Banner icon={LocateOff} message="Couldn’t find you. Search, or press and hold the map." />;
+    return <Banner icon={LocateOff} message="Couldn’t find you" />;
   }
   if (status !== 'notPermitted' || permissionStatus === 'granted') return null;
   return (

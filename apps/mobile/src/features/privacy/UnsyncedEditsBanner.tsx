@@ -24,7 +24,7 @@ export function UnsyncedEditsBanner({ edits }: { edits: readonly Upload<unknown>
     <Banner
       icon={CloudAlert}
       tone="danger"
-      message="Upload failed. Earlier routes aren’t updated yet."
+      message="Couldn’t update your earlier routes"
       action={{ label: 'Retry', onPress: () => runWrite(retryFailedEdits) }}
     />
   );

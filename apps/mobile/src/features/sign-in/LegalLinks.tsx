@@ -15,7 +15,7 @@ export function LegalLinks(): ReactNode {
       <View style={[styles.row, styles.links]}>
         <WebLink label="Terms" url={`${apiUrl}/terms`} />
         <Text variant="footnote" color="textSecondary">
-          {' and '}
+          {'and '}
         </Text>
         <WebLink label="Privacy Policy" url={`${apiUrl}/privacy`} />
       </View>
