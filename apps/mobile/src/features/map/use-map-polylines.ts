@@ -3,6 +3,7 @@ import { useLocalData } from '../../data/local-data.ts';
 import { useUserServices } from '../../data/services.ts';
 import { tryWriteStoredValue } from '../../data/stored-values.ts';
 import type { MapPolyline, MapRegion } from '../../platform/map.ts';
+import { insertBelowPopularLines } from '../glow/glow-overlays.ts';
 import { getGlowStorageKey } from '../glow/glow-queries.ts';
 import { useGlowOverlays, type GlowLayer } from '../glow/use-glow-overlays.ts';
 import { buildOwnTraceOverlays, listTraceExtents } from './own-traces.ts';

@@ -16,7 +16,7 @@ export function PersonalBestBadges({ activityId }: { activityId: string }): Reac
   return (
     <View style={styles.badges}>
       {personalBests.map(({ label }) => (
-        <Badge key={label} icon={Trophy} tone="accent" label={`Your fastest ${label}`} />
+        <Badge key={label} icon={Trophy} tone="accent" label={`Fastest ${label}`} />
       ))}
     </View>
   );

@@ -18,6 +18,9 @@ type RouteMapProps = { activity: Activity; isInteractive: boolean; legendBottom:
 /** Translucent, because the preview does not tell visible parts from hidden ones. */
 const PREVIEW_STYLE = { color: `${colors.ownTrace}80`, width: traceStyles.own.width };
 
+/** Keeps the route between the header's buttons, which float over the Summary's map. */
+const HERO_WIDTH_FACTOR = 1.45;
+
 /** The owner's view of a route. It fills its parent. */
 export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProps): ReactNode {
   const { MapView } = useUserServices().platform;
@@ -39,8 +42,8 @@ export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProp
   return (
     <>
       <MapView
-        initialRegion={region}
-        padding={{ top: insets.top + spacing.sm, right: 0, bottom: legendBottom + spacing.sm, left: 0 }}
+        initialRegion={isInteractive ? region : { ...region, lonDelta: region.lonDelta * HERO_WIDTH_FACTOR }}
+        padding={{ top: insets.top + spacing.sm, right: 0, bottom: legendBottom + spacing.xl, left: 0 }}
         isInteractive={isInteractive}
         polylines={polylines}
         circles={NO_CIRCLES}

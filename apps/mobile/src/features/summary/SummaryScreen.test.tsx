@@ -145,7 +145,7 @@ describe('notices', () => {
 it('marks only the distances over which no other run was faster', async () => {
   storeTestActivity(app, { statistics: { bestEfforts: [{ distanceMeters: 1000, durationSeconds: 180 }] } });
   await renderSummary({ lengthMeters: 5500 });
-  expect(screen.getByText(/^Your fastest/)).toHaveTextContent('Your fastest 5 km');
+  expect(screen.getByText(/^Fastest/)).toHaveTextContent('Fastest 5 km');
 });
 
 describe('route', () => {
