@@ -18,3 +18,11 @@ it('collapses the jitter of a standstill into one sample', () => {
 it('assigns samples near a pole to no tile', () => {
   expect(splitSamplesByTile([{ lat: 89.9999, lon: 0 }]).size).toBe(0);
 });
+
+it('splits more than 500 samples in one tile into overlapping sequences', () => {
+  const samples = Array.from({ length: 600 }, () => ({ ...ORIGIN }));
+
+  const [sequences] = splitSamplesByTile(samples).values();
+
+  expect(sequences!.map((sequence) => sequence.length)).toEqual([500, 110]);
+});

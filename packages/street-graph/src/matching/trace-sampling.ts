@@ -8,6 +8,10 @@ export const SAMPLE_SPACING_METERS = 20;
 /** A tile matches this much of a trace beyond its border, so the path is settled where it enters. */
 const TILE_OVERLAP_METERS = 100;
 
+/** Matching holds the searches of a whole sequence in memory, and laps within one tile can be arbitrarily long. */
+const MAX_SEQUENCE_SAMPLE_COUNT = 500;
+const SEQUENCE_OVERLAP_SAMPLE_COUNT = (2 * TILE_OVERLAP_METERS) / SAMPLE_SPACING_METERS;
+
 const ORIGIN: PlanarPoint = { x: 0, y: 0 };
 
 type SampleWindow = { centroid: Coordinate; end: Coordinate; nextIndex: number };
@@ -61,8 +65,13 @@ export function splitSamplesByTile(samples: readonly Coordinate[]): Map<number, 
   samples.forEach((sample, index) => {
     for (const tileId of listTileIdsNear(sample, TILE_OVERLAP_METERS)) {
       const lastSequence = sequencesByTileId.get(tileId)?.at(-1);
-      if (lastSequence && lastSequence.at(-1) === samples[index - 1]) lastSequence.push(sample);
-      else appendToMultimap(sequencesByTileId, tileId, [sample]);
+      if (!lastSequence || lastSequence.at(-1) !== samples[index - 1]) {
+        appendToMultimap(sequencesByTileId, tileId, [sample]);
+      } else if (lastSequence.length === MAX_SEQUENCE_SAMPLE_COUNT) {
+        appendToMultimap(sequencesByTileId, tileId, [...lastSequence.slice(-SEQUENCE_OVERLAP_SAMPLE_COUNT), sample]);
+      } else {
+        lastSequence.push(sample);
+      }
     }
   });
   return sequencesByTileId;
