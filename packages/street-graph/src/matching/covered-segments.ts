@@ -1,5 +1,7 @@
-import { PROBES_PER_SEGMENT } from '../segments/parallel-segments.ts';
+import { interpolateChord } from '../chords.ts';
+import { MAX_COVER_DISTANCE_METERS, PROBES_PER_SEGMENT } from '../segments/parallel-segments.ts';
 import type { SegmentGraph } from '../segments/segment-graph.ts';
+import { createNearestChordFinder, getSegmentChord } from './nearest-chord.ts';
 import { findRoutes, listRouteSegmentIndexes, startRoute } from './route-search.ts';
 
 const MAX_GAP_METERS = 50;
@@ -46,8 +48,15 @@ function listGapSegments(graph: SegmentGraph, keptIndexes: ReadonlySet<number>):
   });
 }
 
-/** Returns the indexes of the kept segments on which one matched path counts. */
-export function findCoveredSegments(graph: SegmentGraph, travelledIndexes: readonly number[]): Set<number> {
+/** Returns the indexes of the kept segments that one matched path covers. */
+export function findCoveredSegments(graph: SegmentGraph, travelledIndexes: readonly number[]): number[] {
   const gapIndexes = listGapSegments(graph, resolveKeptSegments(graph, travelledIndexes));
-  return resolveKeptSegments(graph, [...travelledIndexes, ...gapIndexes]);
+  const keptIndexes = resolveKeptSegments(graph, [...travelledIndexes, ...gapIndexes]);
+
+  // A gap's route can lie beside the path, so the segments that it covers in turn can lie twice as far away.
+  const findTravelledChord = createNearestChordFinder(travelledIndexes.map((index) => getSegmentChord(graph, index)));
+  return [...keptIndexes].filter((segmentIndex) => {
+    const midpoint = interpolateChord(getSegmentChord(graph, segmentIndex), 0.5);
+    return findTravelledChord(midpoint, MAX_COVER_DISTANCE_METERS) !== null;
+  });
 }

@@ -3,9 +3,11 @@ import { encodePolyline } from '@streetglow/core/polyline';
 import type { HiddenCircle } from '@streetglow/core/privacy';
 import { computePlanarDistance, interpolateChord } from '../chords.ts';
 import { appendToMultimap } from '../multimap.ts';
-import { getNodePoint, NO_KEY, type SegmentGraph } from '../segments/segment-graph.ts';
+import { NO_KEY, type SegmentGraph } from '../segments/segment-graph.ts';
 import { createTileProjection } from '../tile-grid.ts';
+import { removeAmbiguousSegments } from './ambiguous-segments.ts';
 import { findCoveredSegments } from './covered-segments.ts';
+import { getSegmentChord } from './nearest-chord.ts';
 import { sampleLine, splitSamplesByTile } from './trace-sampling.ts';
 import { findMostLikelyPath } from './viterbi.ts';
 
@@ -66,13 +68,12 @@ export function computeTileContribution(
     const cutCircles = cuts.map((cut) => ({ center: project(cut), radiusMeters: CUT_CLEARANCE_METERS }));
     const points = samples.map(project);
     const path = findMostLikelyPath(graph, points);
+    const coveredIndexes = findCoveredSegments(graph, path.segmentIndexes);
 
-    for (const segmentIndex of findCoveredSegments(graph, path.segmentIndexes)) {
+    for (const segmentIndex of removeAmbiguousSegments(graph, coveredIndexes, points, path)) {
       const key = graph.keys[segmentIndex]!;
-      const start = getNodePoint(graph, graph.startNodeIndexes[segmentIndex]!);
-      const end = getNodePoint(graph, graph.endNodeIndexes[segmentIndex]!);
       // However a segment curves, it stays within half its length of its chord's midpoint.
-      const midpoint = interpolateChord({ start, end }, 0.5);
+      const midpoint = interpolateChord(getSegmentChord(graph, segmentIndex), 0.5);
       const halfLengthMeters = graph.lengthsMeters[segmentIndex]! / 2;
       const isClear =
         isClearOfCircles(midpoint, cutCircles, halfLengthMeters) &&

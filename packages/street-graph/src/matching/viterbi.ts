@@ -14,23 +14,38 @@ import { SAMPLE_SPACING_METERS } from './trace-sampling.ts';
  * the shape of a trace is better evidence than its position.
  */
 const EMISSION_COST_PER_SQUARE_METER = 0.008;
-const MAX_JOINING_METERS = 40;
-const MAX_TRANSITION_METERS = 80;
+/** More than three standard deviations of a poor signal. */
+export const MAX_GPS_ERROR_METERS = 40;
+export const MAX_TRANSITION_METERS = 80;
 
 /** Per sample: a trace that stays farther than 35 m from every way is better explained by an unmapped trail. */
 const OFF_NETWORK_SAMPLE_COST = computeEmissionCost(35);
 /** The cost of leaving or joining the network, which keeps a short GPS excursion on its street. */
 const NETWORK_SWITCH_COST = 30;
-/** States that cost this much more than the previous best are dropped. It must leave room for joining the network. */
-const BEAM_WIDTH = NETWORK_SWITCH_COST + 15;
+/**
+ * States that cost this much more than the previous best are dropped. For that cost, the best path can reach their
+ * street by leaving and joining the network. A narrower beam loses the true street during a long GPS excursion.
+ */
+const BEAM_WIDTH = 2 * NETWORK_SWITCH_COST;
 
 type OffNetworkState = { nodeIndex: null; cost: number; previousState: State | null };
-type NodeState = { nodeIndex: number; cost: number; route: RouteStep<State> };
-type State = NodeState | OffNetworkState;
+export type NodeState = { nodeIndex: number; cost: number; route: RouteStep<State> };
+export type State = NodeState | OffNetworkState;
 
 type NodeFunction = (nodeIndex: number) => number;
 
-type MatchedPath = {
+/** The search that leads from the states of the previous sample to the `nodeStates` of a sample. */
+export type Transition = {
+  firstSteps: RouteStep<State>[];
+  routeByNode: Map<number, RouteStep<State>>;
+  nodeStates: NodeState[];
+};
+
+export type MatchedPath = {
+  /** By sample index. */
+  states: State[];
+  /** By sample index. */
+  transitions: Transition[];
   /** The segments that the path travels from end to end. */
   segmentIndexes: number[];
   /** In ascending order. */
@@ -52,16 +67,10 @@ function createProgressFunction(graph: SegmentGraph, start: PlanarPoint, end: Pl
 }
 
 function listNodeStates(
-  graph: SegmentGraph,
-  firstSteps: RouteStep<State>[],
+  routeByNode: Transition['routeByNode'],
   getArrivalCost: NodeFunction,
   maxCost: number,
 ): NodeState[] {
-  const routeByNode = findRoutes(graph, firstSteps, {
-    maxLengthMeters: MAX_TRANSITION_METERS,
-    getMaxCost: (nodeIndex) => maxCost - getArrivalCost(nodeIndex),
-  });
-
   const states: NodeState[] = [];
   for (const route of routeByNode.values()) {
     const cost = route.cost + getArrivalCost(route.nodeIndex);
@@ -74,11 +83,13 @@ function findCheapestState(offNetworkState: OffNetworkState, nodeStates: readonl
   return nodeStates.reduce<State>((best, state) => (state.cost < best.cost ? state : best), offNetworkState);
 }
 
-function backtrackPath(finalState: State, sampleCount: number): MatchedPath {
+function backtrackPath(finalState: State, transitions: Transition[]): MatchedPath {
+  const states: State[] = [];
   const segmentIndexes: number[] = [];
   const offNetworkSampleIndexes: number[] = [];
   let state: State | null = finalState;
-  for (let sampleIndex = sampleCount - 1; state && sampleIndex >= 0; sampleIndex--) {
+  for (let sampleIndex = transitions.length - 1; state && sampleIndex >= 0; sampleIndex--) {
+    states.push(state);
     if (state.nodeIndex === null) {
       offNetworkSampleIndexes.push(sampleIndex);
       state = state.previousState;
@@ -87,13 +98,19 @@ function backtrackPath(finalState: State, sampleCount: number): MatchedPath {
       state = state.route.origin;
     }
   }
-  return { segmentIndexes, offNetworkSampleIndexes: offNetworkSampleIndexes.reverse() };
+  return {
+    states: states.reverse(),
+    transitions,
+    segmentIndexes,
+    offNetworkSampleIndexes: offNetworkSampleIndexes.reverse(),
+  };
 }
 
 export function findMostLikelyPath(graph: SegmentGraph, samples: readonly PlanarPoint[]): MatchedPath {
   const nodeTree = KDBush.from(graph.nodeTree);
   let offNetworkState: OffNetworkState = { nodeIndex: null, cost: 0, previousState: null };
   let nodeStates: NodeState[] = [];
+  const transitions: Transition[] = [];
 
   for (const [sampleIndex, sample] of samples.entries()) {
     const bestState = findCheapestState(offNetworkState, nodeStates);
@@ -108,11 +125,16 @@ export function findMostLikelyPath(graph: SegmentGraph, samples: readonly Planar
     );
     const joiningCost = offNetworkState.cost + (sampleIndex === 0 ? 0 : NETWORK_SWITCH_COST);
     if (joiningCost < maxCost) {
-      for (const nodeIndex of nodeTree.within(sample.x, sample.y, MAX_JOINING_METERS)) {
+      for (const nodeIndex of nodeTree.within(sample.x, sample.y, MAX_GPS_ERROR_METERS)) {
         firstSteps.push(startRoute(offNetworkState, nodeIndex, joiningCost + getProgress(nodeIndex)));
       }
     }
-    nodeStates = listNodeStates(graph, firstSteps, getArrivalCost, maxCost);
+    const routeByNode = findRoutes(graph, firstSteps, {
+      maxLengthMeters: MAX_TRANSITION_METERS,
+      getMaxCost: (nodeIndex) => maxCost - getArrivalCost(nodeIndex),
+    });
+    nodeStates = listNodeStates(routeByNode, getArrivalCost, maxCost);
+    transitions.push({ firstSteps, routeByNode, nodeStates });
 
     const leavingCost: number = bestState.cost + NETWORK_SWITCH_COST;
     offNetworkState = {
@@ -121,5 +143,5 @@ export function findMostLikelyPath(graph: SegmentGraph, samples: readonly Planar
       previousState: leavingCost < offNetworkState.cost ? bestState : offNetworkState,
     };
   }
-  return backtrackPath(findCheapestState(offNetworkState, nodeStates), samples.length);
+  return backtrackPath(findCheapestState(offNetworkState, nodeStates), transitions);
 }
