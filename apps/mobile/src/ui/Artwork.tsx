@@ -2,20 +2,22 @@ import { Image } from 'expo-image';
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { MaxFontScaleContext } from './Text.tsx';
 import { colors, spacing } from './tokens.ts';
 
 type ArtworkProps = {
   /** A bundled image. */
   source: number;
+  minHeight?: number;
   /** Decorative views, drawn above the image's bottom edge. */
   children?: ReactNode;
 };
 
 /** An illustration that fills the free height of a full-bleed `ScrollScreen` and fades into the content below. */
-export function Artwork({ source, children }: ArtworkProps): ReactNode {
+export function Artwork({ source, minHeight = 140, children }: ArtworkProps): ReactNode {
   const gradientId = useId();
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, { minHeight }]}>
       <Image source={source} contentFit="cover" style={StyleSheet.absoluteFill} />
       <View style={styles.fade}>
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
@@ -31,13 +33,15 @@ export function Artwork({ source, children }: ArtworkProps): ReactNode {
           <Rect width={1} height={1} fill={`url(#${gradientId})`} />
         </Svg>
       </View>
-      <View style={styles.overlay}>{children}</View>
+      <View style={styles.overlay}>
+        <MaxFontScaleContext value={1}>{children}</MaxFontScaleContext>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 140 },
+  container: { flexGrow: 1 },
   // The extra point covers the seam that pixel rounding leaves below the image.
   fade: { position: 'absolute', top: 0, right: 0, bottom: -1, left: 0 },
   overlay: {

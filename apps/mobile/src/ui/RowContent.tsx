@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { spacing } from './tokens.ts';
+import { MAX_FONT_SCALE, spacing } from './tokens.ts';
 
 export type RowContentProps = {
   title: string;
@@ -30,11 +30,21 @@ export function RowContent({
     <View style={styles.row}>
       {icon ? <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} /> : leading}
       <View style={styles.text}>
-        <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+        <Text
+          variant="bodyMedium"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={numberOfLines}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.row}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={numberOfLines}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.row}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -6,6 +6,7 @@ import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
+import { useIsSmallScreen } from './use-is-small-screen.ts';
 
 type SegmentedControlProps<Value> = {
   /** The accessibility label of the group. */
@@ -24,6 +25,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   optionRole = 'radio',
 }: SegmentedControlProps<Value>): ReactNode {
+  // Three labels fill the width of a small screen at the default text size.
+  const maxFontScale = useIsSmallScreen() && options.length > 2 ? 1 : MAX_FONT_SCALE.compact;
   const isTabList = optionRole === 'tab';
   return (
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -45,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="control"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+                maxFontSizeMultiplier={maxFontScale}
                 style={styles.label}
               >
                 {option.label}

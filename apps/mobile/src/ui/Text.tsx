@@ -12,8 +12,15 @@ const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
 /** Limits the system text size for every `Text` below it. */
 export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE.text);
 
-export function Text({ variant = 'body', color = 'text', align, style, ...nativeProps }: TextProps): ReactNode {
-  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_FONT_SCALE_BY_VARIANT[variant] ?? Infinity);
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE_BY_VARIANT[variant],
+  style,
+  ...nativeProps
+}: TextProps): ReactNode {
+  const maxFontScale = Math.min(use(MaxFontScaleContext), maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}

@@ -53,7 +53,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.text}
+          maxFontSizeMultiplier={inputProps.multiline ? MAX_FONT_SCALE.text : MAX_FONT_SCALE.row}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

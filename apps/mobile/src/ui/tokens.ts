@@ -107,5 +107,5 @@ export const numeralSizes = { hero: 132, xl: 72, lg: 44, md: 34, sm: 28, xs: 20 
 
 export type NumeralSize = keyof typeof numeralSizes;
 
-/** Limits of the system text size. `compact` applies to display type, and to whatever shares a row or cannot scroll. */
-export const MAX_FONT_SCALE = { text: 2, heading: 1.6, compact: 1.3 } as const;
+/** Limits of the system text size. `compact` applies to display type, and to controls and fixed views. */
+export const MAX_FONT_SCALE = { text: 2, heading: 1.6, row: 1.4, compact: 1.3 } as const;

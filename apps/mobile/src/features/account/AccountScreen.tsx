@@ -19,7 +19,7 @@ import { RowGroup } from '../../ui/RowGroup.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Statistic } from '../../ui/Statistic.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { MAX_FONT_SCALE, spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { WebLink } from '../../ui/WebLink.tsx';
 import { useActivityTotals } from '../activities/activity-totals.ts';
@@ -79,10 +79,10 @@ function ProfileHeader(): ReactNode {
     <View style={styles.profile}>
       <UserAvatar user={account} size={useIsSmallScreen() ? 56 : 68} />
       <View style={styles.names}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           {displayName}
         </Text>
-        <Text variant="callout" color="textSecondary" numberOfLines={1}>
+        <Text variant="callout" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           @{handle}
         </Text>
       </View>

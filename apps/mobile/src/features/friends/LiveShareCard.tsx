@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { MAX_FONT_SCALE, spacing } from '../../ui/tokens.ts';
 import { useIsSmallScreen } from '../../ui/use-is-small-screen.ts';
 import { showFriendOnMap } from '../live/show-friend-on-map.ts';
 import { usePresence } from './friend-queries.ts';
@@ -18,10 +18,16 @@ export function LiveShareCard({ userId }: { userId: string }): ReactNode {
   return (
     <Card style={styles.card}>
       <Icon icon={Radio} color="success" />
-      <Text variant="callout" style={styles.label}>
-        {isSmallScreen ? 'Sharing live' : 'Sharing live location'}
+      <Text variant="callout" maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={styles.label}>
+        Sharing live location
       </Text>
-      <Button label="View on map" variant="secondary" size="small" onPress={() => showFriendOnMap(userId)} />
+      <Button
+        label={isSmallScreen ? 'View' : 'View on map'}
+        accessibilityLabel="View on map"
+        variant="secondary"
+        size="small"
+        onPress={() => showFriendOnMap(userId)}
+      />
     </Card>
   );
 }

@@ -18,6 +18,9 @@ export type StepContentProps = {
 
 type StepLayoutProps = StepContentProps & { footer: ReactNode; children: ReactNode };
 
+/** Keeps the overlay below the header when large text leaves the artwork no free height. */
+const MIN_HEIGHT_WITH_OVERLAY = 220;
+
 export function StepLayout({
   artworkSource,
   artworkOverlay,
@@ -29,7 +32,9 @@ export function StepLayout({
   useAnnouncement(`${topic}. ${title}`);
   return (
     <ScrollScreen isFullBleed footer={footer}>
-      <Artwork source={artworkSource}>{artworkOverlay}</Artwork>
+      <Artwork source={artworkSource} minHeight={artworkOverlay ? MIN_HEIGHT_WITH_OVERLAY : undefined}>
+        {artworkOverlay}
+      </Artwork>
       <View style={styles.content}>
         <Text variant="control" color="accent" style={styles.topic}>
           {topic}
