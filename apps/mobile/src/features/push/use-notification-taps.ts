@@ -2,7 +2,7 @@ import { pushRoutingSchema, type PushRouting } from '@streetglow/api/contracts/p
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../data/services.ts';
-import { showFriendOnMap } from '../live/show-friend-on-map.ts';
+import { openLiveShareNotification } from '../live/show-friend-on-map.ts';
 
 function openPushTarget({ kind, senderId }: PushRouting): void {
   switch (kind) {
@@ -11,7 +11,7 @@ function openPushTarget({ kind, senderId }: PushRouting): void {
     case 'message':
       return router.navigate(`/conversation/${senderId}`);
     case 'live_share':
-      return showFriendOnMap(senderId);
+      return openLiveShareNotification(senderId);
   }
 }
 
