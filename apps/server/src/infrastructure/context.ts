@@ -1,5 +1,6 @@
 import type { webcrypto } from 'node:crypto';
 import type { Clock } from '@streetglow/core/clock';
+import type { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { RateLimiterMemory } from 'rate-limiter-flexible';
@@ -8,6 +9,7 @@ import type { Database } from './database.ts';
 import type { EventBus } from './event-bus.ts';
 import type { Mailer } from './mailer.ts';
 import type { PushSender } from './push/push-sender.ts';
+import type { SessionLoader } from './session-lookup.ts';
 
 export type ServerSettings = {
   /** Signs tokens and keys the stored hashes. Every instance needs the same value. */
@@ -42,6 +44,9 @@ export type ServerContext = ServerDependencies & {
   database: Database;
   eventBus: EventBus;
   tokenKey: webcrypto.CryptoKey;
+  /** The claims of recent session tokens, by token. Checking a signature costs more than serving cached glow. */
+  verifiedSessionTokens: LRUCache<string, { userId: string; sessionId: string; expiresAt: number }>;
+  sessionLoader: SessionLoader;
   /** Enforces `maxRequestsPerMinute` in this instance's memory, so that a flood never reaches the database. */
   requestLimiter: RateLimiterMemory;
 };

@@ -1,6 +1,6 @@
 import { subtle, type webcrypto } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@streetglow/core/clock';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@streetglow/core/clock';
+import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { getCurrentDate, type ServerContext, type ServerSettings } from './context.ts';
 
 export type TokenClaims = { userId: string; sessionId: string; refreshGeneration: number };
@@ -20,6 +20,11 @@ export function signToken(context: ServerContext, kind: TokenKind, claims: Token
     .setAudience(kind)
     .setExpirationTime(new Date(context.clock.getTimeMs() + TOKEN_LIFETIMES_MS[kind]))
     .sign(context.tokenKey);
+}
+
+/** For a token that `verifyToken` has accepted. */
+export function readTokenExpiry(token: string): number {
+  return (decodeJwt(token).exp ?? 0) * SECOND_MS;
 }
 
 /** Returns null for a token that is malformed, forged, expired or of another kind. */
