@@ -16,7 +16,7 @@ import { insertTrackPoints } from '../src/features/activities/local-track-points
 
 export const TEST_ROUTE_START: Coordinate = { lat: 52.52, lon: 13.404 };
 
-export type TestActivityOptions = Partial<Omit<Activity, 'statistics'>> & {
+type TestActivityOptions = Partial<Omit<Activity, 'statistics'>> & {
   /** The length of a straight route east from `TEST_ROUTE_START`. With 0, the activity has no points. */
   lengthMeters?: number;
   movement?: Movement;

@@ -5,7 +5,7 @@ import { evictFromInbox } from '../messages/inbox-queries.ts';
 import { evictFromFriendLists } from './friend-queries.ts';
 import { getUserKey } from './user-query-keys.ts';
 
-export type RelationshipAction =
+type RelationshipAction =
   'sendRequest' | 'cancelRequest' | 'acceptRequest' | 'declineRequest' | 'removeFriend' | 'blockUser' | 'unblockUser';
 
 type ActionCallbacks = { onSuccess?: () => void; onError?: (error: Error) => void };

@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from '@jest/globals';
 import type { Post } from '@streetglow/api/contracts/posts';
 import { offsetCoordinate } from '@streetglow/core/geometry';
 import { act, screen } from '@testing-library/react-native';
+import { layOutList } from '../../../test/lay-out-list.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { buildPostId, buildTestDraft, buildTestPost } from '../../../test/test-posts.ts';
