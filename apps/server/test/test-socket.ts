@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { REALTIME_PATH, serverMessageSchema, type ServerMessage } from '@streetglow/api/realtime';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { TestUser } from './test-users.ts';
 
 /** Opens a socket without authenticating it. */
@@ -13,9 +13,8 @@ export async function openTestSocket(server: { url: string }) {
   await once(socket, 'open');
 
   async function waitForMessage(expectedFields: object) {
-    await expect
-      .poll(() => receivedMessages, { timeout: 20_000, interval: 10 })
-      .toContainEqual(expect.objectContaining(expectedFields));
+    const expectedMessage = expect.objectContaining(expectedFields);
+    await vi.waitFor(() => expect(receivedMessages).toContainEqual(expectedMessage), { timeout: 20_000, interval: 10 });
   }
 
   /** Returns whether the server allowed the join. */
