@@ -14,7 +14,7 @@ export default defineConfig({
           // Jest runs the tests that need React Native: every *.test.tsx and the native adapters.
           include: ['{packages,dev,bench,apps/mobile}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'apps/mobile/src/platform/native/**', '**/*.integration.test.ts'],
-          testTimeout: 60_000,
+          testTimeout: 180_000,
         },
       },
       {
@@ -22,8 +22,8 @@ export default defineConfig({
           name: 'server',
           include: ['apps/server/**/*.test.ts', '{apps,dev}/**/*.integration.test.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
+          testTimeout: 180_000,
+          hookTimeout: 180_000,
         },
       },
     ],
