@@ -33,7 +33,7 @@ async function renderNearby(): Promise<void> {
 
 async function renderFeed(): Promise<void> {
   await renderNearby();
-  await layOutList('Nearby pins');
+  await layOutList('Nearby pins', 120);
 }
 
 it('shows the type, age and distance of a pin', async () => {
