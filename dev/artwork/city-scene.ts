@@ -35,7 +35,7 @@ function simulateRuns(routeGenerator: RouteGenerator, streets: Line[]): Line[] {
   const random = createRandomGenerator(1);
   return Array.from({ length: SIMULATED_RUN_COUNT }, (_value, runIndex) => {
     const start = random.pickItem(random.pickItem(streets));
-    const coastStartIndex = random.nextInteger(0, COAST_WAYPOINTS.length - 2);
+    const coastStartIndex = random.sampleInteger(0, COAST_WAYPOINTS.length - 2);
     const coastRoute = runIndex % 2 === 0 ? COAST_WAYPOINTS : COAST_WAYPOINTS.toReversed();
     const isInland = runIndex % 3 === 0;
     const waypoints = isInland

@@ -20,7 +20,7 @@ const RANGE_BY_TYPE: Record<ActivityType, { ramblaPointCount: number; landmarkCo
 };
 
 function pickPositionAround(random: RandomGenerator, center: Coordinate, deviationMeters: number): Coordinate {
-  return offsetCoordinate(center, deviationMeters * random.nextGaussian(), deviationMeters * random.nextGaussian());
+  return offsetCoordinate(center, deviationMeters * random.sampleGaussian(), deviationMeters * random.sampleGaussian());
 }
 
 export function pickNeighborhoodPosition(random: RandomGenerator): Coordinate {
@@ -40,7 +40,7 @@ function pickRamblaWaypoints(random: RandomGenerator, home: Coordinate, type: Ac
     entryIndex < PUNTA_CARRETAS_INDEX
       ? RAMBLA_POINTS.slice(entryIndex)
       : RAMBLA_POINTS.slice(0, entryIndex + 1).reverse();
-  return pointsAhead.slice(0, RANGE_BY_TYPE[type].ramblaPointCount + random.nextInteger(0, 2));
+  return pointsAhead.slice(0, RANGE_BY_TYPE[type].ramblaPointCount + random.sampleInteger(0, 2));
 }
 
 function pickLandmarkWaypoints(random: RandomGenerator, home: Coordinate, type: ActivityType): Coordinate[] {

@@ -68,8 +68,8 @@ export async function seedCommunity({ context }: Server, reportProgress: (ratio:
       await createDemoActivity(context, userId, {
         route: generateCommunityRoute(random, home, type),
         type,
-        startedAt: context.clock.getTimeMs() - random.nextInteger(DAY_MS, MAX_ACTIVITY_AGE_DAYS * DAY_MS),
-        seed: random.nextInteger(1, 2 ** 31),
+        startedAt: context.clock.getTimeMs() - random.sampleInteger(DAY_MS, MAX_ACTIVITY_AGE_DAYS * DAY_MS),
+        seed: random.sampleInteger(1, 2 ** 31),
         fixIntervalSeconds: FIX_INTERVAL_SECONDS_BY_TYPE[type],
       });
     }

@@ -43,9 +43,10 @@ export async function seedDemoAccount({ context }: Server, reportProgress: (rati
         route: getCityRouteGenerator().findRoute([DEMO_HOME, ...workout.waypoints, DEMO_HOME], getStreetCostFactor),
         type: workout.type,
         title: getWorkoutTitle(workout, weekIndex),
-        startedAt: dayNumber * DAY_MS + START_HOUR_UTC_BY_TYPE[workout.type] * HOUR_MS + random.nextInteger(0, HOUR_MS),
+        startedAt:
+          dayNumber * DAY_MS + START_HOUR_UTC_BY_TYPE[workout.type] * HOUR_MS + random.sampleInteger(0, HOUR_MS),
         speedMetersPerSecond: workout.speedMetersPerSecond * (1 - weekIndex * WEEKLY_SPEED_GAIN_RATIO),
-        seed: random.nextInteger(1, 2 ** 31),
+        seed: random.sampleInteger(1, 2 ** 31),
       });
     }
     reportProgress((weekIndex + 1) / WEEKLY_WORKOUTS.length);

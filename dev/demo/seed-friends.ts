@@ -52,7 +52,7 @@ async function seedSharedActivities(context: ServerContext, userId: string, rand
       title: random.pickItem(titles),
       traceVisibility: 'friends',
       startedAt: context.clock.getTimeMs() - ageDays * DAY_MS,
-      seed: random.nextInteger(1, 2 ** 31),
+      seed: random.sampleInteger(1, 2 ** 31),
       fixIntervalSeconds: 4,
     });
   }

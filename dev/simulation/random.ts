@@ -1,10 +1,10 @@
 export type RandomGenerator = {
   /** Uniform in [min, max), by default [0, 1). */
-  nextFloat(min?: number, max?: number): number;
+  sampleFloat(min?: number, max?: number): number;
   /** Uniform from `min` to `max`, both inclusive. */
-  nextInteger(min: number, max: number): number;
+  sampleInteger(min: number, max: number): number;
   /** Standard normal. */
-  nextGaussian(): number;
+  sampleGaussian(): number;
   pickItem<Item>(items: readonly Item[]): Item;
 };
 
@@ -12,28 +12,28 @@ export type RandomGenerator = {
 export function createRandomGenerator(seed: number): RandomGenerator {
   let state = seed >>> 0;
 
-  function nextFloat(min = 0, max = 1): number {
+  function sampleFloat(min = 0, max = 1): number {
     state = (state + 0x6d2b79f5) >>> 0;
     let bits = Math.imul(state ^ (state >>> 15), state | 1);
     bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
     return min + (((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32) * (max - min);
   }
 
-  function nextInteger(min: number, max: number): number {
-    return Math.floor(nextFloat(min, max + 1));
+  function sampleInteger(min: number, max: number): number {
+    return Math.floor(sampleFloat(min, max + 1));
   }
 
   /** Box-Muller transform. */
-  function nextGaussian(): number {
-    return Math.sqrt(-2 * Math.log(1 - nextFloat())) * Math.cos(2 * Math.PI * nextFloat());
+  function sampleGaussian(): number {
+    return Math.sqrt(-2 * Math.log(1 - sampleFloat())) * Math.cos(2 * Math.PI * sampleFloat());
   }
 
   function pickItem<Item>(items: readonly Item[]): Item {
     if (items.length === 0) throw new RangeError('items must not be empty');
-    return items[nextInteger(0, items.length - 1)]!;
+    return items[sampleInteger(0, items.length - 1)]!;
   }
 
-  return { nextFloat, nextInteger, nextGaussian, pickItem };
+  return { sampleFloat, sampleInteger, sampleGaussian, pickItem };
 }
 
 /** Returns a function that yields the next 1 Hz sample of zero-mean Gaussian noise with exponential autocorrelation. */
@@ -44,9 +44,9 @@ export function createCorrelatedNoise(
 ): () => number {
   const correlation = Math.exp(-1 / correlationSeconds);
   const innovationDeviation = standardDeviation * Math.sqrt(1 - correlation ** 2);
-  let value = standardDeviation * random.nextGaussian();
+  let value = standardDeviation * random.sampleGaussian();
   return () => {
-    value = correlation * value + innovationDeviation * random.nextGaussian();
+    value = correlation * value + innovationDeviation * random.sampleGaussian();
     return value;
   };
 }

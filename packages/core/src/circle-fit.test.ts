@@ -25,10 +25,10 @@ const computeZoneAndEndCircles: CircleStrategy = (analysis, home, offsetSecret) 
 
 /** A straight 1.8 km run from `home` in a random direction, with 3 m of noise. */
 function simulateRun(home: Coordinate, random: RandomGenerator) {
-  const angleRadians = random.nextFloat(0, 2 * Math.PI);
+  const angleRadians = random.sampleFloat(0, 2 * Math.PI);
   return Array.from({ length: 90 }, (_, index) => {
-    const eastMeters = index * 20 * Math.cos(angleRadians) + 3 * random.nextGaussian();
-    const northMeters = index * 20 * Math.sin(angleRadians) + 3 * random.nextGaussian();
+    const eastMeters = index * 20 * Math.cos(angleRadians) + 3 * random.sampleGaussian();
+    const northMeters = index * 20 * Math.sin(angleRadians) + 3 * random.sampleGaussian();
     return createPoint(index * 6, 0, offsetCoordinate(home, eastMeters, northMeters));
   });
 }
@@ -55,7 +55,7 @@ function fitCircleCenter(points: PlanarPoint[]): PlanarPoint {
 function measureLocatedHomeRatio(computeCircles: CircleStrategy, runCount: number) {
   const random = createRandomGenerator(7);
   const errorsMeters = Array.from({ length: HOME_COUNT }, (_, homeIndex) => {
-    const home = { lat: random.nextFloat(-70, 70), lon: random.nextFloat(-180, 180) };
+    const home = { lat: random.sampleFloat(-70, 70), lon: random.sampleFloat(-180, 180) };
     const offsetSecret = homeIndex.toString(16).padStart(64, '0');
     const traceStarts = Array.from({ length: runCount }, () => {
       const analysis = analyzeTrack(simulateRun(home, random));

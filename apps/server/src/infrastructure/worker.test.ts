@@ -101,7 +101,7 @@ it('runs jobs again after an outage of the database', async () => {
 
 it('completes every job although its database connections are terminated repeatedly', async () => {
   const random = createRandomGenerator(1);
-  const faultIndexes = new Set(Array.from({ length: 5 }, () => random.nextInteger(0, 199)));
+  const faultIndexes = new Set(Array.from({ length: 5 }, () => random.sampleInteger(0, 199)));
   const completedIndexes = new Set<number>();
   const job: Job<{ index: number }> = {
     name: 'interrupted',

@@ -37,8 +37,8 @@ function mutateMessage(json: string, seed: number) {
   const random = createRandomGenerator(seed);
   const replacements = [...FRAGMENTS.map((fragment) => Buffer.from(fragment)), INVALID_UTF8, Buffer.from(json)];
   let bytes = Buffer.from(json);
-  for (let remainingCount = random.nextInteger(1, 3); remainingCount > 0; remainingCount -= 1) {
-    const startIndex = random.nextInteger(0, bytes.length);
+  for (let remainingCount = random.sampleInteger(1, 3); remainingCount > 0; remainingCount -= 1) {
+    const startIndex = random.sampleInteger(0, bytes.length);
     const endIndex = startIndex + random.pickItem([0, 1, 1, 8]);
     bytes = Buffer.concat([bytes.subarray(0, startIndex), random.pickItem(replacements), bytes.subarray(endIndex)]);
   }
