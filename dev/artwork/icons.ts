@@ -1,7 +1,9 @@
 import { colors, glowStyles, mapColors } from '@streetglow/mobile/ui/tokens.ts';
 
 const CANVAS_SIZE = 1024;
-const BLOCK_SIZE = 220;
+const BLOCK_HEIGHT = 220;
+/** Aligns the streets with the left and right extremes of `ROUTE_PATH`. */
+const BLOCK_ASPECT_RATIO = 0.864;
 /** The letter S as a route along the street grid, in coordinates relative to the canvas centre. */
 const ROUTE_PATH = 'M-190 220H80a110 110 0 0 0 0-220H-80a110 110 0 0 1 0-220H170';
 const ROUTE_END = 'cx="176" cy="-220"';
@@ -17,8 +19,8 @@ function createCanvas(scale: number, content: string, background = ''): string {
 }
 
 function drawStreetGrid(): string {
-  const offsets = [-3, -2, -1, 0, 1, 2, 3].map((index) => index * BLOCK_SIZE);
-  const path = offsets.map((offset) => `M-900 ${offset}H900M${offset * 0.864} -900V900`).join('');
+  const offsets = [-3, -2, -1, 0, 1, 2, 3].map((index) => index * BLOCK_HEIGHT);
+  const path = offsets.map((offset) => `M-900 ${offset}H900M${offset * BLOCK_ASPECT_RATIO} -900V900`).join('');
   return `<path d="${path}" stroke="${mapColors.street}" stroke-width="12" opacity="0.75"/>`;
 }
 

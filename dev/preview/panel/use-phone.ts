@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useEffect, useState } from 'react';
+import { type RefObject, useEffect, useState } from 'react';
 import type { PhoneControls, PhoneSettings, PhoneSnapshot } from '../phone/phone-controls.ts';
 
 export type ConnectedPhone = {
@@ -9,24 +9,28 @@ export type ConnectedPhone = {
 
 const POLL_INTERVAL_MS = 250;
 
+function getPhoneControls(frame: HTMLIFrameElement | null): PhoneControls | undefined {
+  return frame?.contentWindow?.window.phoneControls;
+}
+
 /** Returns null until the phone in the iframe has launched. Polling follows the phone across relaunches. */
 export function usePhone(frameRef: RefObject<HTMLIFrameElement | null>): ConnectedPhone | null {
   const [snapshot, setSnapshot] = useState<PhoneSnapshot | null>(null);
 
-  const runCommand = useCallback(
-    (command?: (controls: PhoneControls) => void) => {
-      const controls = frameRef.current?.contentWindow?.window.phoneControls;
-      if (!controls) return;
-      command?.(controls);
-      setSnapshot(controls.getSnapshot());
-    },
-    [frameRef],
-  );
-
   useEffect(() => {
-    const timer = setInterval(runCommand, POLL_INTERVAL_MS);
+    const timer = setInterval(() => {
+      const controls = getPhoneControls(frameRef.current);
+      if (controls) setSnapshot(controls.getSnapshot());
+    }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [runCommand]);
+  }, [frameRef]);
+
+  function runCommand(command: (controls: PhoneControls) => void): void {
+    const controls = getPhoneControls(frameRef.current);
+    if (!controls) return;
+    command(controls);
+    setSnapshot(controls.getSnapshot());
+  }
 
   if (!snapshot) return null;
   return {

@@ -21,7 +21,7 @@ type EnqueueOptions = {
   deduplicationKey?: string;
 };
 
-/** Inside a transaction, the job is enqueued only when that commits. A payload holds ids, never user data. */
+/** Inside a transaction, the job is enqueued only when that commits. A payload holds no user content or position. */
 export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
