@@ -3,6 +3,8 @@ import { fireEvent, render, screen, userEvent } from '@testing-library/react-nat
 import { useState } from 'react';
 import { ActionSheet } from './ActionSheet.tsx';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 function TestMenu({ onShare }: { onShare: () => void }) {
   const [isVisible, setIsVisible] = useState(true);
   const actions = [{ label: 'Share', onPress: onShare }];

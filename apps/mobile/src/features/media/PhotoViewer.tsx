@@ -6,6 +6,7 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { Header } from '../../ui/Header.tsx';
 import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { colors } from '../../ui/tokens.ts';
+import { useModalVisibility } from '../../ui/use-modal-visibility.ts';
 import { Photo } from './Photo.tsx';
 
 type PhotoViewerProps = { isVisible: boolean; source: ImageSource | null; onClose: () => void };
@@ -14,9 +15,10 @@ const MAX_ZOOM_SCALE = 4;
 
 /** Shows a photo uncropped, on the whole screen. A pinch or a double tap zooms. */
 export function PhotoViewer({ isVisible, source, onClose }: PhotoViewerProps): ReactNode {
+  const isModalVisible = useModalVisibility(isVisible);
   return (
     <Modal
-      visible={isVisible}
+      visible={isModalVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

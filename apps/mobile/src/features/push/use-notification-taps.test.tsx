@@ -1,5 +1,6 @@
 import { expect, it } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/press-button.ts';
 import { createSignedOutApp, createTestApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { signInTestAccount } from '../../../test/test-account.ts';
 import { storeTestActivity } from '../../../test/test-activities.ts';
@@ -32,6 +33,15 @@ it.each(['/', '/account', '/history'])('opens the Map at the friend from %s', as
   await renderApp(app, path);
   await tapNotification(app, 'live_share');
   expect(await screen.findByRole('heading', { name: 'Live location' })).toBeOnTheScreen();
+});
+
+it('hides the sheet of the screen that it leaves', async () => {
+  const app = await createTestApp();
+  await renderApp(app);
+  await pressButton('Map layers');
+  const sheetTitle = screen.getByRole('heading', { name: 'Show on the map' });
+  await tapNotification(app, 'message');
+  await waitFor(() => expect(sheetTitle).not.toBeOnTheScreen());
 });
 
 it('prefers the launching tap to an unsaved activity', async () => {
