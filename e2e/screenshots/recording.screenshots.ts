@@ -66,7 +66,7 @@ test('record: permissions', async ({ user, openPhone, captureScreen }) => {
   await captureScreen('record', 'location-switched-off');
 
   await phone.updateSettings({ isLocationServiceEnabled: true });
-  await expect(page.getByText('Motion access is off')).toBeVisible();
+  await expect(page.getByText('Recording may stop when locked')).toBeVisible();
   await captureScreen('record', 'permission-warnings');
   await page.getByRole('button', { name: 'Recording may stop when locked' }).click();
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();

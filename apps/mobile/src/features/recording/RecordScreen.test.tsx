@@ -1,5 +1,6 @@
-import { describe, expect, it, jest } from '@jest/globals';
+import { afterAll, beforeAll, describe, expect, it, jest } from '@jest/globals';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { finishActivity, ROUTE_ORIGIN } from '../../../test/test-recording.ts';
@@ -78,6 +79,25 @@ describe('before Start', () => {
     await act(() => finishActivity(app));
     await pressButton('Review activity');
     expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+});
+
+describe('before Start on a small screen', () => {
+  const regularWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...regularWindow, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it('shows the second warning only after the first is dismissed', async () => {
+    const app = await createTestApp();
+    app.platform.permissions.setStatus('backgroundLocation', 'denied');
+    app.platform.permissions.setStatus('motion', 'denied');
+    await renderApp(app, '/record');
+    await screen.findByText('Recording may stop when locked');
+    expect(screen.queryByText('Motion access is off')).toBeNull();
+
+    await pressButton('Recording may stop when locked');
+    await pressButton('Not now');
+    expect(await screen.findByText('Motion access is off')).toBeOnTheScreen();
   });
 });
 

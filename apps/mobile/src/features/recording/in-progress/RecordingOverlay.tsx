@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsOnline } from '../../../data/device-hooks.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
@@ -11,7 +11,7 @@ import { getGpsStatus, isSignalLost } from '../gps-status.ts';
 import { GpsBadge } from '../map/GpsBadge.tsx';
 import { MapOverlay } from '../map/MapOverlay.tsx';
 import { isPaused, type Recording } from '../recording.ts';
-import { listRecordingWarnings, type RecordingWarning } from '../warnings/recording-warnings.ts';
+import { listRecordingWarnings } from '../warnings/recording-warnings.ts';
 import { useSensorAccess } from '../warnings/use-sensor-access.ts';
 import { WarningList } from '../warnings/WarningList.tsx';
 
@@ -20,10 +20,7 @@ type RecordingOverlayProps = { recording: Recording; nowMs: number };
 export function RecordingOverlay({ recording, nowMs }: RecordingOverlayProps): ReactNode {
   const access = useSensorAccess();
   const isOnline = useIsOnline();
-  const [dismissedWarnings, setDismissedWarnings] = useState<RecordingWarning[]>([]);
   const gpsStatus = getGpsStatus(recording.lastFix, nowMs);
-  const warnings = access ? listRecordingWarnings(recording, access, nowMs) : [];
-  const activeWarnings = warnings.filter((warning) => warning.isCritical || !dismissedWarnings.includes(warning));
   // A lost signal has its own warning.
   const hasGpsBadge = gpsStatus !== 'ready' && (isPaused(recording) || !isSignalLost(recording, nowMs));
 
@@ -43,11 +40,7 @@ export function RecordingOverlay({ recording, nowMs }: RecordingOverlayProps): R
       badges={badges}
     >
       {access && (
-        <WarningList
-          warnings={activeWarnings.slice(0, 1)}
-          access={access}
-          onDismiss={(warning) => setDismissedWarnings([...dismissedWarnings, warning])}
-        />
+        <WarningList warnings={listRecordingWarnings(recording, access, nowMs)} access={access} isSequential />
       )}
     </MapOverlay>
   );

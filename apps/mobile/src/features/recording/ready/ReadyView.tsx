@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsSmallScreen } from '../../../ui/use-is-small-screen.ts';
 import { DOCKED_PANEL_OVERLAP } from '../../map/DockedPanel.tsx';
 import { useCurrentPosition } from '../../map/use-current-position.ts';
 import { getGpsStatus } from '../gps-status.ts';
@@ -18,6 +19,7 @@ export function ReadyView(): ReactNode {
   const type = useSelectedActivityType();
   const access = useSensorAccess();
   const nowMs = useCurrentTime();
+  const isSmallScreen = useIsSmallScreen();
   const { position } = useCurrentPosition({ isEnabled: access?.isLocationServiceEnabled });
   return (
     <>
@@ -30,7 +32,8 @@ export function ReadyView(): ReactNode {
       >
         {access && !findLocationBlocker(access) && (
           <MapOverlay badges={<GpsBadge status={getGpsStatus(position, nowMs)} />}>
-            <WarningList warnings={listPermissionWarnings(access)} access={access} />
+            {/* On a small screen, a second warning would cover the position marker. */}
+            <WarningList warnings={listPermissionWarnings(access)} access={access} isSequential={isSmallScreen} />
           </MapOverlay>
         )}
       </RecordMap>

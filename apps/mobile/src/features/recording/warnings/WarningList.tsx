@@ -16,19 +16,22 @@ import { createResolutionAction } from './warning-actions.ts';
 type WarningListProps = {
   warnings: RecordingWarning[];
   access: SensorAccess;
-  /** Called when the user closes a warning's explanation. */
-  onDismiss?: (warning: RecordingWarning) => void;
+  /** Shows one warning at a time. Closing its explanation dismisses it, unless it is critical. */
+  isSequential: boolean;
 };
 
 /** One line per warning. Each opens a sheet with the explanation and the resolution, until the warning is resolved. */
-export function WarningList({ warnings, access, onDismiss }: WarningListProps): ReactNode {
+export function WarningList({ warnings, access, isSequential }: WarningListProps): ReactNode {
   const services = useServices();
   const [openWarning, setOpenWarning] = useState<RecordingWarning | null>(null);
+  const [dismissedWarnings, setDismissedWarnings] = useState<RecordingWarning[]>([]);
   if (openWarning && !warnings.includes(openWarning)) setOpenWarning(null);
   const resolutionAction = openWarning && createResolutionAction(services, access, openWarning);
+  const activeWarnings = warnings.filter((warning) => warning.isCritical || !dismissedWarnings.includes(warning));
+  const visibleWarnings = isSequential ? activeWarnings.slice(0, 1) : warnings;
 
   function closeSheet(): void {
-    if (openWarning) onDismiss?.(openWarning);
+    if (openWarning) setDismissedWarnings([...dismissedWarnings, openWarning]);
     setOpenWarning(null);
   }
 
@@ -40,7 +43,7 @@ export function WarningList({ warnings, access, onDismiss }: WarningListProps): 
   );
   return (
     <View style={styles.list}>
-      {warnings.map((warning) => (
+      {visibleWarnings.map((warning) => (
         <WarningButton key={warning.title} warning={warning} onPress={() => setOpenWarning(warning)} />
       ))}
       <Sheet isVisible={openWarning !== null} title={openWarning?.title ?? ''} onClose={closeSheet} footer={buttons}>
