@@ -1,7 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createTestApp, remountApp, renderApp } from '../../../test/render-app.tsx';
+import { createTestApp, remountApp, renderApp, type TestApp } from '../../../test/render-app.tsx';
 import { storeTestActivity, TEST_ROUTE_START } from '../../../test/test-activities.ts';
 import { createMapTestApp, dragMapTo, renderGlowingMap } from '../../../test/test-map.ts';
 
@@ -9,6 +9,10 @@ const LONDON = { lat: 51.5, lon: -0.12 };
 
 function pressLocateButton() {
   return userEvent.press(screen.getByRole('button', { name: 'Show my location' }));
+}
+
+function waitForPositionWatcher({ platform }: TestApp) {
+  return waitFor(() => expect(platform.location.getWatcherCount()).toBe(1));
 }
 
 describe('first camera', () => {
@@ -83,9 +87,10 @@ describe('first camera', () => {
 describe('links', () => {
   it('prefers a linked point to the position', async () => {
     const app = await createMapTestApp();
-    await app.platform.location.setPosition(TEST_ROUTE_START);
-
     await renderApp(app, '/?lat=51.5&lon=-0.12');
+    await waitForPositionWatcher(app);
+
+    await act(() => app.platform.location.setPosition(TEST_ROUTE_START));
 
     await screen.findByRole('button', { name: 'Your location' });
     expect(app.platform.map.animatedRegions).toMatchObject([LONDON]);
@@ -117,11 +122,12 @@ describe('locate button', () => {
   it('asks for the permission, then moves to the position', async () => {
     const app = await createMapTestApp();
     app.platform.permissions.setStatus('location', 'undetermined');
-    await app.platform.location.setPosition(LONDON);
     await renderGlowingMap(app);
     await dragMapTo(app, TEST_ROUTE_START);
 
     await pressLocateButton();
+    await waitForPositionWatcher(app);
+    await act(() => app.platform.location.setPosition(LONDON));
 
     await waitFor(() => expect(app.platform.map.animatedRegions).toMatchObject([LONDON]));
     expect(app.platform.permissions.promptedNames).toEqual(['location']);
@@ -178,7 +184,7 @@ describe('position watcher', () => {
   it('stops in the background', async () => {
     const app = await createMapTestApp();
     await renderGlowingMap(app);
-    await waitFor(() => expect(app.platform.location.getWatcherCount()).toBe(1));
+    await waitForPositionWatcher(app);
 
     await act(() => app.platform.appLifecycle.setInForeground(false));
 
@@ -188,7 +194,7 @@ describe('position watcher', () => {
   it('stops on another tab', async () => {
     const app = await createMapTestApp();
     await renderGlowingMap(app);
-    await waitFor(() => expect(app.platform.location.getWatcherCount()).toBe(1));
+    await waitForPositionWatcher(app);
 
     await userEvent.press(screen.getByRole('tab', { name: 'Account' }));
 

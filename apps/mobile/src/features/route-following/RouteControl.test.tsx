@@ -1,9 +1,12 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/press-button.ts';
 import { createTestApp, renderApp } from '../../../test/render-app.tsx';
 import { buildTestActivity, storeTestActivity } from '../../../test/test-activities.ts';
 import { setFollowedRoute } from './followed-route.ts';
+
+// With real timers, the Record screen's one-second tick can fire outside `act`.
+jest.useFakeTimers();
 
 it('follows a past activity', async () => {
   const app = await createTestApp();
