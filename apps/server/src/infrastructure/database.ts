@@ -9,6 +9,8 @@ export type Database = Kysely<Tables>;
 const DEFAULT_MAX_CONNECTION_COUNT = 20;
 /** Below the app's 10 s request timeout, so that an overloaded server answers instead of hanging. */
 const CONNECTION_TIMEOUT_MS = 8000;
+/** Reopening connections would delay each periodic burst of queries, such as the one after a heartbeat. */
+const IDLE_TIMEOUT_MS = 60_000;
 const UNIQUE_VIOLATION_CODE = '23505';
 
 export function createConnectionOptions(databaseUrl: string): ClientConfig {
@@ -29,6 +31,7 @@ export function createPool(
   const pool = new Pool({
     ...createConnectionOptions(databaseUrl),
     max: maxConnectionCount,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // The access rules raise a query's estimated cost above `jit_above_cost`. Compiling takes far longer than running it.
     onConnect: (client) => client.query('set jit = off'),
   });

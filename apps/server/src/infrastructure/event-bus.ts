@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { createConnectionOptions, type Database } from './database.ts';
@@ -25,7 +25,12 @@ export async function publishEvent<Payload>(
   topic: EventTopic<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await sql`select pg_notify(${CHANNEL_NAME}, ${JSON.stringify({ topicName: topic.name, payload })})`.execute(database);
+  await sql`select ${buildNotifyCall(topic, payload)}`.execute(database);
+}
+
+/** Publishes an event from within another statement, which saves the round trip of `publishEvent`. */
+export function buildNotifyCall<Payload>(topic: EventTopic<Payload>, payload: Payload): RawBuilder<unknown> {
+  return sql`pg_notify(${CHANNEL_NAME}, ${JSON.stringify({ topicName: topic.name, payload })})`;
 }
 
 export async function connectEventBus(databaseUrl: string, logger: Logger): Promise<EventBus> {

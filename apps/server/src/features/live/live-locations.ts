@@ -4,33 +4,29 @@ import type { ServerContext } from '../../infrastructure/context.ts';
 import { isFriend } from '../access/access-rules.ts';
 import { selectUserSummary } from '../profiles/profiles.ts';
 
-export function listFriendLocations(context: ServerContext, viewerId: string): Promise<LiveLocation[]> {
-  return queryLiveLocations(context, isFriend(viewerId, sql.ref('users.id')));
+export async function listFriendLocations(context: ServerContext, viewerId: string): Promise<LiveLocation[]> {
+  const query = selectLiveLocations(context, isFriend(viewerId, sql.ref('users.id')));
+  const { rows } = await query.execute(context.database);
+  return rows.map(({ location }) => location);
 }
 
 /** The caller checks that each recipient is a friend. */
-export async function findLiveLocation(context: ServerContext, userId: string): Promise<LiveLocation | null> {
-  const [location] = await queryLiveLocations(context, sql`users.id = ${userId}`);
-  return location ?? null;
+export function selectLiveLocation(context: ServerContext, userId: string): RawBuilder<LiveLocation | null> {
+  return sql`(${selectLiveLocations(context, sql`users.id = ${userId}`)})`;
 }
 
-async function queryLiveLocations(
-  { database, clock, settings }: ServerContext,
+function selectLiveLocations(
+  { clock, settings }: ServerContext,
   filter: RawBuilder<boolean>,
-): Promise<LiveLocation[]> {
-  if (!settings.isLiveShareEnabled) return [];
-
-  const rows = await database
-    .selectFrom('liveLocations')
-    .innerJoin('users', 'users.id', 'liveLocations.userId')
-    .select(['activityType', 'lat', 'lon', 'updatedAt', selectUserSummary().as('user')])
-    .where('updatedAt', '>', new Date(clock.getTimeMs() - LIVE_LOCATION_LIFETIME_MS))
-    .where(filter)
-    .execute();
-  return rows.map(({ user, activityType, lat, lon, updatedAt }) => ({
-    user,
-    activityType,
-    position: lat === null || lon === null ? null : { lat, lon },
-    ageMs: clock.getTimeMs() - updatedAt.getTime(),
-  }));
+): RawBuilder<{ location: LiveLocation }> {
+  const nowMs = clock.getTimeMs();
+  return sql`
+    select json_build_object(
+      'user', ${selectUserSummary()},
+      'activityType', activity_type,
+      'position', case when lat is not null then json_build_object('lat', lat, 'lon', lon) end,
+      'ageMs', greatest(0, round(${nowMs} - extract(epoch from updated_at) * 1000))
+    ) as location
+    from live_locations join users on users.id = live_locations.user_id
+    where ${settings.isLiveShareEnabled} and updated_at > ${new Date(nowMs - LIVE_LOCATION_LIFETIME_MS)} and ${filter}`;
 }

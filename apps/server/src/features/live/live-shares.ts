@@ -1,16 +1,17 @@
 import { ORPCError } from '@orpc/server';
 import { LIVE_LOCATION_LIFETIME_MS, type LiveUpdate } from '@streetglow/api/contracts/live';
 import { MINUTE_MS, SECOND_MS } from '@streetglow/core/clock';
-import { computeZoneCircles, isInsideHiddenCircle } from '@streetglow/core/hidden-circles';
+import { isInsideHiddenCircle } from '@streetglow/core/hidden-circles';
+import { sql } from 'kysely';
 import type { Session } from '../../infrastructure/authentication.ts';
 import { getCurrentDate, type ServerContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
-import { publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
-import { getTrimSettings } from '../account/account-queries.ts';
+import { buildNotifyCall, publishEvent, type EventTopic } from '../../infrastructure/event-bus.ts';
 import { lockUser } from '../account/users.ts';
 import { listFriendIds } from '../friends/friendships.ts';
 import { presenceChangedTopic } from '../presence/presence.ts';
 import { enqueuePushes } from '../push/push-jobs.ts';
+import { getSharerState, type SharerState } from './sharer-state.ts';
 
 export const liveLocationChangedTopic: EventTopic<{ userId: string }> = { name: 'liveLocationChanged' };
 
@@ -24,17 +25,15 @@ export async function updateLiveShare(context: ServerContext, session: Session, 
 
   const { userId } = session;
   await context.database.transaction().execute(async (transaction) => {
+    // Commits that notify are serialized, disk flush included. The next update replaces one that a database crash loses.
+    await sql`set local synchronous_commit = off`.execute(transaction);
     await lockUser(transaction, userId);
-    const share = await transaction
-      .selectFrom('liveShares')
-      .select('isEnded')
-      .where((expression) => expression.and({ userId, id: update.shareId }))
-      .executeTakeFirst();
-    if (share?.isEnded) throw new ORPCError('GONE', { message: `live share ${update.shareId} has ended` });
+    const sharer = await getSharerState(transaction, userId, update.shareId);
+    if (sharer.isShareEnded) throw new ORPCError('GONE', { message: `live share ${update.shareId} has ended` });
 
     const updatedAt = getCurrentDate(context);
-    if (!share) await startLiveShare(transaction, userId, update, updatedAt);
-    await saveLiveLocation(transaction, session, update, updatedAt);
+    if (!sharer.isShareKnown) await startLiveShare(transaction, userId, update, updatedAt);
+    await saveLiveLocation(transaction, { ...session, ...sharer }, update, updatedAt);
   });
 }
 
@@ -85,21 +84,15 @@ async function startLiveShare(
 
 async function saveLiveLocation(
   transaction: Database,
-  { userId, sessionId }: Session,
+  { userId, sessionId, previousLocation, zoneCircles }: Session & SharerState,
   { shareId, activityType, position, recordedAt }: LiveUpdate,
   updatedAt: Date,
 ): Promise<void> {
-  const previousLocation = await transaction
-    .selectFrom('liveLocations')
-    .select(['shareId', 'recordedAt', 'updatedAt'])
-    .where('userId', '=', userId)
-    .executeTakeFirst();
   const previousAgeMs = previousLocation ? updatedAt.getTime() - previousLocation.updatedAt.getTime() : Infinity;
   const isOutOfOrder = previousLocation?.shareId === shareId && previousLocation.recordedAt.getTime() > recordedAt;
   if (isOutOfOrder && previousAgeMs < MAX_REORDERING_DELAY_MS) return;
 
   // The phone withholds these positions too, but it may not know a zone that was added on another phone.
-  const zoneCircles = computeZoneCircles(await getTrimSettings(transaction, userId));
   const isVisible = position !== null && !isInsideHiddenCircle(position, zoneCircles);
   const { lat, lon } = isVisible ? position : { lat: null, lon: null };
 
@@ -108,7 +101,7 @@ async function saveLiveLocation(
     .insertInto('liveLocations')
     .values({ userId, ...row })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
+    .returning(buildNotifyCall(liveLocationChangedTopic, { userId }).as('notification'))
     .execute();
-  await publishEvent(transaction, liveLocationChangedTopic, { userId });
   if (previousAgeMs >= LIVE_LOCATION_LIFETIME_MS) await publishEvent(transaction, presenceChangedTopic, { userId });
 }

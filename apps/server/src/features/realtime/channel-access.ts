@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database.ts';
 import { canSeeThread, filterViewers, isFriend } from '../access/access-rules.ts';
 
-/** Returns those of `userIds` who may listen to `channel` now. It runs at the join and again at each delivery. */
+/** Returns those of `userIds` who may listen to `channel` now. It runs at each join, and each delivery to a thread. */
 export async function filterChannelAudience(database: Database, channel: string, userIds: string[]): Promise<string[]> {
   const [channelKind, resourceId = ''] = channel.split(':');
   switch (channelKind) {

@@ -3,15 +3,15 @@ import type { ServerContext } from '../../infrastructure/context.ts';
 import { eventBusReconnectedTopic } from '../../infrastructure/event-bus.ts';
 import { createKeyedQueue } from '../../infrastructure/keyed-queue.ts';
 import { sessionRevokedTopic } from '../auth/sessions.ts';
-import { listFriendIds } from '../friends/friendships.ts';
 import { relationshipChangedTopic } from '../friends/relationship-changes.ts';
-import { findLiveLocation } from '../live/live-locations.ts';
+import { selectLiveLocation } from '../live/live-locations.ts';
 import { liveLocationChangedTopic } from '../live/live-shares.ts';
 import { findMessage, messageSentTopic, messagesReadTopic } from '../messages/messages.ts';
 import { threadChangedTopic } from '../messages/threads.ts';
 import { presenceChangedTopic, selectPresence } from '../presence/presence.ts';
 import { filterChannelAudience } from './channel-access.ts';
 import { sendToConnections, type ConnectionRegistry } from './connection-registry.ts';
+import { loadFriendDelivery } from './friend-delivery.ts';
 
 /** Forwards the events of every instance to this instance's sockets, authorizing each delivery. */
 export function startEventDelivery(context: ServerContext, registry: ConnectionRegistry): void {
@@ -32,24 +32,25 @@ export function startEventDelivery(context: ServerContext, registry: ConnectionR
     });
   }
 
+  function sendToListeners(userIds: string[], channel: string, message: ServerMessage): void {
+    const connections = userIds.flatMap(registry.listUserConnections).filter(({ channels }) => channels.has(channel));
+    sendToConnections(connections, message);
+  }
+
   function deliverLiveLocation({ userId }: { userId: string }): Promise<void> {
-    return deliverToChannel(`live:${userId}`, async () => ({
-      type: 'liveLocation',
-      userId,
-      location: await findLiveLocation(context, userId),
-    }));
+    const channel = `live:${userId}`;
+    return runInOrder(channel, async () => {
+      if (!registry.hasChannelConnections(channel)) return;
+      const delivery = await loadFriendDelivery(context, 'live_delivery', userId, selectLiveLocation(context, userId));
+      sendToListeners(delivery.audience, channel, { type: 'liveLocation', userId, location: delivery.state });
+    });
   }
 
   function deliverPresence({ userId }: { userId: string }): Promise<void> {
     return runInOrder(`presence:${userId}`, async () => {
       if (!registry.hasChannelConnections('presence')) return;
-      const { presence } = await database
-        .selectNoFrom(selectPresence(context, userId).as('presence'))
-        .executeTakeFirstOrThrow();
-      const connections = (await listFriendIds(database, userId))
-        .flatMap(registry.listUserConnections)
-        .filter(({ channels }) => channels.has('presence'));
-      sendToConnections(connections, { type: 'presence', userId, presence });
+      const delivery = await loadFriendDelivery(context, 'presence_delivery', userId, selectPresence(context, userId));
+      sendToListeners(delivery.audience, 'presence', { type: 'presence', userId, presence: delivery.state });
     });
   }
 
