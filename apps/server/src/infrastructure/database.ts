@@ -9,7 +9,7 @@ export type Database = Kysely<Tables>;
 const DEFAULT_MAX_CONNECTION_COUNT = 20;
 /** Below the app's 10 s request timeout, so that an overloaded server answers instead of hanging. */
 const CONNECTION_TIMEOUT_MS = 8000;
-/** Reopening connections would delay each periodic burst of queries, such as the one after a heartbeat. */
+/** A new connection starts with empty caches and no prepared statements, which delays a burst of queries. */
 const IDLE_TIMEOUT_MS = 60_000;
 const UNIQUE_VIOLATION_CODE = '23505';
 

@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { ServerMessage } from '@streetglow/api/realtime';
 import type { Session } from '../../infrastructure/authentication.ts';
 
-export type Connection = Session & { id: string; socket: WebSocket; channels: Set<string>; isAwaitingPong: boolean };
+export type Connection = Session & { id: string; socket: WebSocket; channels: Set<string> };
 
 /** The authenticated sockets of this instance. */
 export type ConnectionRegistry = {

@@ -10,6 +10,7 @@ import { consumePoint } from '../../infrastructure/rate-limit.ts';
 import { recordConnection, recordDisconnection } from '../presence/presence.ts';
 import { filterChannelAudience } from './channel-access.ts';
 import { sendToConnections, type Connection, type ConnectionRegistry } from './connection-registry.ts';
+import { startHeartbeats } from './heartbeats.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_CONNECTIONS_PER_USER = 20;
@@ -32,6 +33,7 @@ export async function handleSocket(
   socket: WebSocket,
 ): Promise<void> {
   const authenticationTimer = setTimeout(() => socket.close(CLOSE_CODES.unauthorized), AUTHENTICATION_TIMEOUT_MS);
+  let heartbeatTimer: NodeJS.Timeout | undefined;
   let connection: Connection | undefined;
   try {
     for await (const [data] of on(socket, 'message', { close: ['close'], highWaterMark: MAX_QUEUED_MESSAGE_COUNT })) {
@@ -41,6 +43,7 @@ export async function handleSocket(
       } else {
         connection = await authenticateConnection(context, socket, message);
         clearTimeout(authenticationTimer);
+        heartbeatTimer = startHeartbeats(connection);
         await registerConnection(context, registry, connection);
       }
     }
@@ -53,6 +56,7 @@ export async function handleSocket(
   }
 
   clearTimeout(authenticationTimer);
+  clearInterval(heartbeatTimer);
   if (!connection) return;
   registry.removeConnection(connection);
   await recordDisconnection(context, connection.id, getCurrentDate(context));
@@ -71,7 +75,7 @@ async function authenticateConnection(
 ): Promise<Connection> {
   if (message.type !== 'authenticate') throw new ORPCError('UNAUTHORIZED');
   const session = await authenticateToken(context, message.sessionToken);
-  return { ...session, id: randomUUID(), socket, channels: new Set(), isAwaitingPong: false };
+  return { ...session, id: randomUUID(), socket, channels: new Set() };
 }
 
 async function registerConnection(
@@ -83,9 +87,6 @@ async function registerConnection(
     throw new ORPCError('TOO_MANY_REQUESTS');
   }
   registry.addConnection(connection);
-  connection.socket.on('pong', () => {
-    connection.isAwaitingPong = false;
-  });
   // A revocation between authentication and registration would have found no socket to close.
   await assertSessionExists(context.database, connection.sessionId);
   await recordConnection(context, connection.id, connection.userId);
