@@ -52,7 +52,8 @@ export function LocationStep({ onComplete }: StepProps): ReactNode {
       artworkSource={require('../../../assets/onboarding-location.webp')}
       topic="Location"
       title={'Press Start,\npocket your\u00a0phone'}
-      description={`${DISCLOSURE}\n${PROMPT_ADVICE}`}
+      description={DISCLOSURE}
+      promptAdvice={PROMPT_ADVICE}
       warning={getLocationWarning(status, backgroundStatus)}
       requestAccess={() => requestLocationAccess(services)}
       onComplete={onComplete}

@@ -12,6 +12,8 @@ export type PermissionWarning = { title: string; message: string };
 type PermissionStepProps = StepProps &
   StepContentProps & {
     description: string;
+    /** Names the option to choose in the system prompt. */
+    promptAdvice?: string;
     /** What the current permission status prevents, or null when nothing is missing. It is shown after the request. */
     warning: PermissionWarning | null;
     /** Shows the system prompts, and resolves to true when the user grants all of them. */
@@ -20,6 +22,7 @@ type PermissionStepProps = StepProps &
 
 export function PermissionStep({
   description,
+  promptAdvice,
   warning,
   requestAccess,
   onComplete,
@@ -53,7 +56,10 @@ export function PermissionStep({
       {visibleWarning ? (
         <Notice icon={TriangleAlert} tone="warning" {...visibleWarning} />
       ) : (
-        <Text color="textSecondary">{description}</Text>
+        <>
+          <Text color="textSecondary">{description}</Text>
+          {promptAdvice ? <Text variant="bodyStrong">{promptAdvice}</Text> : null}
+        </>
       )}
     </StepLayout>
   );

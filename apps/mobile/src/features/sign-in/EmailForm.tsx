@@ -6,6 +6,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { getErrorCode } from '../../data/errors.ts';
 import { Button } from '../../ui/Button.tsx';
+import { ErrorText } from '../../ui/ErrorText.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { getSendCodeErrorMessage, INVALID_EMAIL_MESSAGE, signInEmailAtom, useSendCode } from './use-send-code.ts';
 
@@ -42,7 +43,7 @@ export function EmailForm(): ReactNode {
         isLabelHidden
         icon={Mail}
         value={emailText}
-        error={sendCode.error ? getSendCodeErrorMessage(sendCode.error) : validationError}
+        error={validationError}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -51,6 +52,7 @@ export function EmailForm(): ReactNode {
         onChangeText={changeEmail}
         onSubmitEditing={submitEmail}
       />
+      <ErrorText message={sendCode.error && getSendCodeErrorMessage(sendCode.error)} />
       {sendCode.isError && getErrorCode(sendCode.error) === 'TOO_MANY_REQUESTS' ? (
         <Button label="I already have a code" onPress={() => openCodeScreen(sendCode.variables)} />
       ) : (

@@ -58,8 +58,12 @@ function Headline(): ReactNode {
 function Subtitle(): ReactNode {
   const isAccountDeleted = useAtomValue(isAccountDeletedAtom);
   const isSessionExpired = useAtomValue(isSessionExpiredAtom);
-  if (isAccountDeleted) return <Banner icon={Check} tone="success" message="Your account was deleted." />;
-  if (isSessionExpired) return <Banner icon={LogIn} message="Please sign in again. Nothing was lost." />;
+  if (isAccountDeleted) {
+    return <Banner icon={Check} tone="success" message="Your account was deleted." style={styles.banner} />;
+  }
+  if (isSessionExpired) {
+    return <Banner icon={LogIn} message="Please sign in again. Nothing was lost." style={styles.banner} />;
+  }
   return <Text color="textSecondary">Find the streets people love. Keep your own doorstep off the map.</Text>;
 }
 
@@ -68,5 +72,6 @@ const styles = StyleSheet.create({
   introduction: { gap: spacing.sm, paddingBottom: spacing.sm },
   headline: { fontFamily: fontFamilies.numeral, fontSize: 52, lineHeight: 52, textTransform: 'uppercase' },
   smallHeadline: { fontSize: 40, lineHeight: 40 },
+  banner: { marginTop: spacing.sm },
   credit: { fontSize: 10 },
 });
