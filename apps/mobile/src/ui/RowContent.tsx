@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { MAX_FONT_SCALE, spacing } from './tokens.ts';
+import { MAX_FONT_SCALE, spacing, type ColorName } from './tokens.ts';
 
 export type RowContentProps = {
   title: string;
   subtitle?: string;
+  subtitleColor?: ColorName;
   icon?: LucideIcon;
   /** A view in place of the icon, such as an avatar. */
   leading?: ReactNode;
@@ -20,6 +21,7 @@ export type RowContentProps = {
 export function RowContent({
   title,
   subtitle,
+  subtitleColor = 'textSecondary',
   icon,
   leading,
   numberOfLines,
@@ -41,7 +43,7 @@ export function RowContent({
         {subtitle ? (
           <Text
             variant="caption"
-            color="textSecondary"
+            color={subtitleColor}
             numberOfLines={numberOfLines}
             maxFontSizeMultiplier={MAX_FONT_SCALE.row}
           >

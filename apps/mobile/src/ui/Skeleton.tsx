@@ -3,7 +3,7 @@ import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { colors, radii } from './tokens.ts';
 
-type SkeletonProps = { width?: DimensionValue; height?: number; radius?: number };
+type SkeletonProps = { width?: DimensionValue; height?: DimensionValue; radius?: number };
 
 const PULSE_DURATION_MS = 900;
 const MIN_OPACITY = 0.45;

@@ -16,7 +16,7 @@ import type { ExportArchive } from './download-export.ts';
 import { SensitiveDataNotice } from './SensitiveDataNotice.tsx';
 
 export function ArchiveView({ archive }: { archive: ExportArchive }): ReactNode {
-  const { uri, omittedItemCount } = archive;
+  const { uri, fileName, omittedItemCount } = archive;
   const { shareSheet } = useUserServices().platform;
   const isInForeground = useIsInForeground();
   const {
@@ -53,7 +53,7 @@ export function ArchiveView({ archive }: { archive: ExportArchive }): ReactNode 
         icon={FileArchive}
         iconColor="success"
         title="Your export is ready"
-        message="Save it before you leave."
+        message={`Save ${fileName} before you leave this screen.`}
       />
       <SensitiveDataNotice />
     </ScrollScreen>

@@ -45,6 +45,12 @@ it('says when to try again after too many exports', async () => {
   expect(await screen.findByText(/Try again in an hour/)).toBeOnTheScreen();
 });
 
+it('names the file that is ready', async () => {
+  await startExport();
+
+  expect(await screen.findByText(/^Save streetglow-2027-01-09\.zip/)).toBeOnTheScreen();
+});
+
 it('reports an interrupted download instead of sharing it', async () => {
   downloadFile.mockRejectedValue(new Error('connection reset'));
 

@@ -7,6 +7,7 @@ export type ExportProgress = { transferredBytes: number; estimatedBytes: number 
 
 export type ExportArchive = {
   uri: string;
+  fileName: string;
   /** The items that exist only on this phone, and that the archive therefore lacks. */
   omittedItemCount: number;
 };
@@ -31,5 +32,5 @@ export async function downloadExport(
     signal,
     onProgress: ({ transferredBytes }) => onProgress({ transferredBytes, estimatedBytes }),
   });
-  return { uri, omittedItemCount };
+  return { uri, fileName, omittedItemCount };
 }

@@ -62,7 +62,12 @@ export function FriendTabs({ renderUser }: { renderUser: (profile: Profile) => R
         }
         footer={
           <RowGroup style={styles.invitation}>
-            <ListRow icon={Share} title="Invite a friend" subtitle={`Send them @${handle}`} onPress={shareInvitation} />
+            <ListRow
+              icon={Share}
+              title="Invite a friend"
+              subtitle={`Your handle is @${handle}`}
+              onPress={shareInvitation}
+            />
           </RowGroup>
         }
       />

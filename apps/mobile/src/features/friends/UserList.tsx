@@ -1,11 +1,13 @@
 import type { UserSummary } from '@streetglow/api/contracts/profiles';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { PullToRefresh } from '../../ui/PullToRefresh.tsx';
+import { SkeletonRows } from '../../ui/SkeletonRows.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import type { QueryStatus } from '../query-status/query-status.ts';
 import { QueryFallback } from '../query-status/QueryFallback.tsx';
+import { USER_ROW_AVATAR_SIZE } from './UserRow.tsx';
 
 type UserListProps<User> = {
   /** Undefined until `query` has data. */
@@ -27,16 +29,27 @@ export function UserList<User extends UserSummary>({
   footer,
 }: UserListProps<User>): ReactNode {
   const paddingBottom = useBottomPadding();
+  const scrollViewProps: ScrollViewProps = {
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: <PullToRefresh onRefresh={query.refetch} />,
+    contentContainerStyle: [styles.content, { paddingBottom }],
+  };
+
+  if (!users?.length) {
+    const skeleton = <SkeletonRows avatarSize={USER_ROW_AVATAR_SIZE} />;
+    return (
+      <ScrollView {...scrollViewProps}>
+        {users ? emptyState : <QueryFallback query={query} subject={subject} skeleton={skeleton} />}
+      </ScrollView>
+    );
+  }
   return (
     <FlatList
+      {...scrollViewProps}
       data={users}
       keyExtractor={(user) => user.id}
       renderItem={({ item }) => renderUser(item)}
-      ListEmptyComponent={users ? emptyState : <QueryFallback query={query} subject={subject} />}
-      ListFooterComponent={users?.length ? footer : undefined}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      ListFooterComponent={footer}
     />
   );
 }

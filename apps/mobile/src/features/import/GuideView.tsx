@@ -3,6 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { useUserServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -13,6 +14,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/tokens.ts';
 import { discardDocumentUploads, uploadDocuments } from './document-uploads.ts';
 import { FailedUploadNotice } from './FailedUploadNotice.tsx';
 import { ImportHeader } from './ImportHeader.tsx';
@@ -49,7 +51,7 @@ export function GuideView({ onShowResults }: { onShowResults?: () => void }): Re
     <ScrollScreen header={<ImportHeader />} footer={footer}>
       <FailedUploadNotice />
       <ScreenTitle>{'Bring your\nhistory along'}</ScreenTitle>
-      <Text color="textSecondary">
+      <Text color="textSecondary" style={styles.introduction}>
         Only you see what you import, until you choose otherwise. Nothing is added twice.
       </Text>
       <StravaSteps />
@@ -66,3 +68,5 @@ export function GuideView({ onShowResults }: { onShowResults?: () => void }): Re
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { marginBottom: spacing.sm } });

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { LoadingState } from '../../ui/LoadingState.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
-import { radii } from '../../ui/tokens.ts';
+import { radii, sizes } from '../../ui/tokens.ts';
 import { ImportHeader } from './ImportHeader.tsx';
 
 export function LoadingView(): ReactNode {
   return (
-    <ScrollScreen header={<ImportHeader />}>
+    <ScrollScreen header={<ImportHeader />} footer={<Skeleton height={sizes.button} />}>
       <LoadingState>
         <Skeleton width="55%" height={30} />
         <Skeleton width="70%" height={30} />

@@ -25,7 +25,6 @@ export function MessageComposer({ recipient, onSend }: { recipient: UserSummary;
   const characterCount = countCharacters(body);
   const isTooLong = characterCount > MAX_MESSAGE_CHARACTERS;
   const canSend = body !== '' && !isTooLong;
-  const counter = `${characterCount} / ${MAX_MESSAGE_CHARACTERS}`;
 
   function sendMessage(): void {
     if (!runWrite(() => enqueueMessage(services, recipient, body))) return;
@@ -35,10 +34,10 @@ export function MessageComposer({ recipient, onSend }: { recipient: UserSummary;
 
   return (
     <View style={styles.composer}>
-      <ErrorText message={isTooLong ? `Too long for one message: ${counter}` : errorMessage} />
+      <ErrorText message={isTooLong ? `Too long by ${characterCount - MAX_MESSAGE_CHARACTERS}` : errorMessage} />
       {characterCount >= MIN_COUNTER_CHARACTERS && !isTooLong && (
         <Text variant="caption" color="textSecondary">
-          {counter}
+          {`${characterCount} / ${MAX_MESSAGE_CHARACTERS}`}
         </Text>
       )}
       <View style={styles.row}>

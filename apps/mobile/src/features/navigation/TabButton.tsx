@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../ui/CountBadge.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { MAX_FONT_SCALE, spacing } from '../../ui/tokens.ts';
+import { colors, MAX_FONT_SCALE, radii, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 type TabButtonProps = {
@@ -29,9 +29,11 @@ export function TabButton({ label, icon, isSelected, badgeCount = 0, onPress }: 
       <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={styles.label}>
         {label}
       </Text>
-      <View style={styles.badge}>
-        <CountBadge count={badgeCount} />
-      </View>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <CountBadge count={badgeCount} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -39,5 +41,14 @@ export function TabButton({ label, icon, isSelected, badgeCount = 0, onPress }: 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   label: { fontSize: 11, lineHeight: 14 },
-  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: spacing.xs },
+  // The padding separates the badge from the selected icon, which has the same colour.
+  badge: {
+    position: 'absolute',
+    top: 1,
+    left: '50%',
+    marginLeft: spacing.xs,
+    padding: 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
 });
