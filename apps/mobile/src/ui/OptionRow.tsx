@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
@@ -10,9 +11,17 @@ type OptionRowProps = RowContentProps & {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  /** Marks an unselected option that opens a further choice. */
+  hasChevron?: boolean;
 };
 
-export function OptionRow({ isSelected, onPress, role = 'radio', ...contentProps }: OptionRowProps): ReactNode {
+export function OptionRow({
+  isSelected,
+  onPress,
+  role = 'radio',
+  hasChevron = false,
+  ...contentProps
+}: OptionRowProps): ReactNode {
   const isCheckbox = role === 'checkbox';
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={() => onPress()}>
@@ -21,6 +30,7 @@ export function OptionRow({ isSelected, onPress, role = 'radio', ...contentProps
           {isSelected && (
             <Icon icon={Check} color={isCheckbox ? 'textOnAccent' : 'accent'} size={isCheckbox ? 16 : 22} />
           )}
+          {hasChevron && !isSelected && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
         </View>
       </RowContent>
     </Touchable>

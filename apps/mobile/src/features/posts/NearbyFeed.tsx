@@ -48,7 +48,9 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
       {children}
       {!isEmpty && <ConnectionBanner query={query} />}
       <LiveFriendList />
-      <Text variant="caption" color="textSecondary">{`Within ${radiusText} · newest first`}</Text>
+      {(!isEmpty || isLoadingPins(query)) && (
+        <Text variant="caption" color="textSecondary">{`Within ${radiusText} · newest first`}</Text>
+      )}
     </View>
   );
   if (isEmpty) {
@@ -79,9 +81,13 @@ export function NearbyFeed({ center, position, children }: NearbyFeedProps): Rea
   );
 }
 
+function isLoadingPins(query: NearbyQuery): boolean {
+  return !query.isError && (query.isPending || query.isPlaceholderData || query.hasNextPage);
+}
+
 function EmptyFeed({ query }: { query: NearbyQuery }): ReactNode {
   if (query.isError) return <QueryErrorState query={query} subject="pins" />;
-  if (query.isPending || query.isPlaceholderData || query.hasNextPage) return <NearbySkeleton />;
+  if (isLoadingPins(query)) return <NearbySkeleton />;
   return (
     <EmptyState
       icon={MapPin}

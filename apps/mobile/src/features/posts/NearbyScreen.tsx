@@ -43,7 +43,7 @@ function NearbyContent(): ReactNode {
     return (
       <NearbyFeed center={center} position={position}>
         {isLocationOff && (
-          <Banner tone="neutral" message="No location. Using the map’s centre." action={locationAction} />
+          <Banner icon={LocateOff} message="No location. Using the map’s centre." action={locationAction} />
         )}
       </NearbyFeed>
     );

@@ -35,6 +35,7 @@ export function AudienceOptions({ draft, onPickFriends }: { draft: PostDraft; on
             title={label}
             subtitle={value === draft.visibility ? describeAudience(draft, isRecording) : undefined}
             isSelected={value === draft.visibility}
+            hasChevron={value === 'selected'}
             onPress={() => selectVisibility(value)}
           />
         ))}
