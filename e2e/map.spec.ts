@@ -35,6 +35,8 @@ for (const { location, buildRoute } of GLOW_CASES) {
 
     await expect(phone.page.getByText('No glow here yet')).toBeVisible();
     expect((await phone.getMap()).polylines).toEqual([]);
+    // The map translates when the notice closes, which must not coincide with `pressMap`.
+    await phone.page.getByRole('button', { name: 'Dismiss' }).click();
 
     await uploadActivity(await createUser(), { route, seed: 3 });
     await waitForGlowJobs(server);

@@ -9,7 +9,7 @@ async function waitForGlow({ page }: Phone) {
   await expect(page.getByRole('img', { name: /^Legend/ })).toBeVisible();
 }
 
-async function pressBrightestStreet(phone: Phone) {
+async function pressMostPopularStreet(phone: Phone) {
   const { polylines } = await phone.getMap();
   const [nearestPoint] = polylines
     .filter(({ color }) => color === glowStyles[3].line.color)
@@ -30,7 +30,7 @@ test('map: glow, streets and layers', async ({ user, openPhone, captureScreen })
   await page.getByRole('button', { name: 'Stop highlighting my activities' }).click();
 
   const restoreRequests = await phone.failRequests('/glow/nearest');
-  await pressBrightestStreet(phone);
+  await pressMostPopularStreet(phone);
   await expect(page.getByText('Couldn’t load this street')).toBeVisible();
   await captureScreen('map', 'street-error');
 

@@ -2,6 +2,7 @@ import type { Coordinate } from '@streetglow/core/geometry';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../data/place-search.ts';
 import { useServices } from '../../data/services.ts';
@@ -31,6 +32,7 @@ import { MAP_PANEL_HEIGHT, MapPanel } from './panel/MapPanel.tsx';
 import { NoGlowNotice } from './panel/NoGlowNotice.tsx';
 import { PlaceDetails } from './panel/PlaceDetails.tsx';
 import { StreetDetails } from './panel/StreetDetails.tsx';
+import { useMapTranslation } from './panel/use-map-translation.ts';
 import { STREET_SPAN_METERS, useMapCamera } from './use-map-camera.ts';
 import { useMapFrame } from './use-map-frame.ts';
 import { useMapLocation } from './use-map-location.ts';
@@ -53,6 +55,7 @@ export function MapScreen(): ReactNode {
   const { position, issue: locationIssue, requestLocation, dismissIssue } = useMapLocation();
   const camera = useMapCamera(mapRef, position);
   const frame = useMapFrame(camera.region, { top: insets.top + MAP_HEADER_HEIGHT, bottom: MAP_PANEL_HEIGHT });
+  const translation = useMapTranslation();
   const { polylines, glow, hasOwnTraces } = useMapPolylines(frame.visibleRegion, settings, areTracesHighlighted);
   const pins = useMapPins(frame, camera, settings);
   const selectedFriendId = selection?.kind === 'friend' ? selection.friendId : null;
@@ -110,7 +113,7 @@ export function MapScreen(): ReactNode {
 
   const floatingButtons = (
     <>
-      {hasOwnTraces && (
+      {hasOwnTraces && !selection && (
         <HighlightTracesButton isHighlighted={areTracesHighlighted} onChange={setAreTracesHighlighted} />
       )}
       <IconButton icon={LocateFixed} label="Show my location" onPress={showPosition} />
@@ -119,19 +122,21 @@ export function MapScreen(): ReactNode {
 
   return (
     <View style={styles.screen} onLayout={frame.handleLayout}>
-      <MapView
-        ref={mapRef}
-        initialRegion={camera.initialRegion}
-        padding={frame.padding}
-        isInteractive
-        circles={NO_CIRCLES}
-        polylines={polylines}
-        markers={markers}
-        onPress={handleMapPress}
-        onLongPress={openLoops}
-        onDragStart={handleDragStart}
-        onRegionChange={camera.handleRegionChange}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, translation.style]}>
+        <MapView
+          ref={mapRef}
+          initialRegion={camera.initialRegion}
+          padding={frame.padding}
+          isInteractive
+          circles={NO_CIRCLES}
+          polylines={polylines}
+          markers={markers}
+          onPress={handleMapPress}
+          onLongPress={openLoops}
+          onDragStart={handleDragStart}
+          onRegionChange={camera.handleRegionChange}
+        />
+      </Animated.View>
       <StatusBarScrim />
       <MapHeader
         searchRef={searchRef}
@@ -151,7 +156,11 @@ export function MapScreen(): ReactNode {
         )}
         <FailedPinBanner />
       </MapHeader>
-      <MapPanel hasLegend={hasGlow && !selection && !locationIssue} floatingButtons={floatingButtons}>
+      <MapPanel
+        hasLegend={hasGlow && !selection && !locationIssue}
+        floatingButtons={floatingButtons}
+        onSheetHeightChange={translation.setSheetHeight}
+      >
         {selection?.kind === 'street' && (
           <StreetDetails area={selection.target} filter={settings.filter} onClose={clearSelection} />
         )}
@@ -171,5 +180,5 @@ export function MapScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: mapColors.land },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: mapColors.land },
 });

@@ -4,7 +4,12 @@ import { MaxFontScaleContext } from '../../../ui/Text.tsx';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../../../ui/tokens.ts';
 import { GlowLegend } from '../../glow/GlowLegend.tsx';
 
-type MapPanelProps = { hasLegend: boolean; floatingButtons: ReactNode; children: ReactNode };
+type MapPanelProps = {
+  hasLegend: boolean;
+  floatingButtons: ReactNode;
+  onSheetHeightChange: (height: number) => void;
+  children: ReactNode;
+};
 
 const MIN_SHEET_HEIGHT = 80;
 
@@ -12,14 +17,14 @@ const MIN_SHEET_HEIGHT = 80;
 export const MAP_PANEL_HEIGHT = MIN_SHEET_HEIGHT + spacing.md + sizes.touchTarget;
 
 /** The bottom sheet, with the legend and `floatingButtons` above it. */
-export function MapPanel({ hasLegend, floatingButtons, children }: MapPanelProps): ReactNode {
+export function MapPanel({ hasLegend, floatingButtons, onSheetHeightChange, children }: MapPanelProps): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.floatingRow}>
         {hasLegend && <GlowLegend />}
         <View style={styles.buttons}>{floatingButtons}</View>
       </View>
-      <View style={styles.sheet}>
+      <View style={styles.sheet} onLayout={({ nativeEvent }) => onSheetHeightChange(nativeEvent.layout.height)}>
         <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>{children}</MaxFontScaleContext>
       </View>
     </View>
