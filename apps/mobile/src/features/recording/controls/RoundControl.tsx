@@ -14,8 +14,6 @@ type RoundControlProps = Omit<ComponentProps<typeof Touchable>, 'children' | 'st
   variant?: 'primary' | 'secondary' | 'selected';
   isFilled?: boolean;
   isPending?: boolean;
-  /** Drawn over the circle. */
-  children?: ReactNode;
 };
 
 const ICON_COLOR_BY_VARIANT = { primary: 'textOnAccent', secondary: 'text', selected: 'accent' } as const;
@@ -28,7 +26,6 @@ export function RoundControl({
   variant = 'secondary',
   isFilled,
   isPending = false,
-  children,
   ...touchableProps
 }: RoundControlProps): ReactNode {
   const diameter = useControlDiameters()[variant === 'primary' ? 'primary' : 'secondary'];
@@ -41,7 +38,6 @@ export function RoundControl({
         ) : (
           <Icon icon={icon} color={color} size={Math.round(diameter * ICON_TO_DIAMETER_RATIO)} isFilled={isFilled} />
         )}
-        {children}
       </View>
       <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
         {label}

@@ -25,7 +25,7 @@ const FILL_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceM
 
 export function HoldToFinishButton({ isPending, onHoldComplete, onTap }: HoldToFinishButtonProps): ReactNode {
   const { haptics } = useServices().platform;
-  const diameter = useControlDiameters().secondary;
+  const ringDiameter = useControlDiameters().secondary + 2 * RING_OUTSET;
   const fraction = useSharedValue(0);
   const holdTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(holdTimerRef.current), []);
@@ -47,26 +47,28 @@ export function HoldToFinishButton({ isPending, onHoldComplete, onTap }: HoldToF
   }
 
   return (
-    <RoundControl
-      icon={Square}
-      isFilled
-      label="Hold to finish"
-      accessibilityHint="Asks you to confirm, without holding"
-      isPending={isPending}
-      disabled={isPending}
-      delayLongPress={MAX_TAP_DURATION_MS}
-      onPressIn={startHold}
-      onLongPress={() => haptics.triggerHaptic('selection')}
-      onPressOut={resetHold}
-      onPress={() => onTap()}
-    >
-      <View style={styles.ring}>
-        <ProgressRing diameter={diameter + 2 * RING_OUTSET} strokeWidth={5} fraction={fraction} />
+    <View>
+      <RoundControl
+        icon={Square}
+        isFilled
+        label="Hold to finish"
+        accessibilityHint="Asks you to confirm, without holding"
+        isPending={isPending}
+        disabled={isPending}
+        delayLongPress={MAX_TAP_DURATION_MS}
+        onPressIn={startHold}
+        onLongPress={() => haptics.triggerHaptic('selection')}
+        onPressOut={resetHold}
+        onPress={() => onTap()}
+      />
+      {/* As a child of the control, the ring would inherit its pressed opacity. */}
+      <View style={[styles.ring, { width: ringDiameter, height: ringDiameter }]}>
+        <ProgressRing diameter={ringDiameter} strokeWidth={5} fraction={fraction} />
       </View>
-    </RoundControl>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { position: 'absolute', top: -RING_OUTSET, right: -RING_OUTSET, bottom: -RING_OUTSET, left: -RING_OUTSET },
+  ring: { position: 'absolute', top: -RING_OUTSET, alignSelf: 'center', pointerEvents: 'none' },
 });

@@ -49,7 +49,9 @@ export function RecordMap({ type, position, line, isRecording, paddingBottom, ch
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState<MapRegion | null>(null);
-  const frame = useMapFrame(region ?? GLOBAL_REGION, { top: insets.top + sizes.touchTarget, bottom: paddingBottom });
+  // During a recording, padding for the badges would move the position marker onto a warning at the bottom edge.
+  const paddingTop = insets.top + (isRecording ? 0 : sizes.touchTarget);
+  const frame = useMapFrame(region ?? GLOBAL_REGION, { top: paddingTop, bottom: paddingBottom });
   const [isFollowing, setIsFollowing] = useState(true);
   const lastKnownCenter = useLocalData('activities', findInitialRegion);
   const target = position ?? lastKnownCenter;

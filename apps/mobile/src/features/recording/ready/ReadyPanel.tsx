@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalData } from '../../../data/local-data.ts';
@@ -33,6 +33,7 @@ function ReadyPanelContent({ access }: ReadyPanelProps): ReactNode {
     return (
       <StartBlocker
         icon={Flag}
+        tone="accent"
         title="Your last activity isn’t saved"
         message="Save or discard it before you start a new one."
         action={{ label: 'Review activity', onPress: () => router.push(`/activity/${unsavedActivity.id}`) }}
@@ -42,9 +43,11 @@ function ReadyPanelContent({ access }: ReadyPanelProps): ReactNode {
 
   const blocker = access && findLocationBlocker(access);
   if (!blocker) return <StartControls />;
+  const isPermissionUndetermined = blocker.resolution === 'location';
   return (
     <StartBlocker
-      icon={blocker.resolution === 'location' ? MapPin : MapPinOff}
+      icon={isPermissionUndetermined ? LocateFixed : LocateOff}
+      tone={isPermissionUndetermined ? 'accent' : 'warning'}
       title={blocker.title}
       message={blocker.message}
       action={createResolutionAction(services, access, blocker)}

@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../../../ui/Button.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { colors, radii, sizes, spacing } from '../../../ui/tokens.ts';
+import { radii, sizes, spacing, tones, type Tone } from '../../../ui/tokens.ts';
 
-type StartBlockerProps = { icon: LucideIcon; title: string; message: string; action: ButtonProps | null };
+type StartBlockerProps = { icon: LucideIcon; tone: Tone; title: string; message: string; action: ButtonProps | null };
 
 /** Explains why a recording cannot start, in place of the Start button. */
-export function StartBlocker({ icon, title, message, action }: StartBlockerProps): ReactNode {
+export function StartBlocker({ icon, tone, title, message, action }: StartBlockerProps): ReactNode {
+  const { color, backgroundColor } = tones[tone];
   return (
     <>
       <View style={styles.description}>
         <View style={styles.titleRow}>
-          <View style={styles.iconCircle}>
-            <Icon icon={icon} color="accent" />
+          <View style={[styles.iconCircle, { backgroundColor }]}>
+            <Icon icon={icon} color={color} />
           </View>
           <Text role="heading" variant="label" style={styles.title}>
             {title}
@@ -39,7 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
-    backgroundColor: colors.accentSurface,
   },
   title: { flex: 1 },
 });
