@@ -66,12 +66,14 @@ export function HistoryList({ download }: { download: HistoryDownload }): ReactN
     </View>
   );
   const emptyFilterResult = type && (
-    <EmptyState
-      icon={ACTIVITY_TYPE_ICONS[type]}
-      title={`No ${type}s yet`}
-      message={`Record or import a ${type}, and it will appear here.`}
-      secondaryAction={{ label: 'Show all activities', onPress: () => changeFilter('all') }}
-    />
+    <View style={styles.emptyFilterResult}>
+      <EmptyState
+        icon={ACTIVITY_TYPE_ICONS[type]}
+        title={`No ${type}s yet`}
+        message={`Record or import a ${type}, and it will appear here.`}
+        secondaryAction={{ label: 'Show all activities', onPress: () => changeFilter('all') }}
+      />
+    </View>
   );
   return (
     <>
@@ -99,5 +101,6 @@ export function HistoryList({ download }: { download: HistoryDownload }): ReactN
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  emptyFilterResult: { paddingTop: 2 * spacing.xxxl },
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.screenMargin },
 });

@@ -21,7 +21,7 @@ export function PersonalBestsCard(): ReactNode {
         <Text role="heading" variant="label" style={styles.title}>
           Fastest runs
         </Text>
-        <Icon icon={Trophy} color="warning" size={18} />
+        <Icon icon={Trophy} color="accent" size={18} />
       </View>
       <View style={styles.tiles}>
         {personalBests.map((personalBest) => (

@@ -8,7 +8,8 @@ const STATUSES = {
   off: {
     label: 'Share live',
     tone: 'neutral',
-    description: 'Friends get a notification and can follow you on their map, except in your hidden zones.',
+    description:
+      'If you turn this on, friends get a notification and can follow you on their map, except in your hidden zones.',
   },
   starting: { label: 'Going live…', tone: 'success', description: 'Letting your friends know.' },
   visible: { label: 'Sharing live', tone: 'success', description: 'Your friends can see where you are right now.' },

@@ -1,9 +1,9 @@
 import type { ActivityType } from '@streetglow/core/activity';
 import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapIcon from 'lucide-react-native/icons/map';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../data/device-hooks.ts';
 import { getErrorMessage } from '../../data/errors.ts';
@@ -76,8 +76,8 @@ function SearchError({ error, onRetry }: { error: unknown; onRetry: () => void }
   }
   return (
     <LoopsMessage
-      icon={TriangleAlert}
-      tone="danger"
+      icon={CloudAlert}
+      tone="warning"
       title="Couldn’t find loops"
       message={getErrorMessage(error, ERROR_MESSAGES)}
       action={action}

@@ -2,13 +2,13 @@ import type { Activity } from '@streetglow/api/contracts/activities';
 import type { TraceVisibility } from '@streetglow/core/activity';
 import { useState, type ReactNode } from 'react';
 import { useUserServices } from '../../data/services.ts';
+import { useLocalWrite } from '../../data/use-local-write.ts';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { OptionSheet } from '../../ui/OptionSheet.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { setTraceVisibility } from '../activities/activity-actions.ts';
 import { VISIBILITY_CHOICES, VISIBILITY_OPTIONS } from '../activities/visibility-options.ts';
-import { useLocalWrite } from '../../data/use-local-write.ts';
 
 export function VisibilityRow({ activity }: { activity: Activity }): ReactNode {
   const services = useUserServices();
