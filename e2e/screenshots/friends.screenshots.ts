@@ -73,9 +73,15 @@ test("a friend's profile", async ({ user, server, openPhone, captureScreen }) =>
   await phone.getMap();
   await captureScreen('shared-trace', 'filled');
 
-  await user.api.friends.removeFriend({ userId: await getDemoUserId(server.context, DEMO_FRIENDS.mateo) });
+  const friendId = await getDemoUserId(server.context, DEMO_FRIENDS.mateo);
+  await user.api.friends.removeFriend({ userId: friendId });
   await expect(page.getByText('Route not available')).toBeVisible();
   await captureScreen('shared-trace', 'unavailable');
+
+  await phone.holdRequests('/users/');
+  await phone.launchApp(`/shared-trace?userId=${friendId}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading this route' })).toBeVisible();
+  await captureScreen('shared-trace', 'loading');
 });
 
 test('friends of a new account', async ({ createUser, openPhone, captureScreen }) => {

@@ -16,7 +16,7 @@ export function ProfileIdentity({ user }: { user: UserSummary }): ReactNode {
   const presenceLabel = formatPresence(presence, getDateContext(useUserServices().platform));
   return (
     <View style={styles.identity}>
-      <UserAvatar user={user} size={useIsSmallScreen() ? 64 : 84} isOnline={presence?.isOnline} />
+      <UserAvatar user={user} size={useProfileAvatarSize()} isOnline={presence?.isOnline} />
       <Text role="heading" variant="heading" align="center" style={styles.name}>
         {user.displayName}
       </Text>
@@ -25,6 +25,10 @@ export function ProfileIdentity({ user }: { user: UserSummary }): ReactNode {
       </Text>
     </View>
   );
+}
+
+export function useProfileAvatarSize(): number {
+  return useIsSmallScreen() ? 64 : 84;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
 import { navigateBack } from '../../ui/navigate-back.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
@@ -14,11 +15,11 @@ import { spacing } from '../../ui/tokens.ts';
 import { useBottomPadding } from '../../ui/use-bottom-padding.ts';
 import { UserMenu, type UserMenuState } from '../friends/UserMenu.tsx';
 import { isUserUnavailableError, UserUnavailable } from '../friends/UserUnavailable.tsx';
-import { QueryFallback } from '../query-status/QueryFallback.tsx';
+import { QueryErrorState } from '../query-status/QueryErrorState.tsx';
 import { FriendProfile } from './FriendProfile.tsx';
 import { useProfile } from './profile-queries.ts';
 import { ProfileActions } from './ProfileActions.tsx';
-import { ProfileIdentity } from './ProfileIdentity.tsx';
+import { ProfileIdentity, useProfileAvatarSize } from './ProfileIdentity.tsx';
 
 export function ProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -30,7 +31,7 @@ export function ProfileScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (isUnavailable) return <UserUnavailable />;
-    if (!profile) return <QueryFallback query={query} subject="this profile" skeleton={<ProfileSkeleton />} />;
+    if (!profile) return query.error ? <QueryErrorState query={query} subject="this profile" /> : <ProfileSkeleton />;
     return (
       <>
         <ProfileIdentity user={profile} />
@@ -68,20 +69,22 @@ export function ProfileScreen(): ReactNode {
 }
 
 function ProfileSkeleton(): ReactNode {
+  const avatarSize = useProfileAvatarSize();
   return (
-    <>
+    <LoadingState label="Loading this profile">
       <View style={styles.identitySkeleton}>
-        <Skeleton width={84} height={84} />
+        <Skeleton width={avatarSize} height={avatarSize} />
         <Skeleton width={140} height={22} />
         <Skeleton width={90} />
       </View>
       <Skeleton height={48} />
+      <Skeleton width={120} height={22} />
       <SkeletonRows leading="thumbnail" rowCount={3} />
-    </>
+    </LoadingState>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.screenMargin },
-  identitySkeleton: { alignItems: 'center', gap: spacing.md },
+  identitySkeleton: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
 });

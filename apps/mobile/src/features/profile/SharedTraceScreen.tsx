@@ -12,8 +12,10 @@ import { useUserServices } from '../../data/services.ts';
 import { Button } from '../../ui/Button.tsx';
 import { getDateContext } from '../../ui/date-format.ts';
 import { Header } from '../../ui/Header.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollScreen } from '../../ui/ScrollScreen.tsx';
+import { Skeleton } from '../../ui/Skeleton.tsx';
 import { Statistic } from '../../ui/Statistic.tsx';
 import { StatusBarScrim } from '../../ui/StatusBarScrim.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -21,7 +23,7 @@ import { sizes, spacing } from '../../ui/tokens.ts';
 import { UnavailableState } from '../../ui/UnavailableState.tsx';
 import { fitRegionToLines } from '../map/map-region.ts';
 import { buildTraceOverlays } from '../map/trace-overlays.ts';
-import { QueryFallback } from '../query-status/QueryFallback.tsx';
+import { QueryErrorState } from '../query-status/QueryErrorState.tsx';
 import { useRouteActions } from '../route-following/use-route-actions.ts';
 import { useProfile, useSharedTraces } from './profile-queries.ts';
 import { formatSharedTraceDay, getSharedTraceTitle } from './shared-trace-labels.ts';
@@ -41,6 +43,7 @@ export function SharedTraceScreen(): ReactNode {
       </Screen>
     );
   }
+  if (query.isPending) return <TraceSkeleton />;
   return (
     <ScrollScreen header={<Header />}>
       {query.data ? (
@@ -50,9 +53,26 @@ export function SharedTraceScreen(): ReactNode {
           message="It was deleted, or is no longer shared with you."
         />
       ) : (
-        <QueryFallback query={query} subject="this route" />
+        <QueryErrorState query={query} subject="this route" />
       )}
     </ScrollScreen>
+  );
+}
+
+function TraceSkeleton(): ReactNode {
+  const footer = (
+    <>
+      <Skeleton width="55%" height={28} />
+      <Skeleton width="40%" />
+      <Skeleton height={sizes.button} />
+    </>
+  );
+  return (
+    <Screen isFullBleed header={<Header isFloating />} footer={footer}>
+      <LoadingState label="Loading this route" style={styles.mapSkeleton}>
+        <Skeleton height="100%" radius={0} />
+      </LoadingState>
+    </Screen>
   );
 }
 
@@ -105,6 +125,7 @@ function TraceFooter({ userId, trace }: { userId: string; trace: SharedTrace }):
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingTop: spacing.xs },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xs },
+  mapSkeleton: { flex: 1 },
   titles: { flex: 1, gap: 2 },
 });
