@@ -8,10 +8,14 @@ import { hasPhoto, type Pin } from './pins.ts';
 import { usePhotoSource } from './use-photo-source.ts';
 
 const HERO_TO_WINDOW_HEIGHT_RATIO = 0.5;
+/** Fits the author, a note of four lines and the button. */
+const NOTE_CONTENT_HEIGHT = 300;
 const MAP_SPAN_METERS = 1400;
 
-export function useHeroHeight(): number {
-  return Math.round(useWindowDimensions().height * HERO_TO_WINDOW_HEIGHT_RATIO);
+export function useHeroHeight(content: 'photo' | 'map'): number {
+  const windowHeight = useWindowDimensions().height;
+  const minHeight = Math.round(windowHeight * HERO_TO_WINDOW_HEIGHT_RATIO);
+  return content === 'photo' ? minHeight : Math.max(minHeight, windowHeight - NOTE_CONTENT_HEIGHT);
 }
 
 /** The full-bleed top of Pin Detail: the photo, or the map of a pin without one. */

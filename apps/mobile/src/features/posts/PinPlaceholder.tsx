@@ -32,13 +32,13 @@ export function PinPlaceholder({ query }: { query: UseQueryResult }): ReactNode 
 }
 
 function PinSkeleton(): ReactNode {
-  const heroHeight = useHeroHeight();
+  const heroHeight = useHeroHeight('photo');
   return (
     <Screen isFullBleed header={<Header isFloating />}>
       <LoadingState label="Loading the pin">
         <Skeleton height={heroHeight} radius={0} />
         <View style={styles.content}>
-          <SkeletonRows leading="avatar" rowCount={1} />
+          <SkeletonRows rowCount={1} avatarSize={44} />
           <Skeleton />
           <Skeleton width="60%" />
         </View>

@@ -28,7 +28,7 @@ const MAP_SPAN_METERS = 600;
 export function PinScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { pin, query } = usePin(id);
-  const heroHeight = useHeroHeight();
+  const heroHeight = useHeroHeight(pin && !hasPhoto(pin) ? 'map' : 'photo');
   const [isLeaving, setIsLeaving] = useState(false);
 
   function leaveScreen(): void {
@@ -76,6 +76,6 @@ function PinAction({ pin: { author, draft, syncState } }: { pin: Pin }): ReactNo
 
 const styles = StyleSheet.create({
   text: { marginVertical: spacing.xs, fontSize: 18, lineHeight: 26 },
-  map: { height: 140, borderRadius: radii.card },
+  map: { flexGrow: 1, height: 140, borderRadius: radii.card },
   action: { marginTop: 'auto' },
 });
