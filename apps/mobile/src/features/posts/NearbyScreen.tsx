@@ -42,9 +42,7 @@ function NearbyContent(): ReactNode {
   if (center) {
     return (
       <NearbyFeed center={center} position={position}>
-        {isLocationOff && (
-          <Banner icon={LocateOff} message="No location. Using the map’s centre." action={locationAction} />
-        )}
+        {isLocationOff && <Banner message="No location. Using the map’s centre." action={locationAction} />}
       </NearbyFeed>
     );
   }
