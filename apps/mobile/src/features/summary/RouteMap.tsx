@@ -19,7 +19,7 @@ type RouteMapProps = { activity: Activity; isInteractive: boolean; legendBottom:
 const PREVIEW_STYLE = { color: `${colors.ownTrace}80`, width: traceStyles.own.width };
 
 /** Keeps the route between the header's buttons, which float over the Summary's map. */
-const HERO_WIDTH_FACTOR = 1.45;
+const HERO_WIDTH_FACTOR = 1.65;
 
 /** The owner's view of a route. It fills its parent. */
 export function RouteMap({ activity, isInteractive, legendBottom }: RouteMapProps): ReactNode {
