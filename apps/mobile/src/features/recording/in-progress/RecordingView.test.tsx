@@ -22,7 +22,7 @@ async function renderRecording(type?: ActivityType) {
   return app;
 }
 
-async function longPressFinishButton(duration = 1500) {
+async function pressAndHoldFinishButton(duration = 1500) {
   await userEvent.longPress(screen.getByRole('button', { name: 'Hold to finish' }), { duration });
 }
 
@@ -105,20 +105,20 @@ describe('pausing', () => {
 describe('finishing', () => {
   it('opens the Summary after a hold', async () => {
     await renderRecording();
-    await longPressFinishButton();
+    await pressAndHoldFinishButton();
     expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
 
   it('shows its progress until the activity is stored', async () => {
     const app = await renderRecording();
     jest.spyOn(app.platform.stepCounter, 'stopCounting').mockReturnValue(Promise.withResolvers<never>().promise);
-    await longPressFinishButton();
+    await pressAndHoldFinishButton();
     expect(await screen.findByText('Finishing your run…')).toBeOnTheScreen();
   });
 
   it('does nothing when the hold ends early', async () => {
     const app = await renderRecording();
-    await longPressFinishButton(500);
+    await pressAndHoldFinishButton(500);
     expect(findUnsavedActivity(app)?.state).toBe('recording');
   });
 
@@ -133,7 +133,7 @@ describe('finishing', () => {
     const app = await createTestApp();
     await startRecording(app, 'walk');
     await renderApp(app, '/record');
-    await longPressFinishButton();
+    await pressAndHoldFinishButton();
     await pressButton('Discard walk');
     await waitFor(() => expect(findUnsavedActivity(app)).toBeNull());
   });
@@ -142,7 +142,7 @@ describe('finishing', () => {
     jest.spyOn(console, 'warn').mockReturnValue();
     const app = await renderRecording();
     app.platform.database.setReadOnly(true);
-    await longPressFinishButton();
+    await pressAndHoldFinishButton();
     expect(await screen.findByText(/^Couldn’t finish/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
   });
